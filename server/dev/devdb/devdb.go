@@ -1,0 +1,70 @@
+// Package devdb creates and drops the databases of development, tests and benchmarks.
+package devdb
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"fmt"
+	"net/url"
+	"os"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+)
+
+const defaultURL = "postgres://localhost:5432/zeemplan_dev"
+
+// GetURL returns DATABASE_URL, or the local default.
+func GetURL() string { return cmp.Or(os.Getenv("DATABASE_URL"), defaultURL) }
+
+// NewTemporaryURL returns the address of a uniquely named database on the server of GetURL.
+func NewTemporaryURL() (string, error) {
+	return replaceDatabaseName(GetURL(), "zeemplan_test_"+strings.ToLower(rand.Text()))
+}
+
+// CreateIfMissing creates the database that databaseURL names.
+func CreateIfMissing(ctx context.Context, databaseURL string) error {
+	return runOnServer(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
+		var exists bool
+		if err := connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists); err != nil || exists {
+			return err
+		}
+		_, err := connection.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize())
+		return err
+	})
+}
+
+// Drop drops the database that databaseURL names, ending its connections.
+func Drop(ctx context.Context, databaseURL string) error {
+	return runOnServer(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
+		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+		return err
+	})
+}
+
+// runOnServer connects to the maintenance database and passes run the name in databaseURL.
+func runOnServer(ctx context.Context, databaseURL string, run func(connection *pgx.Conn, name string) error) error {
+	settings, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return fmt.Errorf("DATABASE_URL must look like %s: %w", defaultURL, err)
+	}
+	name := settings.Database
+	settings.Database = "postgres"
+	connection, err := pgx.ConnectConfig(ctx, settings)
+	if err != nil {
+		return fmt.Errorf("cannot connect to PostgreSQL at %s:%d as %s; start it or set DATABASE_URL, for example postgres://user:password@localhost:5432/zeemplan_dev",
+			settings.Host, settings.Port, settings.User)
+	}
+	defer func() { _ = connection.Close(ctx) }()
+	return run(connection, name)
+}
+
+func replaceDatabaseName(databaseURL, name string) (string, error) {
+	address, err := url.Parse(databaseURL)
+	if err != nil {
+		return "", fmt.Errorf("DATABASE_URL must look like %s: %w", defaultURL, err)
+	}
+	address.Path = "/" + name
+	return address.String(), nil
+}

@@ -1,0 +1,19 @@
+// Package account manages companies, users, sessions and work categories.
+package account
+
+import (
+	"zeemplan/server/internal/calendar"
+	"zeemplan/server/internal/database"
+)
+
+// Service implements the account operations.
+type Service struct {
+	db          *database.Database
+	clock       calendar.Clock
+	tokenSecret []byte
+}
+
+// NewService returns a service that signs access tokens with tokenSecret.
+func NewService(db *database.Database, clock calendar.Clock, tokenSecret string) *Service {
+	return &Service{db: db, clock: clock, tokenSecret: []byte(tokenSecret)}
+}

@@ -1,0 +1,22 @@
+package api
+
+import (
+	"context"
+
+	"zeemplan/server/internal/contract"
+)
+
+func (h handlers) ListAssignments(ctx context.Context, request contract.ListAssignmentsRequestObject) (contract.ListAssignmentsResponseObject, error) {
+	assignments, err := h.Planning.ListAssignments(ctx, getActor(ctx), request.Params)
+	return contract.ListAssignments200JSONResponse(assignments), err
+}
+
+func (h handlers) GetAssignment(ctx context.Context, request contract.GetAssignmentRequestObject) (contract.GetAssignmentResponseObject, error) {
+	assignment, err := h.Planning.GetAssignment(ctx, getActor(ctx), request.AssignmentID)
+	return contract.GetAssignment200JSONResponse(assignment), err
+}
+
+func (h handlers) UpdateAssignment(ctx context.Context, request contract.UpdateAssignmentRequestObject) (contract.UpdateAssignmentResponseObject, error) {
+	assignment, err := h.Planning.UpdateAssignment(ctx, getActor(ctx), request.AssignmentID, *request.Body)
+	return contract.UpdateAssignment200JSONResponse(assignment), err
+}

@@ -1,0 +1,63 @@
+package api
+
+import (
+	"bytes"
+	"context"
+
+	"zeemplan/server/internal/contract"
+	"zeemplan/server/internal/optional"
+)
+
+func (h handlers) ListUninvoicedRelations(ctx context.Context, _ contract.ListUninvoicedRelationsRequestObject) (contract.ListUninvoicedRelationsResponseObject, error) {
+	relations, err := h.Billing.ListUninvoicedRelations(ctx, getActor(ctx))
+	return contract.ListUninvoicedRelations200JSONResponse(relations), err
+}
+
+func (h handlers) ListUninvoicedWork(ctx context.Context, request contract.ListUninvoicedWorkRequestObject) (contract.ListUninvoicedWorkResponseObject, error) {
+	work, err := h.Billing.ListUninvoicedWork(ctx, getActor(ctx), request.Params.RelationID)
+	return contract.ListUninvoicedWork200JSONResponse(work), err
+}
+
+func (h handlers) ListInvoices(ctx context.Context, request contract.ListInvoicesRequestObject) (contract.ListInvoicesResponseObject, error) {
+	invoices, err := h.Billing.ListInvoices(ctx, getActor(ctx), request.Params)
+	return contract.ListInvoices200JSONResponse(invoices), err
+}
+
+func (h handlers) PreviewInvoice(ctx context.Context, request contract.PreviewInvoiceRequestObject) (contract.PreviewInvoiceResponseObject, error) {
+	totals, err := h.Billing.PreviewInvoice(ctx, getActor(ctx), *request.Body)
+	return contract.PreviewInvoice200JSONResponse(totals), err
+}
+
+func (h handlers) CreateInvoice(ctx context.Context, request contract.CreateInvoiceRequestObject) (contract.CreateInvoiceResponseObject, error) {
+	invoice, err := h.Billing.CreateInvoice(ctx, getActor(ctx), *request.Body)
+	return contract.CreateInvoice201JSONResponse(invoice), err
+}
+
+func (h handlers) GetInvoice(ctx context.Context, request contract.GetInvoiceRequestObject) (contract.GetInvoiceResponseObject, error) {
+	invoice, err := h.Billing.GetInvoice(ctx, getActor(ctx), request.InvoiceID)
+	return contract.GetInvoice200JSONResponse(invoice), err
+}
+
+func (h handlers) DeleteInvoice(ctx context.Context, request contract.DeleteInvoiceRequestObject) (contract.DeleteInvoiceResponseObject, error) {
+	return contract.DeleteInvoice204Response{}, h.Billing.DeleteInvoice(ctx, getActor(ctx), request.InvoiceID)
+}
+
+func (h handlers) DownloadInvoicePDF(ctx context.Context, request contract.DownloadInvoicePDFRequestObject) (contract.DownloadInvoicePDFResponseObject, error) {
+	pdf, err := h.Billing.GetInvoicePDF(ctx, getActor(ctx), request.InvoiceID)
+	return contract.DownloadInvoicePDF200ApplicationPDFResponse{Body: bytes.NewReader(pdf)}, err
+}
+
+func (h handlers) IssueInvoice(ctx context.Context, request contract.IssueInvoiceRequestObject) (contract.IssueInvoiceResponseObject, error) {
+	invoice, err := h.Billing.IssueInvoice(ctx, getActor(ctx), request.InvoiceID)
+	return contract.IssueInvoice200JSONResponse(invoice), err
+}
+
+func (h handlers) SendInvoice(ctx context.Context, request contract.SendInvoiceRequestObject) (contract.SendInvoiceResponseObject, error) {
+	invoice, err := h.Billing.SendInvoice(ctx, getActor(ctx), request.InvoiceID, *request.Body)
+	return contract.SendInvoice200JSONResponse(invoice), err
+}
+
+func (h handlers) CreditInvoice(ctx context.Context, request contract.CreditInvoiceRequestObject) (contract.CreditInvoiceResponseObject, error) {
+	credit, err := h.Billing.CreditInvoice(ctx, getActor(ctx), request.InvoiceID, optional.GetOr(request.Body.Rebill, false))
+	return contract.CreditInvoice201JSONResponse(credit), err
+}

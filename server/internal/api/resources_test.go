@@ -1,0 +1,38 @@
+package api_test
+
+import (
+	"maps"
+
+	"github.com/google/uuid"
+
+	"zeemplan/server/dev/testserver"
+	"zeemplan/server/internal/contract"
+)
+
+// resourceIDs maps the name of an id parameter or property in openapi.yaml to an existing resource.
+type resourceIDs map[string]uuid.UUID
+
+func (ids resourceIDs) replaceID(name string, source resourceIDs) resourceIDs {
+	replaced := maps.Clone(ids)
+	replaced[name] = source[name]
+	return replaced
+}
+
+// createResources creates one resource of each kind. A new id name in openapi.yaml needs an entry.
+func createResources(_ *testserver.Server, company testserver.Company) resourceIDs {
+	customer := company.CreateCustomer(nil, nil)
+	assignment := company.CreateAssignment(customer, nil)
+	return resourceIDs{
+		"assignmentId":   assignment.ID,
+		"assignmentIds":  company.CreateDoneAssignments(customer, 1)[0],
+		"categoryId":     testserver.Decode[contract.CategoryList](company.Admin.Get("/categories")).Items[0].ID,
+		"employeeId":     company.Seed.Employee.ID,
+		"invoiceId":      company.CreateIssuedInvoice(customer, 1).ID,
+		"objectId":       customer.Object.ID,
+		"orderId":        customer.Order.ID,
+		"orderIds":       customer.Order.ID,
+		"parentClientId": company.CreateRelation(testserver.JSON{"kind": "client"}).ID,
+		"relationId":     customer.Relation.ID,
+		"seriesId":       assignment.SeriesID,
+	}
+}

@@ -1,0 +1,66 @@
+// Package api serves the operations of openapi.yaml. A handler only passes the validated request
+// to a service and wraps the result.
+package api
+
+import (
+	"log/slog"
+	"time"
+
+	"github.com/labstack/echo/v5"
+	"github.com/labstack/echo/v5/middleware"
+
+	"zeemplan/server/internal/account"
+	"zeemplan/server/internal/billing"
+	"zeemplan/server/internal/contract"
+	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/planning"
+	"zeemplan/server/internal/relation"
+)
+
+const minGzipByteCount = 1024
+
+// Services are the services behind the handlers.
+type Services struct {
+	Database  *database.Database
+	Accounts  *account.Service
+	Relations *relation.Service
+	Planning  *planning.Service
+	Billing   *billing.Service
+}
+
+type handlers struct{ Services }
+
+// NewRouter returns the router with every API route.
+func NewRouter(services Services, logger *slog.Logger) *echo.Echo {
+	router := echo.New()
+	router.Logger = logger
+	router.Binder = jsonBodyBinder{}
+	router.HTTPErrorHandler = handleError
+	router.Use(
+		logRequest,
+		middleware.Recover(),
+		middleware.GzipWithConfig(middleware.GzipConfig{Level: 1, MinLength: minGzipByteCount}),
+		newAuthenticationMiddleware(services.Accounts),
+		authorizeRole,
+		newIdempotencyMiddleware(services.Database),
+	)
+	contract.RegisterHandlers(router, contract.NewStrictHandler(handlers{services}, []contract.StrictMiddlewareFunc{newValidationMiddleware()}))
+	return router
+}
+
+// logRequest logs the route pattern and not the URL, whose query can hold personal data.
+func logRequest(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c *echo.Context) error {
+		startTime := time.Now()
+		err := next(c)
+		_, status := echo.ResolveResponseStatus(c.Response(), err)
+		if err != nil {
+			status = convertError(err).Status
+		}
+		c.Logger().Info("request", "route", getRoute(c), "status", status, "durationMs", time.Since(startTime).Milliseconds())
+		return err
+	}
+}
+
+// getRoute returns the request's key in contract.AccessByRoute.
+func getRoute(c *echo.Context) string { return c.Request().Method + " " + c.Path() }

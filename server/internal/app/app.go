@@ -1,0 +1,99 @@
+// Package app wires the services together. The production and dev entries both call New and
+// differ only in the dependencies that they pass.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"github.com/labstack/echo/v5"
+	"golang.org/x/sync/errgroup"
+
+	"zeemplan/server/internal/account"
+	"zeemplan/server/internal/api"
+	"zeemplan/server/internal/billing"
+	"zeemplan/server/internal/calendar"
+	"zeemplan/server/internal/config"
+	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/mail"
+	"zeemplan/server/internal/outbox"
+	"zeemplan/server/internal/planning"
+	"zeemplan/server/internal/relation"
+	"zeemplan/server/internal/scheduler"
+	"zeemplan/server/internal/sms"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	readTimeout       = 2 * time.Minute
+)
+
+// Dependencies are the parts that an entry point chooses.
+type Dependencies struct {
+	Clock  calendar.Clock
+	Logger *slog.Logger
+	// SmsSender is nil when SMS is not configured.
+	SmsSender sms.SmsSender
+}
+
+// App is one server instance.
+type App struct {
+	api.Services
+	Router *echo.Echo
+	Outbox *outbox.Dispatcher
+	Jobs   []scheduler.Job
+}
+
+// New connects to the database, applies pending migrations and builds the services.
+func New(ctx context.Context, settings config.Config, dependencies Dependencies) (*App, error) {
+	clock := dependencies.Clock
+	mailSender, err := mail.NewSMTPSender(settings.SMTP)
+	if err != nil {
+		return nil, err
+	}
+	db, err := database.Open(settings.DatabaseURL, clock)
+	if err != nil {
+		return nil, err
+	}
+	if err := db.Migrate(ctx); err != nil {
+		return nil, err
+	}
+	services := api.Services{
+		Database:  db,
+		Accounts:  account.NewService(db, clock, settings.TokenSecret),
+		Relations: relation.NewService(db, clock),
+		Planning:  planning.NewService(db, clock),
+		Billing:   billing.NewService(db, clock),
+	}
+	return &App{
+		Services: services,
+		Router:   api.NewRouter(services, dependencies.Logger),
+		Outbox:   outbox.NewDispatcher(db, clock, mailSender, dependencies.SmsSender),
+		Jobs:     listJobs(services),
+	}, nil
+}
+
+// Serve serves HTTP on listener and runs the background work. When ctx ends it finishes the
+// requests and deliveries in progress, and closes the database.
+func (a *App) Serve(ctx context.Context, listener net.Listener) error {
+	defer func() { _ = a.Database.Close() }()
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error {
+		server := echo.StartConfig{Listener: listener, HideBanner: true, HidePort: true, BeforeServeFunc: setTimeouts}
+		return server.Start(ctx, a.Router)
+	})
+	group.Go(func() error { return scheduler.Run(ctx, a.Jobs) })
+	group.Go(func() error {
+		a.Outbox.Run(ctx)
+		return nil
+	})
+	return group.Wait()
+}
+
+func setTimeouts(server *http.Server) error {
+	server.ReadHeaderTimeout, server.ReadTimeout = readHeaderTimeout, readTimeout
+	return nil
+}

@@ -1,0 +1,12 @@
+package app
+
+import (
+	"zeemplan/server/internal/api"
+	"zeemplan/server/internal/scheduler"
+)
+
+func listJobs(services api.Services) []scheduler.Job {
+	return []scheduler.Job{
+		{Name: "delete-expired-records", Schedule: "30 4 * * *", Run: services.Accounts.DeleteExpiredRecords},
+	}
+}

@@ -1,0 +1,66 @@
+package billing
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"zeemplan/server/internal/apperror"
+	"zeemplan/server/internal/contract"
+	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/invoicepdf"
+	"zeemplan/server/internal/model"
+)
+
+// CreditInvoice issues the negative of an invoice and returns it. With rebill the work returns to
+// done; otherwise it is waived and stays invoiced.
+func (s *Service) CreditInvoice(ctx context.Context, actor model.Actor, id uuid.UUID, rebill bool) (contract.Invoice, error) {
+	creditID := database.NewID()
+	err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
+		original, err := lockInvoice(tx, actor, id)
+		if err != nil {
+			return err
+		}
+		if original.Status == contract.InvoiceStatusDraft || original.Status == contract.InvoiceStatusCredited {
+			return apperror.Conflict("not_creditable", "invoice %s has status %s and cannot be credited", id, original.Status)
+		}
+		if err := s.insertCredit(tx, original, creditID); err != nil {
+			return err
+		}
+		if rebill {
+			if err := releaseAssignments(tx, id); err != nil {
+				return err
+			}
+		}
+		return tx.Model(&original).Update("status", contract.InvoiceStatusCredited).Error
+	})
+	if err != nil {
+		return contract.Invoice{}, err
+	}
+	return s.GetInvoice(ctx, actor, creditID)
+}
+
+func (s *Service) insertCredit(tx *gorm.DB, original model.Invoice, creditID uuid.UUID) error {
+	lines, err := findLines(tx, original.ID)
+	if err != nil {
+		return err
+	}
+	for index := range lines {
+		line := &lines[index]
+		line.Qty, line.NetCents, line.VATCents = line.Qty.Neg(), -line.NetCents, -line.VATCents
+	}
+	credit := original
+	credit.ID, credit.CreditedInvoiceID, credit.Status = creditID, &original.ID, contract.InvoiceStatusCredited
+	credit.NetCents, credit.VATCents = -original.NetCents, -original.VATCents
+	credit.GAccountCents, credit.TotalCents = -original.GAccountCents, -original.TotalCents
+	credit.PaidCents, credit.SentAt, credit.CreatedAt = 0, nil, s.clock.Now()
+	if _, err := s.assignNumber(tx, &credit); err != nil {
+		return err
+	}
+	credit.DueDate = credit.Date
+	if err := insertInvoice(tx, &credit, lines); err != nil {
+		return err
+	}
+	return storePDF(tx, invoicepdf.Document{Invoice: credit, Parties: *credit.Parties, Lines: lines, CreditedInvoice: &original})
+}

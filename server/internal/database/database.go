@@ -1,0 +1,96 @@
+// Package database connects to PostgreSQL and provides transactions, migrations and pagination.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+
+	"zeemplan/server/internal/calendar"
+	"zeemplan/server/migrations"
+)
+
+const (
+	maxConnectionCount    = 16
+	idleConnectionTimeout = time.Minute
+	// createBatchSize keeps the widest table under PostgreSQL's 65,535 parameters per statement.
+	createBatchSize = 1000
+)
+
+// Database is a connection pool.
+type Database struct {
+	url  string
+	orm  *gorm.DB
+	pool *sql.DB
+}
+
+type transactionKey struct{}
+
+// Open connects to url and verifies the connection.
+func Open(url string, clock calendar.Clock) (*Database, error) {
+	orm, err := gorm.Open(postgres.Open(url), &gorm.Config{
+		NowFunc:                func() time.Time { return clock.Now().Truncate(time.Microsecond) },
+		CreateBatchSize:        createBatchSize,
+		SkipDefaultTransaction: true,
+		// Callers report errors; GORM's own log would contain customers' data.
+		Logger: logger.Discard,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
+	}
+	pool, err := orm.DB()
+	if err != nil {
+		return nil, err
+	}
+	pool.SetMaxOpenConns(maxConnectionCount)
+	pool.SetMaxIdleConns(maxConnectionCount)
+	pool.SetConnMaxIdleTime(idleConnectionTimeout)
+	return &Database{url: url, orm: orm, pool: pool}, nil
+}
+
+// Close closes the pool.
+func (d *Database) Close() error { return d.pool.Close() }
+
+// Ping reports whether PostgreSQL answers.
+func (d *Database) Ping(ctx context.Context) error { return d.pool.PingContext(ctx) }
+
+// Migrate applies the pending migrations. Concurrent callers wait for each other.
+func (d *Database) Migrate(ctx context.Context) error {
+	locker, err := lock.NewPostgresSessionLocker()
+	if err != nil {
+		return err
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, d.pool, migrations.Files, goose.WithSessionLocker(locker))
+	if err != nil {
+		return err
+	}
+	_, err = provider.Up(ctx)
+	return err
+}
+
+// WithContext returns the transaction that ctx carries, or else the pool.
+func (d *Database) WithContext(ctx context.Context) *gorm.DB {
+	if tx, ok := ctx.Value(transactionKey{}).(*gorm.DB); ok {
+		return tx
+	}
+	return d.orm.WithContext(ctx)
+}
+
+// RunInTransaction commits when run returns nil. The context passed to run carries the
+// transaction, so the services that run calls join it; a nested call uses a savepoint.
+func (d *Database) RunInTransaction(ctx context.Context, run func(ctx context.Context, tx *gorm.DB) error) error {
+	return d.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return run(context.WithValue(ctx, transactionKey{}, tx), tx)
+	})
+}
+
+// IsNotFound reports whether a Take found no row.
+func IsNotFound(err error) bool { return errors.Is(err, gorm.ErrRecordNotFound) }

@@ -1,0 +1,31 @@
+package database
+
+import (
+	"encoding/base64"
+	"encoding/json"
+
+	"gorm.io/gorm"
+
+	"zeemplan/server/internal/apperror"
+)
+
+// DecodeCursor returns the sort key that FindPage encoded in cursor.
+func DecodeCursor[Key any](cursor string) (Key, error) {
+	var key Key
+	keyJSON, err := base64.RawURLEncoding.DecodeString(cursor)
+	if err != nil || json.Unmarshal(keyJSON, &key) != nil {
+		return key, apperror.Invalid("cursor", "invalid", "must be the nextCursor of a previous page")
+	}
+	return key, nil
+}
+
+// FindPage returns at most limit rows and, when more exist, a cursor that encodes the sort key of
+// the last one.
+func FindPage[Row, Key any](query *gorm.DB, limit int, getKey func(Row) Key) ([]Row, *string, error) {
+	rows, err := FindAll[Row](query.Limit(limit + 1))
+	if err != nil || len(rows) <= limit {
+		return rows, nil, err
+	}
+	keyJSON, err := json.Marshal(getKey(rows[limit-1]))
+	return rows[:limit], new(base64.RawURLEncoding.EncodeToString(keyJSON)), err
+}

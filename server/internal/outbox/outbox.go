@@ -1,0 +1,67 @@
+// Package outbox is the only route by which e-mail and SMS leave the server. A message is stored
+// in the sender's transaction and delivered afterwards, under a lease, with retries.
+package outbox
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"zeemplan/server/internal/contract"
+	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/mail"
+)
+
+const notificationChannel = "outbox"
+
+// Message is an e-mail or SMS to deliver.
+type Message struct {
+	CompanyID uuid.UUID
+	// DeduplicationKey is unique within the company: a second message with it is dropped.
+	DeduplicationKey string
+	Channel          contract.Channel
+	Recipient        string
+	SenderName       string
+	ReplyTo          *string
+	Subject          string
+	Body             string
+	InvoiceID        *uuid.UUID
+	Attachments      []mail.Attachment `gorm:"-"`
+}
+
+type messageRow struct {
+	ID uuid.UUID
+	Message
+	Status        contract.DeliveryStatus
+	AttemptCount  int
+	NextAttemptAt time.Time
+	CreatedAt     time.Time
+}
+
+func (messageRow) TableName() string { return "outbox" }
+
+type attachmentRow struct {
+	CompanyID uuid.UUID
+	MessageID uuid.UUID
+	mail.Attachment
+}
+
+func (attachmentRow) TableName() string { return "outbox_attachments" }
+
+// Enqueue stores message in tx and returns its id, or uuid.Nil for a duplicate. Delivery starts
+// when tx commits.
+func Enqueue(tx *gorm.DB, message Message) (uuid.UUID, error) {
+	row := messageRow{ID: database.NewID(), Message: message, Status: contract.DeliveryStatusQueued, NextAttemptAt: tx.NowFunc()}
+	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return uuid.Nil, result.Error
+	}
+	for _, attachment := range message.Attachments {
+		if err := tx.Create(&attachmentRow{CompanyID: message.CompanyID, MessageID: row.ID, Attachment: attachment}).Error; err != nil {
+			return uuid.Nil, err
+		}
+	}
+	return row.ID, database.Notify(tx, notificationChannel, "")
+}

@@ -1,0 +1,115 @@
+package planning
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"zeemplan/server/internal/apperror"
+	"zeemplan/server/internal/calendar"
+	"zeemplan/server/internal/contract"
+	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/model"
+	"zeemplan/server/internal/optional"
+)
+
+const (
+	defaultPageSize  = 1000
+	maxRangeDayCount = 400
+
+	routePositionColumn = "coalesce(objects.route_position, 2147483647)"
+	routeOrderColumns   = "assignments.date, " + routePositionColumn + ", objects.address_sort_key, assignments.id"
+)
+
+type assignmentSortKey struct {
+	Date           calendar.Date
+	RoutePosition  int32
+	AddressSortKey string
+	ID             uuid.UUID
+}
+
+type assignmentRow struct {
+	contract.Assignment
+	RoutePosition  int32
+	AddressSortKey string
+}
+
+// GetAssignment returns one assignment that the actor may see.
+func (s *Service) GetAssignment(ctx context.Context, actor model.Actor, id uuid.UUID) (contract.Assignment, error) {
+	return database.FindOne[contract.Assignment](s.selectAssignments(ctx, actor).Where("assignments.id = ?", id), "assignment")
+}
+
+// ListAssignments returns one page of the assignments that the actor may see, in route order.
+func (s *Service) ListAssignments(ctx context.Context, actor model.Actor, params contract.ListAssignmentsParams) (contract.AssignmentList, error) {
+	if err := checkDateRange(params.From, params.To); err != nil {
+		return contract.AssignmentList{}, err
+	}
+	query := s.selectAssignments(ctx, actor).Where("assignments.date BETWEEN ? AND ?", params.From, params.To)
+	if params.EmployeeID != nil {
+		query = query.Where("assignments.employee_id = ?", *params.EmployeeID)
+	}
+	return findAssignmentPage(query, params.Cursor, params.Limit)
+}
+
+func checkDateRange(from, to calendar.Date) error {
+	dayCount := to.DaysSince(from) + 1
+	if dayCount < 1 {
+		return apperror.Invalid("to", "before_start", "must not precede from %s, got %s", from, to)
+	}
+	if dayCount > maxRangeDayCount {
+		return apperror.Invalid("to", "range_too_long", "must give a range of at most %d days, got %d", maxRangeDayCount, dayCount)
+	}
+	return nil
+}
+
+func findAssignmentPage(query *gorm.DB, cursor *string, limit *int) (contract.AssignmentList, error) {
+	if cursor != nil {
+		key, err := database.DecodeCursor[assignmentSortKey](*cursor)
+		if err != nil {
+			return contract.AssignmentList{}, err
+		}
+		query = query.Where("("+routeOrderColumns+") > (?, ?, ?, ?)", key.Date, key.RoutePosition, key.AddressSortKey, key.ID)
+	}
+	rows, nextCursor, err := database.FindPage(query.Order(routeOrderColumns), optional.GetOr(limit, defaultPageSize),
+		func(row assignmentRow) assignmentSortKey {
+			return assignmentSortKey{row.Date, row.RoutePosition, row.AddressSortKey, row.ID}
+		})
+	list := contract.AssignmentList{Items: make([]contract.Assignment, len(rows)), NextCursor: nextCursor}
+	for index, row := range rows {
+		list.Items[index] = row.Assignment
+	}
+	return list, err
+}
+
+// selectAssignments is the one query behind every assignment response. For an employee it selects
+// neither amounts nor invoices.
+func (s *Service) selectAssignments(ctx context.Context, actor model.Actor) *gorm.DB {
+	statusColumns := "CASE assignments.status WHEN 'invoiced' THEN 'done' ELSE assignments.status END AS status"
+	lineFields := "'orderId', order_id, 'description', description, 'performed', performed"
+	if actor.IsAdmin() {
+		statusColumns = "assignments.status, assignments.invoice_id"
+		lineFields += ", 'waived', waived, 'amountCents', amount_cents, 'netCents', net_cents"
+	}
+	return filterVisibleAssignments(s.db.WithContext(ctx).Table("assignments"), actor).
+		Select(`assignments.id, assignments.series_id, assignments.date, assignments.original_date, assignments.minutes,
+			assignments.note, assignments.completion_note, assignments.skip_reason, assignments.done_at, assignments.updated_at,
+			assignments.employee_id, users.name AS employee_name,
+			assignments.relation_id, relations.name AS relation_name, relations.phone,
+			assignments.object_id, objects.label AS object_label, objects.address, objects.notes AS object_notes,
+			` + routePositionColumn + ` AS route_position, objects.address_sort_key, ` + statusColumns + `,
+			(SELECT coalesce(json_agg(json_build_object(` + lineFields + `) ORDER BY position), '[]')
+				FROM assignment_lines WHERE assignment_id = assignments.id) AS lines`).
+		Joins("JOIN objects ON objects.id = assignments.object_id").
+		Joins("JOIN relations ON relations.id = assignments.relation_id").
+		Joins("JOIN users ON users.id = assignments.employee_id")
+}
+
+// filterVisibleAssignments limits query to the actor's company and, for an employee, to their own work.
+func filterVisibleAssignments(query *gorm.DB, actor model.Actor) *gorm.DB {
+	query = query.Where("assignments.company_id = ?", actor.CompanyID)
+	if actor.IsAdmin() {
+		return query
+	}
+	return query.Where("assignments.employee_id = ?", actor.UserID)
+}

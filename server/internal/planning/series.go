@@ -1,0 +1,106 @@
+package planning
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"zeemplan/server/internal/apperror"
+	"zeemplan/server/internal/calendar"
+	"zeemplan/server/internal/contract"
+	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/model"
+	"zeemplan/server/internal/optional"
+	"zeemplan/server/internal/recurrence"
+)
+
+// GetSeries returns one series.
+func (s *Service) GetSeries(ctx context.Context, actor model.Actor, id uuid.UUID) (contract.Series, error) {
+	query := s.db.WithContext(ctx).Table("series").Select(`series.*, (
+		SELECT coalesce(json_agg(order_id ORDER BY position), '[]') FROM series_orders WHERE series_id = series.id) AS order_ids`)
+	return database.FindByID[contract.Series](query, "series", actor.CompanyID, id)
+}
+
+// PreviewSeries returns the dates that CreateSeries would generate for input.
+func (s *Service) PreviewSeries(input contract.RecurrenceRule) (contract.SeriesPreview, error) {
+	series, err := s.buildSeries(input)
+	if err != nil {
+		return contract.SeriesPreview{}, err
+	}
+	rule := BuildRule(series)
+	horizon := recurrence.CalculateHorizon(rule, calendar.GetToday(s.clock))
+	return contract.SeriesPreview{Dates: recurrence.ExpandOccurrences(rule, rule.StartDate, horizon)}, nil
+}
+
+// CreateSeries stores a series and its occurrences up to the horizon.
+func (s *Service) CreateSeries(ctx context.Context, actor model.Actor, input contract.SeriesInput) (contract.Series, error) {
+	series, err := s.buildSeries(input)
+	if err != nil {
+		return contract.Series{}, err
+	}
+	series.CompanyID = actor.CompanyID
+	err = s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
+		if err := checkObject(tx, actor, series.ObjectID); err != nil {
+			return err
+		}
+		if err := checkEmployee(tx, actor, series.EmployeeID); err != nil {
+			return err
+		}
+		if err := checkOrders(tx, actor, series.ObjectID, input.OrderIds); err != nil {
+			return err
+		}
+		newSeries := NewSeries{Series: series, OrderIDs: input.OrderIds, FirstDate: series.StartDate}
+		return InsertSeries(tx, []NewSeries{newSeries}, calendar.GetToday(s.clock))
+	})
+	if err != nil {
+		return contract.Series{}, err
+	}
+	return s.GetSeries(ctx, actor, series.ID)
+}
+
+func (s *Service) buildSeries(body any) (model.Series, error) {
+	series := model.Series{ID: database.NewID(), Interval: 1}
+	if err := model.MergeFields(&series, body); err != nil {
+		return model.Series{}, err
+	}
+	series.Note = optional.TrimText(series.Note)
+	err := NormalizeRule(&series, calendar.GetToday(s.clock))
+	return series, err
+}
+
+func checkObject(tx *gorm.DB, actor model.Actor, objectID uuid.UUID) error {
+	object, err := database.FindByID[model.Object](tx.Where("NOT archived"), "object", actor.CompanyID, objectID)
+	if err != nil {
+		return err
+	}
+	relation, err := database.FindByID[model.Relation](tx, "relation", actor.CompanyID, object.RelationID)
+	if err == nil && !relation.Active {
+		return apperror.Invalid("objectId", "relation_inactive", "belongs to deactivated relation %s", relation.ID)
+	}
+	return err
+}
+
+func checkEmployee(tx *gorm.DB, actor model.Actor, employeeID uuid.UUID) error {
+	employee, err := database.FindByID[model.User](tx, "employee", actor.CompanyID, employeeID)
+	if err == nil && !employee.Active {
+		return apperror.Invalid("employeeId", "employee_inactive", "must be an active user, got %s", employeeID)
+	}
+	return err
+}
+
+func checkOrders(tx *gorm.DB, actor model.Actor, objectID uuid.UUID, orderIDs []uuid.UUID) error {
+	orders, err := database.FindAll[model.Order](tx.Where("company_id = ? AND id IN ? AND NOT archived", actor.CompanyID, orderIDs))
+	if err != nil {
+		return err
+	}
+	if len(orders) != len(orderIDs) {
+		return apperror.NotFound("order")
+	}
+	for _, order := range orders {
+		if order.ObjectID != objectID {
+			return apperror.Invalid("orderIds", "order_of_other_object", "must belong to object %s, got order %s", objectID, order.ID)
+		}
+	}
+	return nil
+}
