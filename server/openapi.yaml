@@ -168,7 +168,7 @@ paths:
       x-access: admin
       requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/ObjectInput'}}}}
       responses:
-        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Object'}}}}
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/WorkObject'}}}}
         default: {$ref: '#/components/responses/Error'}
   /objects/{objectId}:
     parameters: [{name: objectId, in: path, required: true, schema: {type: string, format: uuid}}]
@@ -178,7 +178,7 @@ paths:
       tags: [relations]
       x-access: admin
       responses:
-        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Object'}}}}
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/WorkObject'}}}}
         default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: updateObject
@@ -187,7 +187,7 @@ paths:
       x-access: admin
       requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/ObjectPatch'}}}}
       responses:
-        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Object'}}}}
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/WorkObject'}}}}
         default: {$ref: '#/components/responses/Error'}
   /orders:
     post:
@@ -421,10 +421,10 @@ components:
     Cursor: {name: cursor, in: query, description: The nextCursor of the previous page., schema: {type: string, maxLength: 4000}}
     Limit: {name: limit, in: query, description: The maximum item count of a page., schema: {type: integer, minimum: 1, maximum: 5000}}
   responses:
-    Error: {description: Error, content: {application/json: {schema: {$ref: '#/components/schemas/Error'}}}}
+    Error: {description: Error, content: {application/json: {schema: {$ref: '#/components/schemas/ErrorResponse'}}}}
   schemas:
     # Common
-    Error:
+    ErrorResponse:
       type: object
       required: [code, message, fields]
       properties:
@@ -630,7 +630,7 @@ components:
         paysOnSite: {type: boolean}
         invoicePerCustomer: {type: boolean}
         leadDays: {type: integer, minimum: 1, maximum: 14, nullable: true}
-    Object:
+    WorkObject:
       type: object
       required: [id, relationId, label, address, notes, orders]
       properties:
@@ -644,7 +644,7 @@ components:
       type: object
       required: [items, nextCursor]
       properties:
-        items: {type: array, items: {$ref: '#/components/schemas/Object'}}
+        items: {type: array, items: {$ref: '#/components/schemas/WorkObject'}}
         nextCursor: {type: string, nullable: true}
     ObjectInput:
       type: object

@@ -54,7 +54,7 @@ func (s *demoSeeder) seedInvoice(ctx context.Context, relationID uuid.UUID, invo
 	switch {
 	case index == 2:
 		_, err = s.Billing.CreditInvoice(ctx, s.actor, invoice.ID, false)
-	case index%60 == 3, isRecent && index%3 == 1:
+	case index%5 == 3, isRecent && index%3 == 1:
 		// These stay unpaid.
 	default:
 		_, err = s.Billing.CreatePayment(ctx, s.actor, contract.PaymentInput{

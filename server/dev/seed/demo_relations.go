@@ -12,8 +12,10 @@ import (
 )
 
 const (
-	householdCount   = 300
-	historyWeekCount = 10
+	householdCount = 300
+	// Each finished visit costs an invoice and its PDF, so only businesses have a long history.
+	businessHistoryWeekCount  = 10
+	householdHistoryWeekCount = 2
 )
 
 var (
@@ -113,6 +115,10 @@ func (s *demoSeeder) seedCustomer(ctx context.Context, customer demoCustomer, in
 	})
 	if err != nil {
 		return err
+	}
+	historyWeekCount := businessHistoryWeekCount
+	if customer.isHousehold {
+		historyWeekCount = householdHistoryWeekCount
 	}
 	_, err = s.Planning.CreateSeries(ctx, s.actor, contract.SeriesInput{
 		ObjectID: object.ID, OrderIds: []uuid.UUID{order.ID}, EmployeeID: s.employeeIDs[index%len(s.employeeIDs)],

@@ -106,10 +106,10 @@ func (r Response) RequireSuccess() Response {
 }
 
 // RequireError fails the test unless the response is an error with status and code.
-func (r Response) RequireError(status int, code string) contract.Error {
+func (r Response) RequireError(status int, code string) contract.ErrorResponse {
 	r.t.Helper()
 	require.Equal(r.t, status, r.Status, "body: %s", r.Body)
-	var apiError contract.Error
+	var apiError contract.ErrorResponse
 	require.NoError(r.t, json.Unmarshal(r.Body, &apiError))
 	require.Equal(r.t, code, apiError.Code, "body: %s", r.Body)
 	return apiError

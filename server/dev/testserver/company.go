@@ -23,7 +23,7 @@ type Company struct {
 // Customer is a relation with one object and one order.
 type Customer struct {
 	Relation contract.Relation
-	Object   contract.Object
+	Object   contract.WorkObject
 	Order    contract.Order
 }
 
@@ -55,7 +55,7 @@ func (c Company) CreateOrder(objectID uuid.UUID, overrides JSON) contract.Order 
 // CreateCustomer creates a relation, an object at its address and an order.
 func (c Company) CreateCustomer(relationOverrides, orderOverrides JSON) Customer {
 	relation := c.CreateRelation(relationOverrides)
-	object := Decode[contract.Object](c.Admin.Post("/objects", JSON{"relationId": relation.ID, "label": "Woning"}))
+	object := Decode[contract.WorkObject](c.Admin.Post("/objects", JSON{"relationId": relation.ID, "label": "Woning"}))
 	return Customer{Relation: relation, Object: object, Order: c.CreateOrder(object.ID, orderOverrides)}
 }
 

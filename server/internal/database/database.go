@@ -87,9 +87,24 @@ func (d *Database) WithContext(ctx context.Context) *gorm.DB {
 // RunInTransaction commits when run returns nil. The context passed to run carries the
 // transaction, so the services that run calls join it; a nested call uses a savepoint.
 func (d *Database) RunInTransaction(ctx context.Context, run func(ctx context.Context, tx *gorm.DB) error) error {
-	return d.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	if tx, isNested := ctx.Value(transactionKey{}).(*gorm.DB); isNested {
+		return runInSavepoint(tx, func() error { return run(ctx, tx) })
+	}
+	return d.orm.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		return run(context.WithValue(ctx, transactionKey{}, tx), tx)
 	})
+}
+
+// runInSavepoint releases its savepoint. GORM's nested transactions do not, which slows every
+// later statement of a long transaction.
+func runInSavepoint(tx *gorm.DB, run func() error) error {
+	if err := tx.Exec("SAVEPOINT nested").Error; err != nil {
+		return err
+	}
+	if err := run(); err != nil {
+		return errors.Join(err, tx.Exec("ROLLBACK TO nested").Error, tx.Exec("RELEASE nested").Error)
+	}
+	return tx.Exec("RELEASE nested").Error
 }
 
 // IsNotFound reports whether a Take found no row.

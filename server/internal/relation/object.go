@@ -14,32 +14,32 @@ import (
 )
 
 // GetObject returns one object with its orders.
-func (s *Service) GetObject(ctx context.Context, actor model.Actor, id uuid.UUID) (contract.Object, error) {
-	return database.FindOne[contract.Object](s.selectObjects(ctx, actor).Where("id = ?", id), "object")
+func (s *Service) GetObject(ctx context.Context, actor model.Actor, id uuid.UUID) (contract.WorkObject, error) {
+	return database.FindOne[contract.WorkObject](s.selectObjects(ctx, actor).Where("id = ?", id), "object")
 }
 
 // ListObjects returns a relation's objects with their orders, oldest first.
 func (s *Service) ListObjects(ctx context.Context, actor model.Actor, relationID uuid.UUID) (contract.ObjectList, error) {
-	objects, err := database.FindAll[contract.Object](s.selectObjects(ctx, actor).
+	objects, err := database.FindAll[contract.WorkObject](s.selectObjects(ctx, actor).
 		Where("relation_id = ? AND NOT archived", relationID).Order("id"))
 	return contract.ObjectList{Items: objects}, err
 }
 
 // CreateObject stores an object.
-func (s *Service) CreateObject(ctx context.Context, actor model.Actor, input contract.ObjectInput) (contract.Object, error) {
+func (s *Service) CreateObject(ctx context.Context, actor model.Actor, input contract.ObjectInput) (contract.WorkObject, error) {
 	object := model.Object{ID: database.NewID(), CompanyID: actor.CompanyID}
 	tx := s.db.WithContext(ctx)
 	if err := mergeObject(tx, &object, input); err != nil {
-		return contract.Object{}, err
+		return contract.WorkObject{}, err
 	}
 	if err := tx.Create(&object).Error; err != nil {
-		return contract.Object{}, err
+		return contract.WorkObject{}, err
 	}
 	return s.GetObject(ctx, actor, object.ID)
 }
 
 // UpdateObject applies patch to an object.
-func (s *Service) UpdateObject(ctx context.Context, actor model.Actor, id uuid.UUID, patch contract.ObjectPatch) (contract.Object, error) {
+func (s *Service) UpdateObject(ctx context.Context, actor model.Actor, id uuid.UUID, patch contract.ObjectPatch) (contract.WorkObject, error) {
 	err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
 		object, err := database.FindByID[model.Object](tx.Clauses(database.ForUpdate), "object", actor.CompanyID, id)
 		if err != nil {
@@ -51,7 +51,7 @@ func (s *Service) UpdateObject(ctx context.Context, actor model.Actor, id uuid.U
 		return database.UpdateAll(tx, &object)
 	})
 	if err != nil {
-		return contract.Object{}, err
+		return contract.WorkObject{}, err
 	}
 	return s.GetObject(ctx, actor, id)
 }

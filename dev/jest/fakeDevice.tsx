@@ -1,0 +1,28 @@
+import { TextInput, View } from 'react-native';
+import type { DeviceServices, Tokens } from '../../src/services/device';
+
+export function createFakeDevice(): DeviceServices {
+  let storedTokens: Tokens | null = null;
+  return {
+    tokenStorage: {
+      loadTokens: async () => storedTokens,
+      async saveTokens(tokens) {
+        storedTokens = tokens;
+      },
+      async clearTokens() {
+        storedTokens = null;
+      },
+    },
+    files: {
+      saveFile: async (name, content) => ({ uri: `file:///${name}`, name, mimeType: content.type }),
+      shareFile: jest.fn(async () => {}),
+      pickFile: jest.fn(async () => null),
+    },
+    crashReporter: { recordError: jest.fn(), setUserId: jest.fn() },
+    PdfView: ({ label }) => <View aria-label={label} />,
+    DatePicker: ({ value, onChange }) => (
+      <TextInput testID="date-picker" value={value} onChangeText={onChange} />
+    ),
+    getPreferredLanguages: () => ['en'],
+  };
+}

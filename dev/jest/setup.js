@@ -1,0 +1,23 @@
+require('@shopify/flash-list/jestSetup');
+const { configure } = require('@testing-library/react-native');
+
+configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Fake timers fix the date and drop pending timers, such as cache expiry, when a test ends.
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T09:00:00Z'), advanceTimers: true });
+  await require('@react-native-async-storage/async-storage').default.clear();
+});
+
+afterEach(() => jest.clearAllTimers());

@@ -1,0 +1,12 @@
+import type { Routes } from '../routing';
+import { accountRoutes } from './account';
+import { assignmentRoutes } from './assignments';
+import { invoiceRoutes } from './invoices';
+import { relationRoutes } from './relations';
+
+export const routes: Routes = {
+  ...accountRoutes,
+  ...assignmentRoutes,
+  ...invoiceRoutes,
+  ...relationRoutes,
+};

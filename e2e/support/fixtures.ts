@@ -1,0 +1,51 @@
+import { test as base, expect } from '@playwright/test';
+import { chooseLanguage, i18n } from '../../src/i18n';
+import { AppPage } from './AppPage';
+import { setServerClock } from './devServer';
+import { TestCompany } from './TestCompany';
+
+/** A Friday. */
+export const TODAY = '2027-01-08';
+
+interface Fixtures {
+  /** The instant at which the server and the browser start; null is the real time. */
+  now: string | null;
+  app: AppPage;
+  company: TestCompany;
+}
+
+export const test = base.extend<Fixtures & { setClocks: void }>({
+  now: [`${TODAY}T09:00:00Z`, { option: true }],
+
+  setClocks: [
+    async ({ context, now }, use) => {
+      await setServerClock(now);
+      if (now) {
+        await context.clock.setSystemTime(now);
+      }
+      await use();
+    },
+    { auto: true },
+  ],
+
+  app: async ({ page, locale }, use) => {
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.message));
+    page.on('console', message => {
+      // Chromium itself logs each refused or interrupted request, which tests cause on purpose.
+      if (
+        message.type() === 'error' &&
+        !/^(Failed to load resource|WebSocket connection to)/.test(message.text())
+      ) {
+        errors.push(message.text());
+      }
+    });
+    await use(new AppPage(page, i18n.getFixedT(chooseLanguage([String(locale).slice(0, 2)]))));
+    expect(errors, 'console errors').toEqual([]);
+  },
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  company: async ({}, use) => use(await TestCompany.create()),
+});
+
+export { expect };

@@ -1,0 +1,68 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import type { Route } from '@playwright/test';
+import type { AppPage } from './AppPage';
+import { ROOT_DIRECTORY } from './environment';
+import { expect, test as base } from './fixtures';
+
+export const DEMO_OWNER = { email: 'marit@glashelder.example', password: 'zeemplan-dev' };
+export const DEMO_CLEANER = { email: 'daan@glashelder.example', password: 'zeemplan-dev' };
+
+const ANIMATION_MS = 400;
+
+/** The demo company is seeded around the real date. */
+export const test = base.extend({ now: null });
+
+async function saveScreenshot({ page }: AppPage, name: string): Promise<void> {
+  await page.waitForTimeout(ANIMATION_MS);
+  await page.screenshot({
+    path: path.join(ROOT_DIRECTORY, 'screenshots', test.info().project.name, `${name}.png`),
+  });
+  const { violations } = await new AxeBuilder({ page }).exclude('iframe').setLegacyMode().analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+  expect.soft(findings, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Waits for the data, saves screenshots/<project>/<name>.png and checks its accessibility. */
+export async function captureScreen(app: AppPage, name: string): Promise<void> {
+  await app.page.waitForTimeout(ANIMATION_MS);
+  await expect(app.page.getByRole('progressbar', { name: app.t('common.loading') })).toHaveCount(0);
+  await saveScreenshot(app, name);
+}
+
+/**
+ * Captures the loading, error, loaded and offline states of the screen that openScreen reaches.
+ * apiPath matches the path of the request that fills it, which must not have been loaded before.
+ */
+export async function captureStates(
+  app: AppPage,
+  name: string,
+  apiPath: RegExp,
+  openScreen: () => Promise<void>,
+): Promise<void> {
+  const { page, t } = app;
+  const heldRoutes: Route[] = [];
+  const matchesUrl = (url: URL) => apiPath.test(url.pathname);
+  await page.route(matchesUrl, route => heldRoutes.push(route));
+  await openScreen();
+  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+  await saveScreenshot(app, `${name}-loading`);
+
+  await Promise.all(
+    heldRoutes.map(route =>
+      route.fulfill({ status: 500, json: { code: 'internal_error', message: '', fields: [] } }),
+    ),
+  );
+  await page.unroute(matchesUrl);
+  await app.getControl('button', t('common.retry')).waitFor();
+  await saveScreenshot(app, `${name}-error`);
+
+  await app.pressButton(t('common.retry'));
+  await captureScreen(app, name);
+
+  await page.context().setOffline(true);
+  await saveScreenshot(app, `${name}-offline`);
+  await page.context().setOffline(false);
+}

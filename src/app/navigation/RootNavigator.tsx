@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { AssignmentEditorScreen } from '../../features/assignments';
+import { SignInScreen } from '../../features/auth';
+import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
+import {
+  ObjectEditorScreen,
+  OrderEditorScreen,
+  RelationEditorScreen,
+} from '../../features/relations';
+import { useProfile } from '../../services/session';
+import type { RootStackParamList } from '../../shared/navigation/routes';
+import { colors } from '../../theme';
+import { useSessionEffects } from '../useSessionEffects';
+import { AdminTabs } from './AdminTabs';
+import { EmployeeTabs } from './EmployeeTabs';
+import { RelationTabs } from './RelationTabs';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page },
+};
+
+export function RootNavigator(): ReactElement {
+  useSessionEffects();
+  const role = useProfile()?.role;
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ formatter: () => 'Zeemplan' }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {role === undefined && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {role === 'employee' && <Stack.Screen name="EmployeeHome" component={EmployeeTabs} />}
+        {role === 'admin' && (
+          <Stack.Group>
+            <Stack.Screen name="AdminHome" component={AdminTabs} />
+            {/* Planning */}
+            <Stack.Screen name="AssignmentEditor" component={AssignmentEditorScreen} />
+            {/* Relations */}
+            <Stack.Screen name="RelationDetail" component={RelationTabs} />
+            <Stack.Screen name="RelationEditor" component={RelationEditorScreen} />
+            <Stack.Screen name="ObjectEditor" component={ObjectEditorScreen} />
+            <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
+            {/* Invoices */}
+            <Stack.Screen name="InvoiceBuilder" component={InvoiceBuilderScreen} />
+            <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,27 @@
+import { useEffect, useLayoutEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { chooseLanguage, i18n } from '../i18n';
+import { useGetProfileQuery } from '../services/api';
+import { useDevice } from '../services/device';
+import { profileLoaded, selectLanguage, useProfile } from '../services/session';
+
+/** Keeps the language, the stored profile and the crash reporter in step with the session. */
+export function useSessionEffects(): void {
+  const dispatch = useDispatch();
+  const device = useDevice();
+  const userId = useProfile()?.id ?? null;
+  const language = useSelector(selectLanguage) ?? chooseLanguage(device.getPreferredLanguages());
+  const { currentData: loadedProfile } = useGetProfileQuery(undefined, { skip: userId === null });
+
+  useLayoutEffect(() => {
+    i18n.changeLanguage(language);
+  }, [language]);
+
+  useEffect(() => device.crashReporter.setUserId(userId), [device, userId]);
+
+  useEffect(() => {
+    if (loadedProfile?.id === userId) {
+      dispatch(profileLoaded(loadedProfile));
+    }
+  }, [dispatch, loadedProfile, userId]);
+}

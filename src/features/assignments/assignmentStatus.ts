@@ -1,0 +1,10 @@
+import type { Assignment } from '../../services/api';
+
+export function isUnfinished({ status }: Pick<Assignment, 'status'>): boolean {
+  return status === 'planned' || status === 'announced';
+}
+
+/** A skipped assignment is neither finished nor unfinished. */
+export function isFinished({ status }: Pick<Assignment, 'status'>): boolean {
+  return status === 'done' || status === 'invoiced';
+}

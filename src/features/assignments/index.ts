@@ -1,0 +1,3 @@
+export { isFinished, isUnfinished } from './assignmentStatus';
+export { AssignmentRow } from './components/AssignmentRow';
+export { AssignmentEditorScreen } from './screens/AssignmentEditorScreen';

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import {
+  AppText,
+  Banner,
+  Button,
+  Column,
+  FocusedStatusBar,
+  LanguageSegments,
+  Logo,
+  Screen,
+} from '../../../shared/components';
+import { describeFailure, FormTextField } from '../../../shared/forms';
+import { colors, sizes, spacing } from '../../../theme';
+import { useSignInForm } from '../hooks/useSignInForm';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { control, submit, setFocus, isSaving, failure } = useSignInForm();
+  const canRetry = failure !== null && failure.kind !== 'refused';
+
+  return (
+    <Screen>
+      <FocusedStatusBar />
+      <SafeAreaView style={styles.page}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Column gap="lg" style={styles.form}>
+            <Column align="center" gap="xs">
+              <Logo />
+              <AppText role="heading" variant="display" style={styles.name}>
+                Zeemplan
+              </AppText>
+              <AppText color="textSecondary">{t('auth.subtitle')}</AppText>
+            </Column>
+            <FormTextField
+              control={control}
+              name="email"
+              kind="email"
+              label={t('auth.email')}
+              autoComplete="username"
+              enterKeyHint="next"
+              onSubmitEditing={() => setFocus('password')}
+            />
+            <FormTextField
+              control={control}
+              name="password"
+              kind="password"
+              label={t('auth.password')}
+              autoComplete="current-password"
+              enterKeyHint="done"
+              onSubmitEditing={submit}
+            />
+            {failure && (
+              <Banner tone="danger" icon="alert-circle-outline" text={describeFailure(failure)} />
+            )}
+            <Button
+              label={t(canRetry ? 'common.retry' : 'auth.signIn')}
+              isLoading={isSaving}
+              onPress={submit}
+            />
+            <Column style={styles.languages}>
+              <LanguageSegments />
+            </Column>
+          </Column>
+        </ScrollView>
+      </SafeAreaView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.card },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  form: { width: '100%', maxWidth: sizes.dialogMaxWidth },
+  name: { marginTop: spacing.sm },
+  languages: { alignSelf: 'center', width: '75%' },
+});

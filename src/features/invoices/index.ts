@@ -1,0 +1,3 @@
+export { InvoiceBuilderScreen } from './screens/InvoiceBuilderScreen';
+export { InvoiceDetailScreen } from './screens/InvoiceDetailScreen';
+export { InvoiceListScreen } from './screens/InvoiceListScreen';

@@ -1,0 +1,1 @@
+export { PlanningScreen } from './screens/PlanningScreen';

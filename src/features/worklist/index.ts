@@ -1,0 +1,1 @@
+export { WorkListScreen } from './screens/WorkListScreen';

@@ -1,0 +1,6 @@
+export const auth = {
+  subtitle: 'Sign in to your account',
+  email: 'E-mail',
+  password: 'Password',
+  signIn: 'Sign in',
+};

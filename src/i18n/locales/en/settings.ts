@@ -1,0 +1,8 @@
+export const settings = {
+  more: 'More',
+  roles: {
+    admin: 'Owner',
+    employee: 'Employee',
+  },
+  signOut: 'Sign out',
+};

@@ -1,0 +1,70 @@
+import type { LocalFile } from '../device';
+import type { ApiClient } from './apiClient';
+import {
+  generatedApi,
+  type InvoiceList,
+  type ListInvoicesApiArg,
+  type ListRelationsApiArg,
+  type RelationList,
+} from './endpoints.gen';
+
+export interface DownloadRequest {
+  path: string;
+  params?: Record<string, string | undefined>;
+  fileName: string;
+}
+
+/** An empty cursor requests the first page. */
+const infiniteQueryOptions = {
+  initialPageParam: '',
+  getNextPageParam: (lastPage: { nextCursor: string | null }) => lastPage.nextCursor,
+};
+
+/** The generated endpoints, plus the paged and file endpoints that the generator cannot express. */
+export const api = generatedApi
+  .enhanceEndpoints({
+    endpoints: { listAssignments: { extraOptions: { loadAllPages: true } } },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listRelationPages: build.infiniteQuery<RelationList, ListRelationsApiArg, string>({
+        infiniteQueryOptions,
+        query: ({ queryArg, pageParam }) => ({
+          url: '/relations',
+          params: { ...queryArg, cursor: pageParam || undefined },
+        }),
+        providesTags: ['relations'],
+      }),
+
+      listInvoicePages: build.infiniteQuery<InvoiceList, ListInvoicesApiArg, string>({
+        infiniteQueryOptions,
+        query: ({ queryArg, pageParam }) => ({
+          url: '/invoices',
+          params: { ...queryArg, cursor: pageParam || undefined },
+        }),
+        providesTags: ['invoices'],
+      }),
+
+      downloadFile: build.query<LocalFile, DownloadRequest>({
+        keepUnusedDataFor: 0,
+        async queryFn({ path, params, fileName }, { extra }, _options, sendRequest) {
+          const result = await sendRequest({
+            url: path,
+            params,
+            responseHandler: response => (response.ok ? response.blob() : response.json()),
+          });
+          const { files } = (extra as ApiClient).environment.device;
+          return result.error
+            ? { error: result.error }
+            : { data: await files.saveFile(fileName, result.data as Blob) };
+        },
+      }),
+    }),
+  });
+
+export const {
+  useDownloadFileQuery,
+  useLazyDownloadFileQuery,
+  useListInvoicePagesInfiniteQuery,
+  useListRelationPagesInfiniteQuery,
+} = api;

@@ -1,0 +1,101 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { fetchBaseQuery, type BaseQueryApi, type FetchArgs } from '@reduxjs/toolkit/query';
+import { REQUEST_TIMEOUT_MS } from '../../config';
+import type { Environment, Tokens } from '../device';
+import { signedOut } from '../session';
+import { convertFetchError, type ApiFailure } from './apiFailure';
+
+export type ApiResult =
+  { data: unknown; error?: undefined } | { data?: undefined; error: ApiFailure };
+
+export interface ApiRequest extends Omit<FetchArgs, 'headers'> {
+  headers?: Record<string, string | undefined>;
+}
+
+const UNAUTHORIZED = 401;
+
+/** Sends requests with the access token, refreshing it when needed. One instance serves a store. */
+export class ApiClient {
+  private readonly fetchQuery: ReturnType<typeof fetchBaseQuery>;
+  private pendingRefresh: Promise<ApiResult> | null = null;
+  private unansweredWrite: { signature: string; idempotencyKey: string } | null = null;
+
+  constructor(readonly environment: Environment) {
+    this.fetchQuery = fetchBaseQuery({ baseUrl: environment.apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  }
+
+  sendRequest(request: ApiRequest, api: BaseQueryApi): Promise<ApiResult> {
+    const needsKey = api.type === 'mutation' && !(request.body instanceof FormData);
+    return needsKey ? this.sendWrite(request, api) : this.sendAuthorized(request, api);
+  }
+
+  /** Repeating a write that got no answer reuses its key, so the server applies it once. */
+  private async sendWrite(request: ApiRequest, api: BaseQueryApi): Promise<ApiResult> {
+    const signature = JSON.stringify(request);
+    const idempotencyKey =
+      this.unansweredWrite?.signature === signature
+        ? this.unansweredWrite.idempotencyKey
+        : nanoid();
+    const headers = { 'Idempotency-Key': idempotencyKey, ...request.headers };
+    const result = await this.sendAuthorized({ ...request, headers }, api);
+    const isAnswered = !result.error || result.error.kind === 'refused';
+    this.unansweredWrite = isAnswered ? null : { signature, idempotencyKey };
+    return result;
+  }
+
+  private async sendAuthorized(request: ApiRequest, api: BaseQueryApi): Promise<ApiResult> {
+    const { tokenStorage } = this.environment.device;
+    const sentTokens = await tokenStorage.loadTokens();
+    const result = await this.sendOnce(request, sentTokens, api);
+    if (result.error?.code !== 'invalid_token') {
+      return result;
+    }
+    // Another request may have refreshed the token while this one was under way.
+    if ((await tokenStorage.loadTokens()) === sentTokens) {
+      this.pendingRefresh ??= this.refreshTokens(sentTokens, api).finally(() => {
+        this.pendingRefresh = null;
+      });
+      const refresh = await this.pendingRefresh;
+      if (refresh.error) {
+        return refresh;
+      }
+    }
+    return this.sendOnce(request, await tokenStorage.loadTokens(), api);
+  }
+
+  /** Signs out only when the server refuses the refresh token, never on a network error. */
+  private async refreshTokens(tokens: Tokens | null, api: BaseQueryApi): Promise<ApiResult> {
+    const request = {
+      url: '/auth/refresh',
+      method: 'POST',
+      body: { refreshToken: tokens?.refreshToken },
+    };
+    // The refresh is shared, so aborting the request that started it must not abort it.
+    const result = await this.sendOnce(request, null, {
+      ...api,
+      signal: new AbortController().signal,
+    });
+    if (!result.error) {
+      await this.environment.device.tokenStorage.saveTokens(result.data as Tokens);
+    } else if (
+      result.error.status === UNAUTHORIZED ||
+      (!tokens && result.error.kind === 'refused')
+    ) {
+      api.dispatch(signedOut());
+    }
+    return result;
+  }
+
+  private async sendOnce(
+    request: ApiRequest,
+    tokens: Tokens | null,
+    api: BaseQueryApi,
+  ): Promise<ApiResult> {
+    const headers = {
+      ...request.headers,
+      Authorization: tokens ? `Bearer ${tokens.accessToken}` : undefined,
+    };
+    const result = await this.fetchQuery({ ...request, headers }, api, {});
+    return result.error ? { error: convertFetchError(result.error) } : { data: result.data };
+  }
+}

@@ -1,0 +1,4 @@
+export * from './api';
+export * from './apiClient';
+export * from './apiFailure';
+export * from './endpoints.gen';

@@ -1,0 +1,69 @@
+import type { ComponentType } from 'react';
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface TokenStorage {
+  loadTokens(): Promise<Tokens | null>;
+  saveTokens(tokens: Tokens): Promise<void>;
+  clearTokens(): Promise<void>;
+}
+
+/** A file in the device's cache. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface PickedFile {
+  name: string;
+  /** Adds the file to a multipart request in the way that this device uploads. */
+  appendTo(formData: FormData, fieldName: string): void;
+}
+
+export interface FileServices {
+  saveFile(name: string, content: Blob): Promise<LocalFile>;
+  /** Offers the file to other apps. Resolves also when the user cancels. */
+  shareFile(file: LocalFile): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickFile(kind: 'spreadsheet' | 'image'): Promise<PickedFile | null>;
+}
+
+export interface PdfViewProps {
+  file: LocalFile;
+  label: string;
+  onError(error: unknown): void;
+}
+
+export interface DatePickerProps {
+  /** YYYY-MM-DD. */
+  value: string;
+  label: string;
+  language: string;
+  onChange(value: string): void;
+}
+
+export interface CrashReporter {
+  recordError(error: Error): void;
+  setUserId(userId: string | null): void;
+}
+
+/** What only a device provides. Each entry point passes its own. */
+export interface DeviceServices {
+  tokenStorage: TokenStorage;
+  files: FileServices;
+  crashReporter: CrashReporter;
+  PdfView: ComponentType<PdfViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Language codes such as "nl", most preferred first. */
+  getPreferredLanguages(): string[];
+}
+
+/** What an entry point hands to the app. Thunks receive it as their extra argument. */
+export interface Environment {
+  device: DeviceServices;
+  apiUrl: string;
+}

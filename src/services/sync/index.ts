@@ -1,0 +1,2 @@
+export * from './cachePersistence';
+export * from './connectivity';

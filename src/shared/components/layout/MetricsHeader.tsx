@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, spacing } from '../../../theme';
+import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Stack';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+export interface Metric {
+  label: string;
+  /** Undefined while loading. */
+  value: string | undefined;
+}
+
+/** The pinned part of the brand header. Its MetricsPanel scrolls away with the content. */
+export function MetricsHeader(props: Omit<ScreenHeaderProps, 'onBrand'>): ReactElement {
+  return <ScreenHeader {...props} onBrand />;
+}
+
+/** The collapsing part of the brand header: the first child of content that has the list padding. */
+export function MetricsPanel({
+  metrics,
+  children,
+}: {
+  metrics: Metric[];
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.panel}>
+      <View style={styles.overscrollFill} />
+      {children}
+      <Row gap="sm" align="stretch">
+        {metrics.map(({ label, value }) => (
+          <View key={label} accessible style={styles.tile}>
+            <AppText variant="heading" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
+              {value ?? '–'}
+            </AppText>
+            <AppText variant="small" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.sm,
+    marginTop: -spacing.md,
+    marginHorizontal: -sizes.gutter,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.brand,
+  },
+  // Closes the gap that iOS opens above the content when it is pulled down.
+  overscrollFill: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: '100%',
+    height: '400%',
+    backgroundColor: colors.brand,
+  },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.onBrandTile,
+  },
+});

@@ -1,0 +1,65 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../../theme';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { QueryPlaceholder, StaleDataBanner, type QueryResult } from './QueryView';
+import { useListPadding } from './Screen';
+
+interface ListQuery extends QueryResult {
+  refetch(): PromiseLike<unknown>;
+  // Present on infinite queries.
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?(): unknown;
+}
+
+interface Props<Item> extends Pick<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
+> {
+  ref?: Ref<FlashListRef<Item>>;
+  query: ListQuery;
+  /** Scrolls with the list, above its rows. */
+  header?: ReactNode;
+  /** Shown when the query has loaded and data is empty. */
+  emptyState: ReactElement;
+}
+
+/** A virtualized list with pull to refresh, paging, and the loading, empty, error and offline states. */
+export function QueryList<Item>({
+  query,
+  header,
+  emptyState,
+  ...listProps
+}: Props<Item>): ReactElement {
+  return (
+    <FlashList
+      {...listProps}
+      {...usePullToRefresh(query.refetch)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={useListPadding()}
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <StaleDataBanner query={query} />
+          <View />
+        </View>
+      }
+      ListEmptyComponent={
+        query.currentData === undefined ? <QueryPlaceholder query={query} /> : emptyState
+      }
+      ListFooterComponent={
+        query.isFetchingNextPage ? <ActivityIndicator aria-hidden color={colors.brand} /> : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The trailing empty View adds the gap below the header only when the header has content.
+  header: { gap: spacing.md },
+});

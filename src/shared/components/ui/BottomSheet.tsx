@@ -1,0 +1,118 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, sizes, spacing } from '../../../theme';
+import { AppText } from './AppText';
+
+interface Props {
+  isVisible: boolean;
+  title: string;
+  subtitle?: string;
+  /** Gives the sheet its full height and leaves scrolling to the children, such as a FlashList. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+  onClose(): void;
+  /** iOS only: runs after the sheet has disappeared. */
+  onDismiss?(): void;
+}
+
+/** iOS shows one modal at a time: render a sheet or dialog that opens from this one inside it. */
+export function BottomSheet({
+  isVisible,
+  title,
+  subtitle,
+  isFullHeight,
+  children,
+  onClose,
+  onDismiss,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + spacing.xxxl }]}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fullHeight,
+            { paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <View style={styles.handle} />
+            <AppText role="heading" variant="heading" align="center">
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="caption" color="textSecondary" align="center">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {isFullHeight ? (
+            <View style={[styles.content, styles.fullHeight]}>{children}</View>
+          ) : (
+            <ScrollView
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  fullHeight: { flex: 1 },
+  header: {
+    alignItems: 'center',
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  handle: {
+    width: sizes.sheetHandle,
+    height: spacing.xs,
+    marginBottom: spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.buttonBorder,
+  },
+  content: { gap: spacing.md, paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
+});

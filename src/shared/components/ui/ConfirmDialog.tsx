@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, spacing } from '../../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Column } from './Stack';
+
+interface Props {
+  isVisible: boolean;
+  title: string;
+  /** States the consequence. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  confirmVariant?: 'danger' | 'primary';
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  confirmVariant = 'danger',
+  onConfirm,
+  onCancel,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onCancel}
+    >
+      <View style={styles.scrim}>
+        <Column gap="lg" padding="xl" style={styles.dialog}>
+          <Column gap="sm">
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            <AppText color="textOnTrack">{message}</AppText>
+          </Column>
+          <Column gap="sm">
+            <Button variant={confirmVariant} label={confirmLabel} onPress={onConfirm} />
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onCancel}
+            />
+          </Column>
+        </Column>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.dialogMaxWidth,
+    borderRadius: radius.dialog,
+    backgroundColor: colors.card,
+  },
+});

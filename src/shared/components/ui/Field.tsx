@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radius, sizes, spacing } from '../../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Touchable } from './Touchable';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Shares a row equally with its siblings. */
+  stretch?: boolean;
+}
+
+/** A label above a control, with its error or hint below. */
+export function Field({
+  label,
+  hint,
+  error,
+  stretch,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="xs" stretch={stretch}>
+      <AppText variant="label">{label}</AppText>
+      {children}
+      {error ? <FieldError text={error} /> : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+export function FieldError({ text }: { text: string }): ReactElement {
+  return (
+    <AppText role="alert" variant="caption" color="danger">
+      {text}
+    </AppText>
+  );
+}
+
+interface PickerFieldProps extends FieldProps {
+  text: string | undefined;
+  placeholder: string;
+  icon: IconName;
+  onPress(): void;
+}
+
+/** A field that looks like an input and opens a picker. */
+export function PickerField({
+  text,
+  placeholder,
+  icon,
+  onPress,
+  ...field
+}: PickerFieldProps): ReactElement {
+  return (
+    <Field {...field}>
+      <Touchable
+        aria-label={`${field.label}: ${text ?? placeholder}`}
+        onPress={onPress}
+        style={[fieldStyles.box, fieldStyles.picker, !!field.error && fieldStyles.invalid]}
+      >
+        <AppText color={text ? 'text' : 'textSecondary'} numberOfLines={1} stretch>
+          {text ?? placeholder}
+        </AppText>
+        <Icon name={icon} />
+      </Touchable>
+    </Field>
+  );
+}
+
+export const fieldStyles = StyleSheet.create({
+  box: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  picker: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
+  invalid: { borderColor: colors.danger },
+});

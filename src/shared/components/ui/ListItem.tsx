@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the item can be pressed. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  onLongPress?(): void;
+}
+
+export function ListItem({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+  onLongPress,
+}: Props): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <Column stretch>
+        <AppText variant="strong" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Column>
+      {trailing ?? (onPress && <Icon name="chevron-right" />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} onLongPress={onLongPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+interface ActionRowProps {
+  icon: IconName;
+  label: string;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** A row that performs an action, such as "Add order". */
+export function ActionRow({
+  icon,
+  label,
+  isDestructive,
+  disabled,
+  onPress,
+}: ActionRowProps): ReactElement {
+  const color = isDestructive ? 'danger' : 'brand';
+  return (
+    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.row}>
+      <Icon name={icon} color={colors[color]} />
+      <AppText variant="action" color={color} stretch>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** A label with its value, for detail screens. */
+export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <AppText color="textSecondary">{label}</AppText>
+      <AppText align="right" stretch selectable>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, FormFooter, Screen, ScreenHeader, ScrollContent, SendButton } from '../components';
+import { describeFailure } from './errorMessages';
+import { LeaveGuard } from './LeaveGuard';
+import type { SubmitState } from './useApiForm';
+
+interface Props {
+  title: string;
+  /** Names the result, such as "Save 3 assignments". */
+  submitLabel: string;
+  form: SubmitState;
+  headerActions?: ReactNode;
+  children: ReactNode;
+}
+
+export function FormScreen({
+  title,
+  submitLabel,
+  form,
+  headerActions,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const canRetry = form.failure !== null && form.failure.kind !== 'refused';
+  const errorText = form.failure
+    ? describeFailure(form.failure)
+    : form.hasFieldErrors && t('errors.codes.validation_failed');
+  return (
+    <Screen>
+      <ScreenHeader title={title} leading="close" actions={headerActions} />
+      <ScrollContent>{children}</ScrollContent>
+      <FormFooter
+        summary={errorText && <Banner tone="danger" icon="alert-circle-outline" text={errorText} />}
+      >
+        <SendButton
+          label={canRetry ? t('common.retry') : submitLabel}
+          isLoading={form.isSaving}
+          onPress={form.submit}
+          stretch
+        />
+      </FormFooter>
+      <LeaveGuard isActive={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}

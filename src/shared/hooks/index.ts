@@ -1,0 +1,4 @@
+export * from './useAction';
+export * from './useDebouncedValue';
+export * from './usePullToRefresh';
+export * from './useToday';
