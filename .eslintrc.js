@@ -1,9 +1,11 @@
 // Each feature may import only these other features, and only through their index.ts.
 const featureDependencies = {
+  accounting: [],
   assignments: ['relations'],
   auth: [],
   imports: [],
   invoices: ['relations'],
+  messages: [],
   planning: ['assignments', 'relations'],
   relations: [],
   settings: [],
@@ -50,6 +52,7 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   ignorePatterns: ['build/', '*.gen.ts'],
+  settings: { 'import/ignore': ['node_modules'] },
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
@@ -70,5 +73,6 @@ module.exports = {
     },
     { files: ['src/services/device/native/**'], rules: { 'no-restricted-imports': 'off' } },
     { files: ['dev/jest/**'], env: { jest: true } },
+    { files: ['**/*.config.js'], env: { node: true } },
   ],
 };

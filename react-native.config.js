@@ -5,7 +5,9 @@ const path = require('node:path');
 const firebase = {
   platforms: {
     ...(!existsSync(path.join(__dirname, 'android/app/google-services.json')) && { android: null }),
-    ...(!existsSync(path.join(__dirname, 'ios/Zeemplan/GoogleService-Info.plist')) && { ios: null }),
+    ...(!existsSync(path.join(__dirname, 'ios/Zeemplan/GoogleService-Info.plist')) && {
+      ios: null,
+    }),
   },
 };
 

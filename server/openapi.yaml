@@ -219,6 +219,8 @@ paths:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Order'}}}}
         default: {$ref: '#/components/responses/Error'}
 
+  # Import and export
+
   # Series
   /series:
     post:
@@ -286,6 +288,12 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Assignment'}}}}
         default: {$ref: '#/components/responses/Error'}
+
+  # Occupancy, rescheduling and absences
+
+  # Work list and live updates
+
+  # Announcements
 
   # Invoices
   /uninvoiced-relations:
@@ -401,6 +409,10 @@ paths:
       responses:
         '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Invoice'}}}}
         default: {$ref: '#/components/responses/Error'}
+
+  # Statistics
+
+  # Accounting and e-invoices
 
   # Payments
   /payments:
@@ -698,6 +710,8 @@ components:
         vatRate: {type: integer, minimum: 0, maximum: 21}
         gAccountPercent: {type: integer, minimum: 1, maximum: 100, nullable: true}
 
+    # Import and export
+
     # Series
     Recurrence: {type: string, enum: [none, day, week, month, weekNumbers]}
     RecurrenceRule:
@@ -804,6 +818,12 @@ components:
         skipReason: {type: string, maxLength: 500, nullable: true}
         completionNote: {type: string, maxLength: 2000, nullable: true}
         status: {type: string, enum: [planned, done, skipped]}
+
+    # Occupancy, rescheduling and absences
+
+    # Work list and live updates
+
+    # Announcements
 
     # Invoices
     InvoiceStatus: {type: string, enum: [draft, sent, paid, overdue, credited]}
@@ -927,6 +947,10 @@ components:
       description: rebill returns the work to done; otherwise it is waived.
       properties:
         rebill: {type: boolean}
+
+    # Statistics
+
+    # Accounting and e-invoices
 
     # Payments
     Payment:

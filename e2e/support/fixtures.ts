@@ -18,17 +18,17 @@ export const test = base.extend<Fixtures & { setClocks: void }>({
   now: [`${TODAY}T09:00:00Z`, { option: true }],
 
   setClocks: [
-    async ({ context, now }, use) => {
+    async ({ context, now }, provide) => {
       await setServerClock(now);
       if (now) {
         await context.clock.setSystemTime(now);
       }
-      await use();
+      await provide();
     },
     { auto: true },
   ],
 
-  app: async ({ page, locale }, use) => {
+  app: async ({ page, locale }, provide) => {
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.message));
     page.on('console', message => {
@@ -40,12 +40,11 @@ export const test = base.extend<Fixtures & { setClocks: void }>({
         errors.push(message.text());
       }
     });
-    await use(new AppPage(page, i18n.getFixedT(chooseLanguage([String(locale).slice(0, 2)]))));
+    await provide(new AppPage(page, i18n.getFixedT(chooseLanguage([String(locale).slice(0, 2)]))));
     expect(errors, 'console errors').toEqual([]);
   },
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  company: async ({}, use) => use(await TestCompany.create()),
+  company: async ({}, provide) => provide(await TestCompany.create()),
 });
 
 export { expect };

@@ -8,7 +8,7 @@ import { expect, test as base } from './fixtures';
 export const DEMO_OWNER = { email: 'marit@glashelder.example', password: 'zeemplan-dev' };
 export const DEMO_CLEANER = { email: 'daan@glashelder.example', password: 'zeemplan-dev' };
 
-const ANIMATION_MS = 400;
+const ANIMATION_MS = 300;
 
 /** The demo company is seeded around the real date. */
 export const test = base.extend({ now: null });

@@ -52,6 +52,8 @@ CREATE TABLE assignments (
     on_site_payment_method text CHECK (on_site_payment_method IN ('cash', 'card')),
     edited_individually    boolean NOT NULL,
     replan_dismissed       boolean NOT NULL,
+    -- The admin's choice at the latest move or delete: false suppresses the message about it.
+    notify_on_change       boolean NOT NULL DEFAULT true,
     -- A single column, so an assignment is on at most one live invoice.
     invoice_id             uuid,
     updated_at             timestamptz NOT NULL,

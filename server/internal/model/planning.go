@@ -58,6 +58,7 @@ type Assignment struct {
 	OnSitePaymentMethod *string
 	EditedIndividually  bool
 	ReplanDismissed     bool
+	NotifyOnChange      bool
 	InvoiceID           *uuid.UUID
 	UpdatedAt           time.Time
 }

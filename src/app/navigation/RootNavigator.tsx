@@ -36,9 +36,13 @@ export function RootNavigator(): ReactElement {
         {role === 'admin' && (
           <Stack.Group>
             <Stack.Screen name="AdminHome" component={AdminTabs} />
-            {/* Planning */}
+            {/* Assignments */}
             <Stack.Screen name="AssignmentEditor" component={AssignmentEditorScreen} />
-            {/* Relations */}
+            {/* Planning */}
+
+            {/* Work list */}
+
+            {/* Relations and import */}
             <Stack.Screen name="RelationDetail" component={RelationTabs} />
             <Stack.Screen name="RelationEditor" component={RelationEditorScreen} />
             <Stack.Screen name="ObjectEditor" component={ObjectEditorScreen} />
@@ -46,6 +50,13 @@ export function RootNavigator(): ReactElement {
             {/* Invoices */}
             <Stack.Screen name="InvoiceBuilder" component={InvoiceBuilderScreen} />
             <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+            {/* Statistics */}
+
+            {/* Accounting */}
+
+            {/* Settings */}
+
+            {/* Messages */}
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -25,18 +25,44 @@ export type RootStackParamList = {
   AdminHome: NavigatorScreenParams<AdminTabParamList> | undefined;
   EmployeeHome: NavigatorScreenParams<EmployeeTabParamList> | undefined;
 
-  // Planning
-  AssignmentEditor: { relationId?: string; objectId?: string; date?: string };
+  // Assignments
+  AssignmentEditor: { relationId?: string; objectId?: string; date?: string; seriesId?: string };
+  AssignmentDetail: { assignmentId: string };
 
-  // Relations
+  // Planning
+  OverdueList: undefined;
+  ReplanList: undefined;
+  Absences: { employeeId?: string };
+
+  // Work list
+  WorkList: undefined;
+  RefusedWork: undefined;
+
+  // Relations and import
   RelationDetail: { relationId: string };
   RelationEditor: { relationId?: string };
   ObjectEditor: { relationId: string; objectId?: string };
   OrderEditor: { objectId: string; orderId?: string };
+  Import: undefined;
 
   // Invoices
   InvoiceBuilder: { relationId?: string };
   InvoiceDetail: { invoiceId: string };
+
+  // Statistics
+  Statistics: undefined;
+
+  // Accounting
+  Accounting: undefined;
+
+  // Settings
+  CompanySettings: undefined;
+  Employees: undefined;
+  Categories: undefined;
+
+  // Messages
+  MessageSettings: undefined;
+  MessageLog: { relationId?: string; assignmentId?: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: '20%',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,

@@ -87,5 +87,5 @@ export const fieldStyles = StyleSheet.create({
   },
   picker: { gap: spacing.sm, paddingHorizontal: spacing.md },
   focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
 });

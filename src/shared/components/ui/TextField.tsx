@@ -126,7 +126,8 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: sizes.touchTarget,
+    // With the box's border this is one touch target.
+    minHeight: sizes.touchTarget - 2,
     paddingHorizontal: spacing.md,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
