@@ -1,215 +1,251 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'health',
-  'sessions',
-  'users',
-  'company',
-  'categories',
-  'relations',
-  'assignments',
-  'invoices',
-  'invoiceTotals',
+  "health",
+  "sessions",
+  "users",
+  "company",
+  "categories",
+  "relations",
+  "assignments",
+  "invoices",
+  "invoiceTotals",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: build => ({
+    endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/healthz` }),
-        providesTags: ['health'],
+        providesTags: ["health"],
       }),
       login: build.mutation<LoginApiResponse, LoginApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/login`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.loginInput,
         }),
-        invalidatesTags: ['sessions'],
+        invalidatesTags: ["sessions"],
       }),
-      refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
-        query: queryArg => ({
+      refreshSession: build.mutation<
+        RefreshSessionApiResponse,
+        RefreshSessionApiArg
+      >({
+        query: (queryArg) => ({
           url: `/auth/refresh`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.refreshInput,
         }),
-        invalidatesTags: ['sessions'],
+        invalidatesTags: ["sessions"],
       }),
       logout: build.mutation<LogoutApiResponse, LogoutApiArg>({
-        query: () => ({ url: `/auth/logout`, method: 'POST' }),
-        invalidatesTags: ['sessions'],
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["sessions"],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['users', 'company'],
+        providesTags: ["users", "company"],
       }),
       getCompany: build.query<GetCompanyApiResponse, GetCompanyApiArg>({
         query: () => ({ url: `/company` }),
-        providesTags: ['company'],
+        providesTags: ["company"],
       }),
-      updateCompany: build.mutation<UpdateCompanyApiResponse, UpdateCompanyApiArg>({
-        query: queryArg => ({
+      updateCompany: build.mutation<
+        UpdateCompanyApiResponse,
+        UpdateCompanyApiArg
+      >({
+        query: (queryArg) => ({
           url: `/company`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.companyPatch,
         }),
-        invalidatesTags: ['company'],
+        invalidatesTags: ["company"],
       }),
       listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
         query: () => ({ url: `/users` }),
-        providesTags: ['users'],
+        providesTags: ["users"],
       }),
-      listCategories: build.query<ListCategoriesApiResponse, ListCategoriesApiArg>({
+      listCategories: build.query<
+        ListCategoriesApiResponse,
+        ListCategoriesApiArg
+      >({
         query: () => ({ url: `/categories` }),
-        providesTags: ['categories'],
+        providesTags: ["categories"],
       }),
-      listRelations: build.query<ListRelationsApiResponse, ListRelationsApiArg>({
-        query: queryArg => ({
+      listRelations: build.query<ListRelationsApiResponse, ListRelationsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/relations`,
+            params: {
+              search: queryArg.search,
+              kind: queryArg.kind,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["relations"],
+        },
+      ),
+      createRelation: build.mutation<
+        CreateRelationApiResponse,
+        CreateRelationApiArg
+      >({
+        query: (queryArg) => ({
           url: `/relations`,
-          params: {
-            search: queryArg.search,
-            kind: queryArg.kind,
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['relations'],
-      }),
-      createRelation: build.mutation<CreateRelationApiResponse, CreateRelationApiArg>({
-        query: queryArg => ({
-          url: `/relations`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.relationInput,
         }),
-        invalidatesTags: ['relations'],
+        invalidatesTags: ["relations"],
       }),
       getRelation: build.query<GetRelationApiResponse, GetRelationApiArg>({
-        query: queryArg => ({ url: `/relations/${queryArg.relationId}` }),
-        providesTags: ['relations'],
+        query: (queryArg) => ({ url: `/relations/${queryArg.relationId}` }),
+        providesTags: ["relations"],
       }),
-      updateRelation: build.mutation<UpdateRelationApiResponse, UpdateRelationApiArg>({
-        query: queryArg => ({
+      updateRelation: build.mutation<
+        UpdateRelationApiResponse,
+        UpdateRelationApiArg
+      >({
+        query: (queryArg) => ({
           url: `/relations/${queryArg.relationId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.relationPatch,
         }),
-        invalidatesTags: ['relations', 'assignments', 'invoices'],
+        invalidatesTags: ["relations", "assignments", "invoices"],
       }),
       listObjects: build.query<ListObjectsApiResponse, ListObjectsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/objects`,
           params: {
             relationId: queryArg.relationId,
           },
         }),
-        providesTags: ['relations'],
+        providesTags: ["relations"],
       }),
-      createObject: build.mutation<CreateObjectApiResponse, CreateObjectApiArg>({
-        query: queryArg => ({
-          url: `/objects`,
-          method: 'POST',
-          body: queryArg.objectInput,
-        }),
-        invalidatesTags: ['relations'],
-      }),
+      createObject: build.mutation<CreateObjectApiResponse, CreateObjectApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/objects`,
+            method: "POST",
+            body: queryArg.objectInput,
+          }),
+          invalidatesTags: ["relations"],
+        },
+      ),
       getObject: build.query<GetObjectApiResponse, GetObjectApiArg>({
-        query: queryArg => ({ url: `/objects/${queryArg.objectId}` }),
-        providesTags: ['relations'],
+        query: (queryArg) => ({ url: `/objects/${queryArg.objectId}` }),
+        providesTags: ["relations"],
       }),
-      updateObject: build.mutation<UpdateObjectApiResponse, UpdateObjectApiArg>({
-        query: queryArg => ({
-          url: `/objects/${queryArg.objectId}`,
-          method: 'PATCH',
-          body: queryArg.objectPatch,
-        }),
-        invalidatesTags: ['relations', 'assignments'],
-      }),
+      updateObject: build.mutation<UpdateObjectApiResponse, UpdateObjectApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/objects/${queryArg.objectId}`,
+            method: "PATCH",
+            body: queryArg.objectPatch,
+          }),
+          invalidatesTags: ["relations", "assignments"],
+        },
+      ),
       createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/orders`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.orderInput,
         }),
-        invalidatesTags: ['relations'],
+        invalidatesTags: ["relations"],
       }),
       getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-        query: queryArg => ({ url: `/orders/${queryArg.orderId}` }),
-        providesTags: ['relations'],
+        query: (queryArg) => ({ url: `/orders/${queryArg.orderId}` }),
+        providesTags: ["relations"],
       }),
       updateOrder: build.mutation<UpdateOrderApiResponse, UpdateOrderApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/orders/${queryArg.orderId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.orderPatch,
         }),
-        invalidatesTags: ['relations', 'assignments'],
+        invalidatesTags: ["relations", "assignments"],
       }),
-      createSeries: build.mutation<CreateSeriesApiResponse, CreateSeriesApiArg>({
-        query: queryArg => ({
-          url: `/series`,
-          method: 'POST',
-          body: queryArg.seriesInput,
-        }),
-        invalidatesTags: ['assignments', 'relations'],
-      }),
-      previewSeries: build.query<PreviewSeriesApiResponse, PreviewSeriesApiArg>({
-        query: queryArg => ({
-          url: `/series/preview`,
-          method: 'POST',
-          body: queryArg.recurrenceRule,
-        }),
-        providesTags: ['assignments'],
-      }),
+      createSeries: build.mutation<CreateSeriesApiResponse, CreateSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series`,
+            method: "POST",
+            body: queryArg.seriesInput,
+          }),
+          invalidatesTags: ["assignments", "relations"],
+        },
+      ),
+      previewSeries: build.query<PreviewSeriesApiResponse, PreviewSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series/preview`,
+            method: "POST",
+            body: queryArg.recurrenceRule,
+          }),
+          providesTags: ["assignments"],
+        },
+      ),
       getSeries: build.query<GetSeriesApiResponse, GetSeriesApiArg>({
-        query: queryArg => ({ url: `/series/${queryArg.seriesId}` }),
-        providesTags: ['assignments'],
+        query: (queryArg) => ({ url: `/series/${queryArg.seriesId}` }),
+        providesTags: ["assignments"],
       }),
-      listAssignments: build.query<ListAssignmentsApiResponse, ListAssignmentsApiArg>({
-        query: queryArg => ({
+      listAssignments: build.query<
+        ListAssignmentsApiResponse,
+        ListAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/assignments`,
           params: {
-            from: queryArg['from'],
+            from: queryArg["from"],
             to: queryArg.to,
             employeeId: queryArg.employeeId,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['assignments'],
+        providesTags: ["assignments"],
       }),
-      getAssignment: build.query<GetAssignmentApiResponse, GetAssignmentApiArg>({
-        query: queryArg => ({
+      getAssignment: build.query<GetAssignmentApiResponse, GetAssignmentApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/assignments/${queryArg.assignmentId}`,
+          }),
+          providesTags: ["assignments"],
+        },
+      ),
+      updateAssignment: build.mutation<
+        UpdateAssignmentApiResponse,
+        UpdateAssignmentApiArg
+      >({
+        query: (queryArg) => ({
           url: `/assignments/${queryArg.assignmentId}`,
-        }),
-        providesTags: ['assignments'],
-      }),
-      updateAssignment: build.mutation<UpdateAssignmentApiResponse, UpdateAssignmentApiArg>({
-        query: queryArg => ({
-          url: `/assignments/${queryArg.assignmentId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.assignmentPatch,
         }),
-        invalidatesTags: ['assignments', 'relations', 'invoices'],
+        invalidatesTags: ["assignments", "relations", "invoices"],
       }),
       listUninvoicedRelations: build.query<
         ListUninvoicedRelationsApiResponse,
         ListUninvoicedRelationsApiArg
       >({
         query: () => ({ url: `/uninvoiced-relations` }),
-        providesTags: ['invoices'],
+        providesTags: ["invoices"],
       }),
-      listUninvoicedWork: build.query<ListUninvoicedWorkApiResponse, ListUninvoicedWorkApiArg>({
-        query: queryArg => ({
+      listUninvoicedWork: build.query<
+        ListUninvoicedWorkApiResponse,
+        ListUninvoicedWorkApiArg
+      >({
+        query: (queryArg) => ({
           url: `/uninvoiced-work`,
           params: {
             relationId: queryArg.relationId,
           },
         }),
-        providesTags: ['invoices'],
+        providesTags: ["invoices"],
       }),
       listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/invoices`,
           params: {
             status: queryArg.status,
@@ -218,65 +254,82 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['invoices'],
+        providesTags: ["invoices"],
       }),
-      createInvoice: build.mutation<CreateInvoiceApiResponse, CreateInvoiceApiArg>({
-        query: queryArg => ({
+      createInvoice: build.mutation<
+        CreateInvoiceApiResponse,
+        CreateInvoiceApiArg
+      >({
+        query: (queryArg) => ({
           url: `/invoices`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.invoiceInput,
         }),
-        invalidatesTags: ['invoices', 'assignments', 'relations'],
+        invalidatesTags: ["invoices", "assignments", "relations"],
       }),
-      previewInvoice: build.query<PreviewInvoiceApiResponse, PreviewInvoiceApiArg>({
-        query: queryArg => ({
+      previewInvoice: build.query<
+        PreviewInvoiceApiResponse,
+        PreviewInvoiceApiArg
+      >({
+        query: (queryArg) => ({
           url: `/invoices/preview`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.invoiceInput,
         }),
-        providesTags: ['invoiceTotals'],
+        providesTags: ["invoiceTotals"],
       }),
       getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
-        query: queryArg => ({ url: `/invoices/${queryArg.invoiceId}` }),
-        providesTags: ['invoices'],
+        query: (queryArg) => ({ url: `/invoices/${queryArg.invoiceId}` }),
+        providesTags: ["invoices"],
       }),
-      deleteInvoice: build.mutation<DeleteInvoiceApiResponse, DeleteInvoiceApiArg>({
-        query: queryArg => ({
+      deleteInvoice: build.mutation<
+        DeleteInvoiceApiResponse,
+        DeleteInvoiceApiArg
+      >({
+        query: (queryArg) => ({
           url: `/invoices/${queryArg.invoiceId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['invoices', 'assignments', 'relations'],
+        invalidatesTags: ["invoices", "assignments", "relations"],
       }),
-      issueInvoice: build.mutation<IssueInvoiceApiResponse, IssueInvoiceApiArg>({
-        query: queryArg => ({
-          url: `/invoices/${queryArg.invoiceId}/issue`,
-          method: 'POST',
-        }),
-        invalidatesTags: ['invoices', 'relations', 'company'],
-      }),
+      issueInvoice: build.mutation<IssueInvoiceApiResponse, IssueInvoiceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invoices/${queryArg.invoiceId}/issue`,
+            method: "POST",
+          }),
+          invalidatesTags: ["invoices", "relations", "company"],
+        },
+      ),
       sendInvoice: build.mutation<SendInvoiceApiResponse, SendInvoiceApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/invoices/${queryArg.invoiceId}/send`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.sendInvoiceInput,
         }),
-        invalidatesTags: ['invoices', 'relations', 'company'],
+        invalidatesTags: ["invoices", "relations", "company"],
       }),
-      creditInvoice: build.mutation<CreditInvoiceApiResponse, CreditInvoiceApiArg>({
-        query: queryArg => ({
+      creditInvoice: build.mutation<
+        CreditInvoiceApiResponse,
+        CreditInvoiceApiArg
+      >({
+        query: (queryArg) => ({
           url: `/invoices/${queryArg.invoiceId}/credit`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.creditInvoiceInput,
         }),
-        invalidatesTags: ['invoices', 'assignments', 'relations', 'company'],
+        invalidatesTags: ["invoices", "assignments", "relations", "company"],
       }),
-      createPayment: build.mutation<CreatePaymentApiResponse, CreatePaymentApiArg>({
-        query: queryArg => ({
+      createPayment: build.mutation<
+        CreatePaymentApiResponse,
+        CreatePaymentApiArg
+      >({
+        query: (queryArg) => ({
           url: `/payments`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.paymentInput,
         }),
-        invalidatesTags: ['invoices', 'relations'],
+        invalidatesTags: ["invoices", "relations"],
       }),
     }),
     overrideExisting: false,
@@ -389,9 +442,11 @@ export type UpdateAssignmentApiArg = {
   assignmentId: string;
   assignmentPatch: AssignmentPatch;
 };
-export type ListUninvoicedRelationsApiResponse = /** status 200 OK */ UninvoicedRelationList;
+export type ListUninvoicedRelationsApiResponse =
+  /** status 200 OK */ UninvoicedRelationList;
 export type ListUninvoicedRelationsApiArg = void;
-export type ListUninvoicedWorkApiResponse = /** status 200 OK */ UninvoicedWorkList;
+export type ListUninvoicedWorkApiResponse =
+  /** status 200 OK */ UninvoicedWorkList;
 export type ListUninvoicedWorkApiArg = {
   relationId: string;
 };
@@ -461,9 +516,9 @@ export type LoginInput = {
 export type RefreshInput = {
   refreshToken: string;
 };
-export type Role = 'admin' | 'employee';
-export type Language = 'nl' | 'en';
-export type Country = 'NL' | 'BE';
+export type Role = "admin" | "employee";
+export type Language = "nl" | "en";
+export type Country = "NL" | "BE";
 export type Profile = {
   id: string;
   companyId: string;
@@ -474,7 +529,7 @@ export type Profile = {
   companyName: string;
   country: Country;
 };
-export type InvoiceLayout = 'windowCleaning' | 'cleaningCompany';
+export type InvoiceLayout = "windowCleaning" | "cleaningCompany";
 export type Company = {
   id: string;
   name: string;
@@ -536,7 +591,7 @@ export type CategoryList = {
   items: Category[];
   nextCursor: string | null;
 };
-export type RelationKind = 'client' | 'customer';
+export type RelationKind = "client" | "customer";
 export type Relation = {
   id: string;
   kind: RelationKind;
@@ -602,7 +657,7 @@ export type RelationPatch = {
   invoicePerCustomer?: boolean;
   leadDays?: number | null;
 };
-export type VatMode = 'normal' | 'reverseCharge' | 'gAccount';
+export type VatMode = "normal" | "reverseCharge" | "gAccount";
 export type Order = {
   id: string;
   objectId: string;
@@ -656,7 +711,7 @@ export type OrderPatch = {
   vatRate?: number;
   gAccountPercent?: number | null;
 };
-export type Recurrence = 'none' | 'day' | 'week' | 'month' | 'weekNumbers';
+export type Recurrence = "none" | "day" | "week" | "month" | "weekNumbers";
 export type Series = {
   id: string;
   objectId: string;
@@ -698,7 +753,8 @@ export type RecurrenceRule = {
   weekNumbers?: number[] | null;
   excludedWeekdays?: number[] | null;
 };
-export type AssignmentStatus = 'planned' | 'announced' | 'done' | 'skipped' | 'invoiced';
+export type AssignmentStatus =
+  "planned" | "announced" | "done" | "skipped" | "invoiced";
 export type AssignmentLine = {
   orderId: string;
   description: string;
@@ -739,7 +795,7 @@ export type AssignmentPatch = {
   doneAt?: string;
   skipReason?: string | null;
   completionNote?: string | null;
-  status?: 'planned' | 'done' | 'skipped';
+  status?: "planned" | "done" | "skipped";
 };
 export type UninvoicedRelation = {
   relationId: string;
@@ -765,8 +821,8 @@ export type UninvoicedWorkList = {
   items: UninvoicedWork[];
   nextCursor: string | null;
 };
-export type InvoiceStatus = 'draft' | 'sent' | 'paid' | 'overdue' | 'credited';
-export type DeliveryStatus = 'queued' | 'sent' | 'failed' | 'cancelled';
+export type InvoiceStatus = "draft" | "sent" | "paid" | "overdue" | "credited";
+export type DeliveryStatus = "queued" | "sent" | "failed" | "cancelled";
 export type InvoiceLine = {
   id: string;
   assignmentId: string | null;
