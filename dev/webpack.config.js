@@ -1,58 +1,20 @@
 const path = require('node:path');
-const HtmlWebpackPlugin = require('html-webpack-plugin');
-const { DefinePlugin } = require('webpack');
+const buildDesktopConfig = require('../web/webpack.config');
 
-const rootDirectory = path.resolve(__dirname, '..');
-const APP_PATH = '/app/';
+const desktopConfig = buildDesktopConfig({}, { mode: 'development' });
+const APP_PATH = desktopConfig.output.publicPath;
 
 module.exports = {
-  mode: 'development',
-  context: rootDirectory,
-  entry: './dev/preview/index.tsx',
+  ...desktopConfig,
+  entry: './dev/preview/index.ts',
   output: { publicPath: APP_PATH },
   devtool: 'cheap-source-map',
   cache: {
     type: 'filesystem',
-    cacheDirectory: path.join(rootDirectory, '.cache/webpack'),
+    cacheDirectory: path.join(desktopConfig.context, '.cache/webpack'),
     buildDependencies: { config: [__filename] },
   },
-  stats: 'errors-warnings',
-  // gesture-handler requires these optional peers inside try/catch.
-  ignoreWarnings: [/react-native-(worklets|reanimated)/],
   infrastructureLogging: { level: 'warn' },
-  resolve: {
-    alias: { 'react-native$': 'react-native-web' },
-    // Libraries ship their browser variants as .web files; src has none.
-    extensions: ['.web.js', '.tsx', '.ts', '.js', '.json'],
-  },
-  module: {
-    rules: [
-      { test: /\.m?js$/, resolve: { fullySpecified: false } },
-      {
-        test: /\.[jt]sx?$/,
-        // Only these libraries ship JSX or Flow.
-        exclude: /node_modules[\\/](?!@react-native[\\/]|@react-native-vector-icons|@shopify)/,
-        loader: 'babel-loader',
-        options: {
-          configFile: false,
-          presets: [
-            [
-              'module:@react-native/babel-preset',
-              { disableImportExportTransform: true, enableBabelRuntime: false },
-            ],
-          ],
-        },
-      },
-      { test: /\.(png|svg|ttf)$/, type: 'asset/resource' },
-    ],
-  },
-  plugins: [
-    new HtmlWebpackPlugin({
-      template: './dev/preview/index.html',
-      favicon: './src/assets/logo.svg',
-    }),
-    new DefinePlugin({ __DEV__: true, global: 'globalThis' }),
-  ],
   devServer: {
     host: 'localhost',
     port: process.env.PREVIEW_PORT ?? 3000,

@@ -11,6 +11,9 @@ info:
 
     Any authenticated write accepts an `Idempotency-Key` header. Repeating a key returns the first
     successful response and changes nothing.
+
+    A browser sends `X-Token-Transport: cookie`. The session operations then keep the refresh token
+    in an HttpOnly cookie, and `refreshToken` holds the word `cookie`.
 security:
   - bearerAuth: []
 

@@ -9,9 +9,12 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/http"
 	"os"
 	"os/signal"
 	"syscall"
+
+	"github.com/labstack/echo/v5"
 
 	"zeemplan/server/dev/devapp"
 	"zeemplan/server/dev/devdb"
@@ -63,19 +66,21 @@ func runServer(isTemporary, isSeeded bool) (err error) {
 		}
 	}
 	registerControlRoutes(application)
+	previewURL := "http://localhost:" + cmp.Or(os.Getenv("PREVIEW_PORT"), "3000")
+	application.Router.GET("/app/", func(c *echo.Context) error { return c.Redirect(http.StatusFound, previewURL) })
 	listener, err := net.Listen("tcp", ":"+port)
 	if err != nil {
 		return fmt.Errorf("listen on PORT %s: %w", port, err)
 	}
-	printAddresses(port)
+	printAddresses(port, previewURL)
 	return application.Serve(ctx, listener)
 }
 
-func printAddresses(port string) {
+func printAddresses(port, previewURL string) {
 	fmt.Printf(`API       http://localhost:%[1]s
-Preview   http://localhost:%[2]s
+Preview   %[2]s
 Messages  http://localhost:%[1]s/dev/inbox
 Owner     %[3]s / %[5]s
 Cleaner   %[4]s / %[5]s
-`, port, cmp.Or(os.Getenv("PREVIEW_PORT"), "3000"), seed.DemoAdminEmail, seed.DemoEmployeeEmail, seed.Password)
+`, port, previewURL, seed.DemoAdminEmail, seed.DemoEmployeeEmail, seed.Password)
 }

@@ -44,7 +44,7 @@ func NewRouter(services Services, logger *slog.Logger) *echo.Echo {
 		authorizeRole,
 		newIdempotencyMiddleware(services.Database),
 	)
-	contract.RegisterHandlers(router, contract.NewStrictHandler(handlers{services}, []contract.StrictMiddlewareFunc{newValidationMiddleware()}))
+	contract.RegisterHandlers(router, contract.NewStrictHandler(handlers{services}, []contract.StrictMiddlewareFunc{newValidationMiddleware(), moveRefreshTokenToCookie}))
 	return router
 }
 

@@ -18,6 +18,7 @@ import (
 	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/config"
 	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/desktop"
 	"zeemplan/server/internal/mail"
 	"zeemplan/server/internal/outbox"
 	"zeemplan/server/internal/planning"
@@ -68,9 +69,13 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		Planning:  planning.NewService(db, clock),
 		Billing:   billing.NewService(db, clock),
 	}
+	router := api.NewRouter(services, dependencies.Logger)
+	if err := desktop.RegisterRoutes(router, settings.WebDirectory); err != nil {
+		return nil, err
+	}
 	return &App{
 		Services: services,
-		Router:   api.NewRouter(services, dependencies.Logger),
+		Router:   router,
 		Outbox:   outbox.NewDispatcher(db, clock, mailSender, dependencies.SmsSender),
 		Jobs:     listJobs(services),
 	}, nil

@@ -2,12 +2,20 @@
 package config
 
 import (
+	"errors"
 	"fmt"
+	"net/mail"
+	"net/url"
+	"slices"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
 
-const minTokenSecretLength = 32
+const (
+	minTokenSecretLength      = 32
+	minDistinctCharacterCount = 10
+)
 
 // Config holds every setting. No secret has a default.
 type Config struct {
@@ -16,7 +24,9 @@ type Config struct {
 	// PublicURL is the address at which users reach the server, without a trailing slash.
 	PublicURL   string `env:"PUBLIC_URL,notEmpty"`
 	TokenSecret string `env:"TOKEN_SECRET,notEmpty"`
-	SMTP        SMTP   `envPrefix:"SMTP_"`
+	// WebDirectory holds the built desktop app. Without it, /app/ is not served.
+	WebDirectory string `env:"WEB_DIRECTORY"`
+	SMTP         SMTP   `envPrefix:"SMTP_"`
 }
 
 // SMTP holds the settings of the outgoing mail server.
@@ -36,8 +46,30 @@ func Load() (Config, error) {
 	if err != nil {
 		return Config{}, err
 	}
-	if len(config.TokenSecret) < minTokenSecretLength {
-		return Config{}, fmt.Errorf("TOKEN_SECRET must have at least %d characters, got %d", minTokenSecretLength, len(config.TokenSecret))
+	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
+	return config, errors.Join(checkTokenSecret(config.TokenSecret), checkPublicURL(config.PublicURL), checkSender(config.SMTP.From))
+}
+
+func checkTokenSecret(secret string) error {
+	distinctCount := len(slices.Compact(slices.Sorted(slices.Values([]byte(secret)))))
+	if len(secret) < minTokenSecretLength || distinctCount < minDistinctCharacterCount {
+		return fmt.Errorf("TOKEN_SECRET must have at least %d characters, %d of them distinct; generate one with: openssl rand -base64 32",
+			minTokenSecretLength, minDistinctCharacterCount)
 	}
-	return config, nil
+	return nil
+}
+
+func checkPublicURL(publicURL string) error {
+	address, err := url.Parse(publicURL)
+	if err != nil || (address.Scheme != "https" && address.Scheme != "http") || address.Host == "" || address.Path != "" {
+		return fmt.Errorf("PUBLIC_URL must be an origin such as https://app.example.com, got %q", publicURL)
+	}
+	return nil
+}
+
+func checkSender(from string) error {
+	if address, err := mail.ParseAddress(from); err != nil || address.Address != from {
+		return fmt.Errorf("SMTP_FROM must be a bare e-mail address, got %q", from)
+	}
+	return nil
 }

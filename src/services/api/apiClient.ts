@@ -92,6 +92,7 @@ export class ApiClient {
     api: BaseQueryApi,
   ): Promise<ApiResult> {
     const headers = {
+      ...this.environment.device.tokenStorage.requestHeaders,
       ...request.headers,
       Authorization: tokens ? `Bearer ${tokens.accessToken}` : undefined,
     };

@@ -6,6 +6,8 @@ export interface Tokens {
 }
 
 export interface TokenStorage {
+  /** Sent with every request, for a storage that needs the server's cooperation. */
+  requestHeaders?: Record<string, string>;
   loadTokens(): Promise<Tokens | null>;
   saveTokens(tokens: Tokens): Promise<void>;
   clearTokens(): Promise<void>;

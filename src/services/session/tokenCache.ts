@@ -4,6 +4,7 @@ import type { Tokens, TokenStorage } from '../device';
 export function cacheTokens(storage: TokenStorage): TokenStorage {
   let cachedTokens: Tokens | null = null;
   return {
+    requestHeaders: storage.requestHeaders,
     async loadTokens() {
       cachedTokens ??= await storage.loadTokens();
       return cachedTokens;

@@ -1,4 +1,4 @@
-import type { FileServices } from '../../src/services/device';
+import type { FileServices } from '../src/services/device';
 
 const ACCEPTED_TYPES = { spreadsheet: '.xlsx,.xls,.csv,.tsv,.txt', image: 'image/png,image/jpeg' };
 

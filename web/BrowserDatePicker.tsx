@@ -1,6 +1,6 @@
 import type { CSSProperties, ReactElement } from 'react';
-import type { DatePickerProps } from '../../src/services/device';
-import { colors, radius, sizes, spacing, typography } from '../../src/theme';
+import type { DatePickerProps } from '../src/services/device';
+import { colors, radius, sizes, spacing, typography } from '../src/theme';
 
 const inputStyle: CSSProperties = {
   height: sizes.touchTarget,

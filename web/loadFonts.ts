@@ -1,4 +1,4 @@
-import { fonts } from '../../src/theme';
+import { fonts } from '../src/theme';
 
 async function loadFont(family: string, url: string): Promise<void> {
   document.fonts.add(await new FontFace(family, `url(${url})`).load());
@@ -8,7 +8,7 @@ async function loadFont(family: string, url: string): Promise<void> {
 export async function loadFonts(): Promise<void> {
   await Promise.all([
     ...Object.values(fonts).map(family =>
-      loadFont(family, require(`../../src/assets/fonts/${family}.ttf`)),
+      loadFont(family, require(`../src/assets/fonts/${family}.ttf`)),
     ),
     loadFont(
       'MaterialDesignIcons',

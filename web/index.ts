@@ -1,0 +1,5 @@
+import './configureZod';
+import { browserDeviceServices } from './browserDeviceServices';
+import { startApp } from './startApp';
+
+startApp(browserDeviceServices);
