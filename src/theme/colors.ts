@@ -7,6 +7,7 @@ export const colors = {
   page: '#f9fafb',
   card: '#ffffff',
   inset: '#f8fafc',
+  selectedRow: '#f0f9ff',
   track: '#e5e7eb',
   border: '#e5e7eb',
   buttonBorder: '#d1d5db',

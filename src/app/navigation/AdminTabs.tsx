@@ -1,12 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InvoiceListScreen } from '../../features/invoices';
 import { PlanningScreen } from '../../features/planning';
-import { RelationListScreen } from '../../features/relations';
-import { MoreScreen } from '../../features/settings';
 import type { AdminTabParamList, ScreenProps } from '../../shared/navigation/routes';
-import { TabBar } from './TabBar';
+import { HomeTabBar } from './HomeTabBar';
+import { ListTab } from './listPanes';
+import { ADMIN_TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator<AdminTabParamList>();
 
@@ -16,14 +15,9 @@ export function AdminTabs({ navigation }: ScreenProps<'AdminHome'>): ReactElemen
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={props => (
-        <TabBar
+        <HomeTabBar
           {...props}
-          icons={{
-            Planning: ['calendar-month-outline', 'calendar-month'],
-            Relations: ['account-group-outline', 'account-group'],
-            Invoices: ['file-document-outline', 'file-document'],
-            More: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'],
-          }}
+          tabs={ADMIN_TABS}
           raisedAction={{
             label: t('assignments.new'),
             onPress: () => navigation.navigate('AssignmentEditor', {}),
@@ -31,22 +25,10 @@ export function AdminTabs({ navigation }: ScreenProps<'AdminHome'>): ReactElemen
         />
       )}
     >
-      <Tabs.Screen
-        name="Planning"
-        component={PlanningScreen}
-        options={{ title: t('planning.title') }}
-      />
-      <Tabs.Screen
-        name="Relations"
-        component={RelationListScreen}
-        options={{ title: t('relations.title') }}
-      />
-      <Tabs.Screen
-        name="Invoices"
-        component={InvoiceListScreen}
-        options={{ title: t('invoices.title') }}
-      />
-      <Tabs.Screen name="More" component={MoreScreen} options={{ title: t('settings.more') }} />
+      <Tabs.Screen name="Planning" component={PlanningScreen} />
+      <Tabs.Screen name="Relations" component={ListTab} />
+      <Tabs.Screen name="Invoices" component={ListTab} />
+      <Tabs.Screen name="More" component={ListTab} />
     </Tabs.Navigator>
   );
 }

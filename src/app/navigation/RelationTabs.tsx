@@ -1,15 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RelationContactTab, RelationHeader, RelationObjectsTab } from '../../features/relations';
 import { Screen } from '../../shared/components';
 import type { RelationTabParamList, ScreenProps } from '../../shared/navigation/routes';
 import { TabBar } from './TabBar';
+import { RELATION_TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator<RelationTabParamList>();
 
 export function RelationTabs({ route }: ScreenProps<'RelationDetail'>): ReactElement {
-  const { t } = useTranslation();
   const { relationId } = route.params;
   return (
     <Screen>
@@ -18,20 +17,12 @@ export function RelationTabs({ route }: ScreenProps<'RelationDetail'>): ReactEle
         initialRouteName="Objects"
         backBehavior="none"
         screenOptions={{ headerShown: false }}
-        tabBar={props => (
-          <TabBar
-            {...props}
-            icons={{
-              Contact: ['card-account-details-outline', 'card-account-details'],
-              Objects: ['home-city-outline', 'home-city'],
-            }}
-          />
-        )}
+        tabBar={props => <TabBar {...props} tabs={RELATION_TABS} />}
       >
-        <Tabs.Screen name="Contact" options={{ title: t('relations.contact') }}>
+        <Tabs.Screen name="Contact">
           {() => <RelationContactTab relationId={relationId} />}
         </Tabs.Screen>
-        <Tabs.Screen name="Objects" options={{ title: t('relations.objects') }}>
+        <Tabs.Screen name="Objects">
           {() => <RelationObjectsTab relationId={relationId} />}
         </Tabs.Screen>
       </Tabs.Navigator>

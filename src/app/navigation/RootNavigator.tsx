@@ -16,6 +16,7 @@ import { useSessionEffects } from '../useSessionEffects';
 import { AdminTabs } from './AdminTabs';
 import { EmployeeTabs } from './EmployeeTabs';
 import { RelationTabs } from './RelationTabs';
+import { WideFrame } from './WideFrame';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -30,7 +31,10 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ formatter: () => 'Zeemplan' }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => <WideFrame state={state}>{children}</WideFrame>}
+      >
         {role === undefined && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {role === 'employee' && <Stack.Screen name="EmployeeHome" component={EmployeeTabs} />}
         {role === 'admin' && (

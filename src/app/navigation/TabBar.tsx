@@ -1,12 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Touchable, type IconName } from '../../shared/components';
+import { AppText, Icon, Touchable } from '../../shared/components';
 import { colors, radius, sizes, spacing } from '../../theme';
+import type { TabAppearance } from './tabs';
 
 interface Props extends BottomTabBarProps {
-  /** The outlined and the filled icon of each route. */
-  icons: Record<string, [IconName, IconName]>;
+  tabs: Record<string, TabAppearance>;
   raisedAction?: { label: string; onPress(): void };
 }
 
@@ -14,12 +15,13 @@ const MAX_LABEL_SCALE = 1.15;
 
 export function TabBar({
   state,
-  descriptors,
+
   navigation,
   insets,
-  icons,
+  tabs,
   raisedAction,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const middleIndex = state.routes.length / 2;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -27,12 +29,12 @@ export function TabBar({
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'brand' : 'textSecondary';
-          const { title } = descriptors[route.key].options;
+          const { labelKey, icon, selectedIcon } = tabs[route.name];
           return (
             <Touchable
               key={route.key}
               role="tab"
-              aria-label={title}
+              aria-label={t(labelKey)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name, route.params)}
               style={[
@@ -41,7 +43,7 @@ export function TabBar({
               ]}
             >
               <Icon
-                name={icons[route.name][isSelected ? 1 : 0]}
+                name={isSelected ? selectedIcon : icon}
                 size="iconLarge"
                 color={colors[color]}
               />
@@ -51,7 +53,7 @@ export function TabBar({
                 numberOfLines={1}
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
-                {title}
+                {t(labelKey)}
               </AppText>
             </Touchable>
           );

@@ -1,7 +1,9 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useContext, type ComponentProps, type ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { DateField, SelectField, SwitchRow, TextField } from '../components';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { describeReason } from './errorMessages';
+import { ScreenFormContext } from './FormScreen';
 
 interface Binding<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
@@ -23,8 +25,13 @@ export function FormTextField<Input extends FieldValues, Output>({
   ...props
 }: Bound<ComponentProps<typeof TextField>, Input, Output>): ReactElement {
   const { field, error } = useBoundField({ control, name });
+  const screenForm = useContext(ScreenFormContext);
+  // On a phone the return key only closes the keyboard.
+  const submitsOnEnter = useIsWideLayout() && screenForm?.control === control && !props.multiline;
   return (
     <TextField
+      onSubmitEditing={submitsOnEnter ? screenForm?.submit : undefined}
+
       {...props}
       ref={field.ref}
       value={field.value}

@@ -1,15 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, FormFooter, Screen, ScreenHeader, ScrollContent, SendButton } from '../components';
 import { describeFailure } from './errorMessages';
 import { LeaveGuard } from './LeaveGuard';
 import type { SubmitState } from './useApiForm';
 
+type ScreenForm = SubmitState & { control?: unknown };
+
+/** The form that the surrounding FormScreen submits. */
+export const ScreenFormContext = createContext<ScreenForm | null>(null);
+
 interface Props {
   title: string;
   /** Names the result, such as "Save 3 assignments". */
   submitLabel: string;
-  form: SubmitState;
+  form: ScreenForm;
   headerActions?: ReactNode;
   children: ReactNode;
 }
@@ -29,7 +34,9 @@ export function FormScreen({
   return (
     <Screen>
       <ScreenHeader title={title} leading="close" actions={headerActions} />
-      <ScrollContent>{children}</ScrollContent>
+      <ScreenFormContext value={form}>
+        <ScrollContent>{children}</ScrollContent>
+      </ScreenFormContext>
       <FormFooter
         summary={errorText && <Banner tone="danger" icon="alert-circle-outline" text={errorText} />}
       >

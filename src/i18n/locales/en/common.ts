@@ -45,6 +45,11 @@ export const common = {
   keepEditing: 'Keep editing',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your saved work is safe. Try again to continue.',
+  pane: {
+    chooseRelation: 'Choose a relation to see its objects, invoices and payments',
+    chooseInvoice: 'Choose an invoice to see it here',
+    chooseSubject: 'Choose a subject',
+  },
   status: {
     planned: 'Planned',
     announced: 'Announced',

@@ -47,6 +47,11 @@ export const common: typeof english = {
   keepEditing: 'Verder bewerken',
   crashTitle: 'Er ging iets mis',
   crashMessage: 'Je opgeslagen werk is veilig. Probeer het opnieuw om verder te gaan.',
+  pane: {
+    chooseRelation: 'Kies een relatie om de objecten, facturen en betalingen te zien',
+    chooseInvoice: 'Kies een factuur om hem hier te bekijken',
+    chooseSubject: 'Kies een onderwerp',
+  },
   status: {
     planned: 'Gepland',
     announced: 'Aangekondigd',

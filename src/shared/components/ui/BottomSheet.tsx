@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '../../../theme';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { AppText } from './AppText';
 
 interface Props {
@@ -29,6 +30,7 @@ export function BottomSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
   return (
     <Modal
       transparent
@@ -42,7 +44,11 @@ export function BottomSheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + spacing.xxxl }]}
+        style={[
+          styles.scrim,
+          isWide && styles.wideScrim,
+          { paddingTop: insets.top + spacing.xxxl },
+        ]}
       >
         <Pressable
           role="button"
@@ -53,12 +59,13 @@ export function BottomSheet({
         <View
           style={[
             styles.sheet,
+            isWide && styles.dialog,
             isFullHeight && styles.fullHeight,
             { paddingBottom: insets.bottom },
           ]}
         >
           <View style={styles.header}>
-            <View style={styles.handle} />
+            <View style={[styles.handle, isWide && styles.hiddenHandle]} />
             <AppText role="heading" variant="heading" align="center">
               {title}
             </AppText>
@@ -100,6 +107,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
+  wideScrim: { justifyContent: 'center', paddingBottom: spacing.xxxl },
+  dialog: { borderBottomLeftRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
+  hiddenHandle: { height: 0 },
   fullHeight: { flex: 1 },
   header: {
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../../theme';
+import { useIsOpenDetail } from '../../navigation/openDetail';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
@@ -12,6 +13,8 @@ interface Props {
   leading?: ReactNode;
   /** Defaults to a chevron when the item can be pressed. */
   trailing?: ReactNode;
+  /** The id or route name that onPress opens. The item is marked while that is open beside the list. */
+  detailKey?: string;
   onPress?(): void;
   onLongPress?(): void;
 }
@@ -21,9 +24,11 @@ export function ListItem({
   subtitle,
   leading,
   trailing,
+  detailKey,
   onPress,
   onLongPress,
 }: Props): ReactElement {
+  const isOpen = useIsOpenDetail(detailKey);
   const content = (
     <>
       {leading}
@@ -41,7 +46,11 @@ export function ListItem({
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} onLongPress={onLongPress} style={styles.row}>
+    <Touchable
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      style={[styles.row, isOpen && styles.openRow]}
+    >
       {content}
     </Touchable>
   ) : (
@@ -89,6 +98,7 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 }
 
 const styles = StyleSheet.create({
+  openRow: { backgroundColor: colors.selectedRow },
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
