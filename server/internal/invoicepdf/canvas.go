@@ -53,7 +53,6 @@ type canvas struct{ *fpdf.Fpdf }
 
 func newCanvas() canvas {
 	pdf := fpdf.New("P", "mm", "A4", "")
-	pdf.AliasNbPages("")
 	// fpdf may write into the font bytes, and documents render concurrently.
 	pdf.AddUTF8FontFromBytes(fontFamily, "", slices.Clone(regularFont))
 	pdf.AddUTF8FontFromBytes(fontFamily, "B", slices.Clone(boldFont))

@@ -20,6 +20,8 @@ type Document struct {
 	Lines   []model.InvoiceLine
 	// CreditedInvoice is the original of a credit invoice.
 	CreditedInvoice *model.Invoice
+	// Logo is the company's logo as a JPEG, or nil.
+	Logo []byte
 }
 
 type renderer struct {
@@ -29,14 +31,24 @@ type renderer struct {
 }
 
 // RenderInvoice returns the PDF of document.
-func RenderInvoice(document Document) ([]byte, error) {
-	r := renderer{canvas: newCanvas(), Document: document, labels: labelsByLanguage[document.Parties.Language]}
-	r.SetFooterFunc(r.drawFooter)
-	r.AddPage()
-	r.drawSummary(r.drawLines(r.drawHeader()))
+func RenderInvoice(document Document) ([]byte, error) { return RenderInvoices([]Document{document}) }
+
+// RenderInvoices returns one PDF in which each document starts a page and has its own page numbers.
+func RenderInvoices(documents []Document) ([]byte, error) {
+	canvas := newCanvas()
+	for _, document := range documents {
+		r := renderer{canvas: canvas, Document: document, labels: labelsByLanguage[document.Parties.Language]}
+		r.AddPage()
+		firstPage := r.PageNo()
+		r.drawSummary(r.drawLines(r.drawHeader()))
+		for page := firstPage; page <= r.PageCount(); page++ {
+			r.SetPage(page)
+			r.drawFooter(page-firstPage+1, r.PageCount()-firstPage+1)
+		}
+	}
 	var output bytes.Buffer
-	if err := r.Output(&output); err != nil {
-		return nil, fmt.Errorf("render invoice %s: %w", document.Invoice.ID, err)
+	if err := canvas.Output(&output); err != nil {
+		return nil, fmt.Errorf("render %d invoices: %w", len(documents), err)
 	}
 	return output.Bytes(), nil
 }
@@ -77,14 +89,14 @@ func (r renderer) drawHeader() float64 {
 	return max(y, buyerBottom) + 12
 }
 
-func (r renderer) drawFooter() {
+func (r renderer) drawFooter(pageNumber, pageCount int) {
 	seller := r.Parties.Seller
 	r.drawRule(margin, footerTop, contentWidth)
 	r.drawText(margin, footerTop+2, contentWidth-28, "L", captionStyle, joinNonEmpty("\n",
 		fmt.Sprintf("%s %s · %s %s · IBAN %s", r.labels.chamberNumber, seller.CocNumber, r.labels.vat, seller.VATNumber,
 			businessid.FormatIBAN(r.Parties.IBAN)),
 		r.Parties.LegalFooter))
-	r.drawText(margin+contentWidth-26, footerTop+2, 30, "R", captionStyle, fmt.Sprintf(r.labels.page, r.PageNo()))
+	r.drawText(margin+contentWidth-26, footerTop+2, 26, "R", captionStyle, fmt.Sprintf(r.labels.page, pageNumber, pageCount))
 }
 
 func (r renderer) formatCents(cents int64) string {

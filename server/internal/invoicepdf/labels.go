@@ -22,7 +22,7 @@ var labelsByLanguage = map[contract.Language]labels{
 		reverseCharge:   "Btw verlegd",
 		payment:         "Maak %s vóór %s over naar %s, onder vermelding van het factuurnummer.",
 		gAccountPayment: "Maak %s over naar G-rekening %s.",
-		page:            "Pagina %d van {nb}",
+		page:            "Pagina %d van %d",
 	},
 	contract.LanguageEN: {
 		invoice: "Invoice", creditInvoice: "Credit invoice", draft: "Draft",
@@ -33,6 +33,6 @@ var labelsByLanguage = map[contract.Language]labels{
 		reverseCharge:   "VAT reverse-charged (btw verlegd)",
 		payment:         "Please transfer %s by %s to %s, quoting the invoice number.",
 		gAccountPayment: "Please transfer %s to G-account %s.",
-		page:            "Page %d of {nb}",
+		page:            "Page %d of %d",
 	},
 }
