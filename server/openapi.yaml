@@ -413,6 +413,16 @@ paths:
   # Statistics
 
   # Accounting and e-invoices
+  /company/sample-invoice:
+    get:
+      operationId: downloadSampleInvoice
+      summary: A watermarked example with the company's own details and logo
+      tags: [company]
+      x-access: admin
+      parameters: [{name: layout, in: query, description: Defaults to the company's layout., schema: {$ref: '#/components/schemas/InvoiceLayout'}}]
+      responses:
+        '200': {description: OK, content: {application/pdf: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Payments
   /payments:

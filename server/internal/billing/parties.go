@@ -14,6 +14,10 @@ import (
 // snapshotParties returns the current details of the company and of an invoice's recipient.
 func snapshotParties(tx *gorm.DB, company model.Company, recipientID uuid.UUID) (model.InvoiceParties, error) {
 	recipient, err := database.FindByID[model.Relation](tx, "relation", company.ID, recipientID)
+	return buildParties(company, recipient), err
+}
+
+func buildParties(company model.Company, recipient model.Relation) model.InvoiceParties {
 	return model.InvoiceParties{
 		Seller: model.Party{
 			Name:      company.Name,
@@ -42,7 +46,7 @@ func snapshotParties(tx *gorm.DB, company model.Company, recipientID uuid.UUID) 
 		LegalFooter:  optional.GetOr(company.LegalFooter, ""),
 		Language:     company.Language,
 		Layout:       company.Layout,
-	}, err
+	}
 }
 
 // checkVATRequirements verifies the identifiers that the invoice's VAT mode needs.
