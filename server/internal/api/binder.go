@@ -29,19 +29,31 @@ func (jsonBodyBinder) Bind(c *echo.Context, target any) error {
 	if err != nil {
 		return apperror.New(http.StatusBadRequest, "malformed_json", "body could not be read: %s", err)
 	}
-	if json.Unmarshal(body, target) == nil && !nulEscapePattern.Match(body) {
-		return nil
-	}
-	return describeInvalidBody(body, reflect.TypeOf(target).Elem())
-}
-
-// describeInvalidBody decodes each member alone, because the errors of date and UUID types do not
-// name their field.
-func describeInvalidBody(body []byte, targetType reflect.Type) error {
 	var members map[string]json.RawMessage
 	if err := json.Unmarshal(body, &members); err != nil {
 		return apperror.New(http.StatusBadRequest, "malformed_json", "body must be a JSON object: %s", err)
 	}
+	targetType := reflect.TypeOf(target).Elem()
+	if json.Unmarshal(body, target) != nil || nulEscapePattern.Match(body) {
+		return describeInvalidMember(members, targetType)
+	}
+	return checkPresence(members, targetType)
+}
+
+// checkPresence refuses an absent member that would otherwise read as a valid 0, such as a price.
+func checkPresence(members map[string]json.RawMessage, targetType reflect.Type) error {
+	for field := range targetType.Fields() {
+		name := field.Tag.Get("json")
+		if value, isPresent := members[name]; field.Tag.Get("presence") == "required" && (!isPresent || string(value) == "null") {
+			return apperror.Invalid(name, "required", "is required")
+		}
+	}
+	return nil
+}
+
+// describeInvalidMember decodes each member alone, because the errors of date and UUID types do not
+// name their field.
+func describeInvalidMember(members map[string]json.RawMessage, targetType reflect.Type) error {
 	for name, value := range members {
 		memberJSON, _ := json.Marshal(map[string]json.RawMessage{name: value})
 		if nulEscapePattern.Match(memberJSON) {

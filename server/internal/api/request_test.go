@@ -88,3 +88,10 @@ func TestIdempotencyKey_IsReusableAfterAFailedWrite(t *testing.T) {
 
 	assert.Equal(t, http.StatusCreated, response.Status)
 }
+
+func TestAbsentPrice_IsNotReadAsZero(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	body := testserver.JSON{"objectId": company.CreateCustomer(nil, nil).Object.ID, "description": "Dakgoten"}
+
+	company.Admin.Post("/orders", body).RequireFieldError("amountCents", "required")
+}

@@ -37,6 +37,9 @@ func annotateProperties(object *openapi3.Schema, isPatch bool) {
 		if rules := buildValidateTag(schema, slices.Contains(object.Required, name)); rules != "" {
 			tags["validate"] = rules
 		}
+		if slices.Contains(object.Required, name) && !schema.Nullable && isZeroValid(schema) {
+			tags["presence"] = "required"
+		}
 		if schema.Type.Is("array") || schema.Type.Is("object") {
 			// A query fills nested values from one JSON column.
 			tags["gorm"] = "serializer:json"
@@ -53,6 +56,11 @@ func annotateProperties(object *openapi3.Schema, isPatch bool) {
 			setExtension(extensions, "x-omitempty", true)
 		}
 	}
+}
+
+// isZeroValid reports whether the validator cannot tell an absent member from its zero value.
+func isZeroValid(schema *openapi3.Schema) bool {
+	return schema.Type.Is("integer") && schema.Min != nil && *schema.Min <= 0
 }
 
 func mapDateType(schema *openapi3.Schema) {
