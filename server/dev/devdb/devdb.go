@@ -20,7 +20,7 @@ func GetURL() string { return cmp.Or(os.Getenv("DATABASE_URL"), defaultURL) }
 
 // NewTemporaryURL returns the address of a uniquely named database on the server of GetURL.
 func NewTemporaryURL() (string, error) {
-	return replaceDatabaseName(GetURL(), "zeemplan_test_"+strings.ToLower(rand.Text()))
+	return BuildURL("zeemplan_test_" + strings.ToLower(rand.Text()))
 }
 
 // CreateIfMissing creates the database that databaseURL names.
@@ -60,8 +60,9 @@ func runOnServer(ctx context.Context, databaseURL string, run func(connection *p
 	return run(connection, name)
 }
 
-func replaceDatabaseName(databaseURL, name string) (string, error) {
-	address, err := url.Parse(databaseURL)
+// BuildURL returns the address of the database called name on the server of GetURL.
+func BuildURL(name string) (string, error) {
+	address, err := url.Parse(GetURL())
 	if err != nil {
 		return "", fmt.Errorf("DATABASE_URL must look like %s: %w", defaultURL, err)
 	}

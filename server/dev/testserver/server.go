@@ -40,17 +40,23 @@ func Start(t *testing.T) *Server {
 func StartConfigured(t *testing.T, configure func(*config.Config, *app.Dependencies)) *Server {
 	t.Helper()
 	t.Parallel()
+	return StartOnDatabase(t, CreateDatabase(t), configure)
+}
+
+// CreateDatabase creates an empty database that is dropped when the test ends, and returns its address.
+func CreateDatabase(t *testing.T) string {
+	t.Helper()
 	databaseURL, err := devdb.NewTemporaryURL()
 	require.NoError(t, err)
 	require.NoError(t, devdb.CreateIfMissing(t.Context(), databaseURL))
 	t.Cleanup(func() { require.NoError(t, devdb.Drop(context.Background(), databaseURL)) })
-	server := startInstance(t, devapp.Options{
-		DatabaseURL: databaseURL,
-		Clock:       &fakes.Clock{},
-		Inbox:       &fakes.Inbox{},
-		Logger:      slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
-		Configure:   configure,
-	})
+	return databaseURL
+}
+
+// StartOnDatabase starts a server on an existing database. configure may be nil.
+func StartOnDatabase(t *testing.T, databaseURL string, configure func(*config.Config, *app.Dependencies)) *Server {
+	t.Helper()
+	server := startInstance(t, buildOptions(t, databaseURL, configure))
 	server.SetToday(DefaultToday)
 	return server
 }
@@ -90,3 +96,16 @@ func startInstance(t testing.TB, options devapp.Options) *Server {
 	})
 	return &Server{App: application, URL: options.PublicURL, t: t, options: options}
 }
+
+func buildOptions(t *testing.T, databaseURL string, configure func(*config.Config, *app.Dependencies)) devapp.Options {
+	return devapp.Options{
+		DatabaseURL: databaseURL,
+		Clock:       &fakes.Clock{},
+		Inbox:       &fakes.Inbox{},
+		Logger:      slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
+		Configure:   configure,
+	}
+}
+
+// GetDatabaseURL returns the address of the server's database.
+func (s *Server) GetDatabaseURL() string { return s.options.DatabaseURL }
