@@ -20,3 +20,12 @@ func (h handlers) UpdateAssignment(ctx context.Context, request contract.UpdateA
 	assignment, err := h.Planning.UpdateAssignment(ctx, getActor(ctx), request.AssignmentID, *request.Body)
 	return contract.UpdateAssignment200JSONResponse(assignment), err
 }
+
+func (h handlers) UpdateAssignmentLine(ctx context.Context, request contract.UpdateAssignmentLineRequestObject) (contract.UpdateAssignmentLineResponseObject, error) {
+	assignment, err := h.Planning.UpdateAssignmentLine(ctx, getActor(ctx), request.AssignmentID, request.OrderID, *request.Body)
+	return contract.UpdateAssignmentLine200JSONResponse(assignment), err
+}
+
+func (h handlers) DeleteAssignment(ctx context.Context, request contract.DeleteAssignmentRequestObject) (contract.DeleteAssignmentResponseObject, error) {
+	return contract.DeleteAssignment204Response{}, h.Planning.DeleteAssignment(ctx, getActor(ctx), request.AssignmentID, request.Params)
+}

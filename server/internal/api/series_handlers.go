@@ -20,3 +20,22 @@ func (h handlers) PreviewSeries(_ context.Context, request contract.PreviewSerie
 	preview, err := h.Planning.PreviewSeries(*request.Body)
 	return contract.PreviewSeries200JSONResponse(preview), err
 }
+
+func (h handlers) ListSeries(ctx context.Context, request contract.ListSeriesRequestObject) (contract.ListSeriesResponseObject, error) {
+	list, err := h.Planning.ListSeries(ctx, getActor(ctx), request.Params.RelationID)
+	return contract.ListSeries200JSONResponse(list), err
+}
+
+func (h handlers) UpdateSeries(ctx context.Context, request contract.UpdateSeriesRequestObject) (contract.UpdateSeriesResponseObject, error) {
+	series, err := h.Planning.UpdateSeries(ctx, getActor(ctx), request.SeriesID, *request.Body)
+	return contract.UpdateSeries200JSONResponse(series), err
+}
+
+func (h handlers) PreviewSeriesUpdate(ctx context.Context, request contract.PreviewSeriesUpdateRequestObject) (contract.PreviewSeriesUpdateResponseObject, error) {
+	preview, err := h.Planning.PreviewSeriesUpdate(ctx, getActor(ctx), request.SeriesID, *request.Body)
+	return contract.PreviewSeriesUpdate200JSONResponse(preview), err
+}
+
+func (h handlers) DeleteSeries(ctx context.Context, request contract.DeleteSeriesRequestObject) (contract.DeleteSeriesResponseObject, error) {
+	return contract.DeleteSeries204Response{}, h.Planning.DeleteSeries(ctx, getActor(ctx), request.SeriesID, request.Params)
+}

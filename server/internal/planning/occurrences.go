@@ -37,12 +37,8 @@ func InsertSeries(tx *gorm.DB, newSeries []NewSeries, today calendar.Date) error
 		series, rule := item.Series, BuildRule(item.Series)
 		series.GeneratedThrough = recurrence.CalculateHorizon(rule, today)
 		seriesRows = append(seriesRows, series)
-		for position, orderID := range item.OrderIDs {
-			orderRows = append(orderRows, model.SeriesOrder{CompanyID: series.CompanyID, SeriesID: series.ID, OrderID: orderID, Position: position})
-		}
-		for _, date := range recurrence.ExpandOccurrences(rule, item.FirstDate, series.GeneratedThrough) {
-			occurrences = append(occurrences, occurrence{ID: database.NewID(), SeriesID: series.ID, Date: date})
-		}
+		orderRows = append(orderRows, buildSeriesOrders(series, item.OrderIDs)...)
+		occurrences = append(occurrences, buildOccurrences(series.ID, recurrence.ExpandOccurrences(rule, item.FirstDate, series.GeneratedThrough))...)
 	}
 	if err := tx.Create(&seriesRows).Error; err != nil {
 		return err
@@ -53,7 +49,24 @@ func InsertSeries(tx *gorm.DB, newSeries []NewSeries, today calendar.Date) error
 	return insertOccurrences(tx, occurrences)
 }
 
-// insertOccurrences creates planned assignments and their lines from the stored series.
+func buildSeriesOrders(series model.Series, orderIDs []uuid.UUID) []model.SeriesOrder {
+	rows := make([]model.SeriesOrder, len(orderIDs))
+	for position, orderID := range orderIDs {
+		rows[position] = model.SeriesOrder{CompanyID: series.CompanyID, SeriesID: series.ID, OrderID: orderID, Position: position}
+	}
+	return rows
+}
+
+func buildOccurrences(seriesID uuid.UUID, dates []calendar.Date) []occurrence {
+	occurrences := make([]occurrence, len(dates))
+	for index, date := range dates {
+		occurrences[index] = occurrence{ID: database.NewID(), SeriesID: seriesID, Date: date}
+	}
+	return occurrences
+}
+
+// insertOccurrences creates planned assignments and their lines from the stored series. It creates
+// none for a deactivated relation or for a series whose orders are all archived.
 func insertOccurrences(tx *gorm.DB, occurrences []occurrence) error {
 	if len(occurrences) == 0 {
 		return nil
@@ -71,6 +84,9 @@ func insertOccurrences(tx *gorm.DB, occurrences []occurrence) error {
 			FROM json_to_recordset(?) AS occurrence (id uuid, series_id uuid, date date)
 			JOIN series ON series.id = occurrence.series_id
 			JOIN objects ON objects.id = series.object_id
+			JOIN relations ON relations.id = objects.relation_id AND relations.active
+			WHERE EXISTS (
+				SELECT FROM series_orders JOIN orders ON orders.id = order_id AND NOT orders.archived WHERE series_id = series.id)
 			ON CONFLICT (series_id, original_date) DO NOTHING
 			RETURNING id, series_id
 		)
@@ -78,5 +94,5 @@ func insertOccurrences(tx *gorm.DB, occurrences []occurrence) error {
 		SELECT orders.company_id, inserted.id, orders.id, series_orders.position, `+copiedOrderColumns+`
 		FROM inserted
 		JOIN series_orders USING (series_id)
-		JOIN orders ON orders.id = series_orders.order_id`, tx.NowFunc(), string(occurrencesJSON)).Error
+		JOIN orders ON orders.id = series_orders.order_id AND NOT orders.archived`, tx.NowFunc(), string(occurrencesJSON)).Error
 }

@@ -28,9 +28,13 @@ func BuildRule(series model.Series) recurrence.Rule {
 
 // NormalizeRule clears the rule fields that the recurrence does not use, or returns their errors.
 func NormalizeRule(series *model.Series, today calendar.Date) error {
+	return normalizeRuleFrom(series, today.AddMonths(-maxBackdateMonths))
+}
+
+func normalizeRuleFrom(series *model.Series, earliestStartDate calendar.Date) error {
 	var fieldErrors apperror.FieldErrors
-	if series.StartDate.Before(today.AddMonths(-maxBackdateMonths)) {
-		fieldErrors.Add("startDate", "too_far_in_past", "must be at most %d months ago, got %s", maxBackdateMonths, series.StartDate)
+	if series.StartDate.Before(earliestStartDate) {
+		fieldErrors.Add("startDate", "too_far_in_past", "must not precede %s, got %s", earliestStartDate, series.StartDate)
 	}
 	if series.EndDate != nil && series.EndDate.Before(series.StartDate) {
 		fieldErrors.Add("endDate", "before_start", "must not precede startDate %s, got %s", series.StartDate, series.EndDate)
@@ -39,7 +43,7 @@ func NormalizeRule(series *model.Series, today calendar.Date) error {
 		fieldErrors.Add("weekNumbers", "required", "is required when recurrence is weekNumbers")
 	}
 
-	if series.Recurrence == contract.RecurrenceWeek || series.Recurrence == contract.RecurrenceWeekNumbers {
+	if recurrence.Kind(series.Recurrence).HasWeekday() {
 		series.Weekday = new(optional.GetOr(series.Weekday, series.StartDate.Weekday()))
 	} else {
 		series.Weekday = nil

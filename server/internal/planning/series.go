@@ -17,9 +17,30 @@ import (
 
 // GetSeries returns one series.
 func (s *Service) GetSeries(ctx context.Context, actor model.Actor, id uuid.UUID) (contract.Series, error) {
-	query := s.db.WithContext(ctx).Table("series").Select(`series.*, (
-		SELECT coalesce(json_agg(order_id ORDER BY position), '[]') FROM series_orders WHERE series_id = series.id) AS order_ids`)
-	return database.FindByID[contract.Series](query, "series", actor.CompanyID, id)
+	return database.FindOne[contract.Series](s.selectSeries(ctx, actor).Where("series.id = ?", id), "series")
+}
+
+// ListSeries returns the series of a relation that still repeat or have unfinished work.
+func (s *Service) ListSeries(ctx context.Context, actor model.Actor, relationID uuid.UUID) (contract.SeriesList, error) {
+	items, err := database.FindAll[contract.Series](s.selectSeries(ctx, actor).
+		Where("objects.relation_id = ? AND NOT objects.archived", relationID).
+		Where(`(recurrence <> 'none' AND (end_date IS NULL OR end_date >= greatest(start_date, ?)))
+			OR EXISTS (SELECT FROM assignments WHERE series_id = series.id AND status IN ?)`,
+			calendar.GetToday(s.clock), model.UnfinishedStatuses).
+		Order("next_date, series.id"))
+	return contract.SeriesList{Items: items}, err
+}
+
+func (s *Service) selectSeries(ctx context.Context, actor model.Actor) *gorm.DB {
+	return s.db.WithContext(ctx).Table("series").
+		Select(`series.*, objects.relation_id, users.name AS employee_name,
+			(SELECT coalesce(json_agg(order_id ORDER BY position), '[]') FROM series_orders
+				JOIN orders ON orders.id = order_id AND NOT orders.archived WHERE series_id = series.id) AS order_ids,
+			(SELECT min(date) FROM assignments WHERE series_id = series.id AND date >= ? AND status IN ?) AS next_date`,
+			calendar.GetToday(s.clock), model.UnfinishedStatuses).
+		Joins("JOIN objects ON objects.id = series.object_id").
+		Joins("JOIN users ON users.id = series.employee_id").
+		Where("series.company_id = ?", actor.CompanyID)
 }
 
 // PreviewSeries returns the dates that CreateSeries would generate for input.
@@ -28,9 +49,11 @@ func (s *Service) PreviewSeries(input contract.RecurrenceRule) (contract.SeriesP
 	if err != nil {
 		return contract.SeriesPreview{}, err
 	}
-	rule := BuildRule(series)
-	horizon := recurrence.CalculateHorizon(rule, calendar.GetToday(s.clock))
-	return contract.SeriesPreview{Dates: recurrence.ExpandOccurrences(rule, rule.StartDate, horizon)}, nil
+	rule, today := BuildRule(series), calendar.GetToday(s.clock)
+	return contract.SeriesPreview{
+		Dates:              recurrence.ExpandOccurrences(rule, rule.StartDate, recurrence.CalculateHorizon(rule, today)),
+		DeferredWeek53Date: recurrence.FindDeferredLeapWeekDate(rule, today),
+	}, nil
 }
 
 // CreateSeries stores a series and its occurrences up to the horizon.
@@ -67,6 +90,11 @@ func (s *Service) buildSeries(body any) (model.Series, error) {
 	series.Note = optional.TrimText(series.Note)
 	err := NormalizeRule(&series, calendar.GetToday(s.clock))
 	return series, err
+}
+
+// lockSeries serializes the writers of a series' occurrences. Take it before any assignment's lock.
+func lockSeries(tx *gorm.DB, actor model.Actor, id uuid.UUID) (model.Series, error) {
+	return database.FindByID[model.Series](tx.Clauses(database.ForUpdate), "series", actor.CompanyID, id)
 }
 
 func checkObject(tx *gorm.DB, actor model.Actor, objectID uuid.UUID) error {

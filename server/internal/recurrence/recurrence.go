@@ -20,12 +20,16 @@ const (
 	WeekNumbers Kind = "weekNumbers"
 )
 
+// HasWeekday reports whether rules of this kind use their Weekday.
+func (k Kind) HasWeekday() bool { return k == Week || k == WeekNumbers }
+
 const (
 	horizonMonths = 12
 	leapWeek      = 53
 )
 
-// Rule describes the dates of a series. Interval is at least 1; Weekday is 1 (Monday) to 7.
+// Rule describes the dates of a series. Interval is at least 1, Weekday is 1 (Monday) to 7, and
+// WeekNumbers are 1 to 53.
 type Rule struct {
 	Kind             Kind
 	Interval         int
@@ -45,19 +49,25 @@ func CalculateHorizon(rule Rule, today calendar.Date) calendar.Date {
 	}
 	// The horizon is the latest next occurrence of a listed week, so that each appears once.
 	horizon := base
-	year, _ := base.ISOWeek()
 	for _, week := range rule.WeekNumbers {
-		for _, candidateYear := range []int{year, year + 1} {
-			date, exists := findISOWeekDate(candidateYear, week, rule.Weekday)
-			if exists && !date.Before(base) {
-				if week != leapWeek || date.DaysSince(base) < leapWeek*7 {
-					horizon = calendar.Max(horizon, date)
-				}
-				break
-			}
+		if date := findNextISOWeekDate(base, week, rule.Weekday); date.DaysSince(base) < leapWeek*7 {
+			horizon = calendar.Max(horizon, date)
 		}
 	}
 	return horizon
+}
+
+// FindDeferredLeapWeekDate returns the next date of rule in week 53 when that lies beyond the
+// horizon, or else nil.
+func FindDeferredLeapWeekDate(rule Rule, today calendar.Date) *calendar.Date {
+	if rule.Kind != WeekNumbers || !slices.Contains(rule.WeekNumbers, leapWeek) {
+		return nil
+	}
+	date := findNextISOWeekDate(calendar.Max(today, rule.StartDate), leapWeek, rule.Weekday)
+	if !date.After(CalculateHorizon(rule, today)) {
+		return nil
+	}
+	return &date
 }
 
 // ExpandOccurrences returns the dates of rule from firstDate through lastDate, in ascending order.
@@ -130,6 +140,15 @@ func listWeekNumberDates(rule Rule, lastDate calendar.Date) []calendar.Date {
 		}
 	}
 	return dates
+}
+
+// findNextISOWeekDate returns the first date on or after firstDate in week, which is 1 to 53.
+func findNextISOWeekDate(firstDate calendar.Date, week, weekday int) calendar.Date {
+	for year, _ := firstDate.ISOWeek(); ; year++ {
+		if date, exists := findISOWeekDate(year, week, weekday); exists && !date.Before(firstDate) {
+			return date
+		}
+	}
 }
 
 // findISOWeekDate reports false for week 53 of a year that has 52 weeks.

@@ -1,6 +1,29 @@
 import type { assignments as english } from '../en/assignments';
 
 export const assignments: typeof english = {
+  rule: {
+    none: 'Eenmalig, op {{date}}',
+    day_one: 'Elke dag',
+    day_other: 'Elke {{count}} dagen',
+    week_one: 'Elke week op {{weekday}}',
+    week_other: 'Elke {{count}} weken op {{weekday}}',
+    month_one: 'Elke maand op de {{ordinal}} {{weekday}}',
+    month_other: 'Elke {{count}} maanden op de {{ordinal}} {{weekday}}',
+    weekNumbers_one: 'Week {{weeks}} op {{weekday}}',
+    weekNumbers_other: 'Week {{weeks}} op {{weekday}}',
+    weekCount: '{{count}} weken per jaar op {{weekday}}',
+    evenWeeks: 'Even weken op {{weekday}}',
+    oddWeeks: 'Oneven weken op {{weekday}}',
+    except: '{{rule}}, behalve {{weekdays}}',
+    until: '{{rule}}, t/m {{date}}',
+    ordinal: {
+      first: 'eerste',
+      second: 'tweede',
+      third: 'derde',
+      fourth: 'vierde',
+      last: 'laatste',
+    },
+  },
   new: 'Nieuwe opdracht',
   whereAndWhat: 'Waar en wat',
   when: 'Wanneer',
