@@ -11,6 +11,9 @@ info:
 
     Any authenticated write accepts an `Idempotency-Key` header. Repeating a key returns the first
     successful response and changes nothing.
+
+    A browser sends `X-Token-Transport: cookie`. The session operations then keep the refresh token
+    in an HttpOnly cookie, and `refreshToken` holds the word `cookie`.
 security:
   - bearerAuth: []
 
@@ -413,6 +416,16 @@ paths:
   # Statistics
 
   # Accounting and e-invoices
+  /company/sample-invoice:
+    get:
+      operationId: downloadSampleInvoice
+      summary: A watermarked example with the company's own details and logo
+      tags: [company]
+      x-access: admin
+      parameters: [{name: layout, in: query, description: Defaults to the company's layout., schema: {$ref: '#/components/schemas/InvoiceLayout'}}]
+      responses:
+        '200': {description: OK, content: {application/pdf: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Payments
   /payments:
