@@ -293,6 +293,150 @@ paths:
         default: {$ref: '#/components/responses/Error'}
 
   # Occupancy, rescheduling and absences
+  /occupancy:
+    get:
+      operationId: getOccupancy
+      summary: Planned work and capacity for each day of a range of at most 400 days
+      tags: [assignments, users, absences]
+      x-access: admin
+      parameters:
+        - {name: from, in: query, required: true, schema: {type: string, format: date}}
+        - {name: to, in: query, required: true, schema: {type: string, format: date}}
+        - {name: employeeId, in: query, schema: {type: string, format: uuid}}
+        - {name: perEmployee, in: query, description: Fills the employees of each day., schema: {type: boolean}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Occupancy'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /overdue-assignments:
+    get:
+      operationId: listOverdueAssignments
+      summary: Unfinished assignments dated before today, oldest first; employees receive only their own
+      tags: [assignments]
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/CountedAssignmentList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /replan-assignments:
+    get:
+      operationId: listReplanAssignments
+      summary: Skipped assignments that were neither rescheduled nor dismissed, oldest first
+      tags: [assignments]
+      x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/CountedAssignmentList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /replan-assignments/dismiss:
+    post:
+      operationId: dismissReplanAssignments
+      summary: Takes skipped assignments off the replan list, or puts them back
+      tags: [assignments]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/ReplanDismissal'}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /reschedules:
+    post:
+      operationId: rescheduleAssignments
+      summary: Moves or reassigns assignments in one transaction; finished ones stay
+      tags: [assignments, relations]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RescheduleInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Reschedule'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /reschedules/preview:
+    post:
+      operationId: previewReschedule
+      summary: The outcome of a reschedule, without applying it
+      tags: [assignments, users, absences]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RescheduleInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/ReschedulePreview'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /reschedules/undo:
+    post:
+      operationId: undoReschedule
+      summary: Reverts a reschedule; 409 when one of its assignments has changed since
+      tags: [assignments, relations]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/Reschedule'}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /route-order:
+    post:
+      operationId: reorderRoute
+      summary: Puts objects in this route order, on every day that they share
+      tags: [assignments]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RouteOrder'}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /absences:
+    get:
+      operationId: listAbsences
+      summary: Current and future absences by start date; employeeId keeps the closures too
+      tags: [absences, assignments]
+      x-access: admin
+      parameters:
+        - {name: employeeId, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/AbsenceList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createAbsence
+      summary: Adds an absence, or a closure of the whole company
+      tags: [absences]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/AbsenceInput'}}}}
+      responses:
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Absence'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /absences/{absenceId}:
+    parameters: [{name: absenceId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getAbsence
+      summary: One absence
+      tags: [absences, assignments]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Absence'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateAbsence
+      summary: Changes an absence
+      tags: [absences]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/AbsencePatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Absence'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteAbsence
+      summary: Deletes an absence
+      tags: [absences]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /setup-progress:
+    get:
+      operationId: getSetupProgress
+      summary: Which first steps the company has taken
+      tags: [company, relations, assignments]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/SetupProgress'}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Work list and live updates
 
@@ -833,6 +977,135 @@ components:
         status: {type: string, enum: [planned, done, skipped]}
 
     # Occupancy, rescheduling and absences
+    Occupancy:
+      type: object
+      required: [days]
+      properties:
+        days: {type: array, items: {$ref: '#/components/schemas/DayOccupancy'}}
+    DayOccupancy:
+      type: object
+      description: Skipped assignments count nowhere. employees is empty without perEmployee.
+      required: [date, plannedMinutes, capacityMinutes, assignmentCount, doneCount, netCents, employees]
+      properties:
+        date: {type: string, format: date}
+        plannedMinutes: {type: integer}
+        capacityMinutes: {type: integer}
+        assignmentCount: {type: integer}
+        doneCount: {type: integer}
+        netCents: {type: integer, format: int64}
+        employees: {type: array, items: {$ref: '#/components/schemas/EmployeeOccupancy'}}
+    EmployeeOccupancy:
+      type: object
+      required: [employeeId, employeeName, plannedMinutes, capacityMinutes, absent]
+      properties:
+        employeeId: {type: string, format: uuid}
+        employeeName: {type: string}
+        plannedMinutes: {type: integer}
+        capacityMinutes: {type: integer}
+        absent: {type: boolean}
+    CountedAssignmentList:
+      type: object
+      required: [items, nextCursor, totalCount]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Assignment'}}
+        nextCursor: {type: string, nullable: true}
+        totalCount: {type: integer, format: int64}
+    ReplanDismissal:
+      type: object
+      required: [assignmentIds, dismissed]
+      properties:
+        assignmentIds: {type: array, minItems: 1, maxItems: 2000, uniqueItems: true, items: {type: string, format: uuid}}
+        dismissed: {type: boolean}
+    RescheduleInput:
+      type: object
+      description: Needs date, employeeId or both. With spread, the work fills the free capacity from date to the end of its week. notifyCustomer defaults to true.
+      required: [assignmentIds]
+      properties:
+        assignmentIds: {type: array, minItems: 1, maxItems: 2000, uniqueItems: true, items: {type: string, format: uuid}}
+        date: {type: string, format: date}
+        employeeId: {type: string, format: uuid}
+        spread: {type: boolean}
+        notifyCustomer: {type: boolean}
+    ReschedulePreview:
+      type: object
+      description: The minutes are summed over the employees and days that receive work.
+      required: [movedCount, announcedCustomerCount, capacityMinutes, plannedMinutesBefore, plannedMinutesAfter, overbookedEmployeeNames, unplacedRelationNames]
+      properties:
+        movedCount: {type: integer}
+        announcedCustomerCount: {type: integer}
+        capacityMinutes: {type: integer}
+        plannedMinutesBefore: {type: integer}
+        plannedMinutesAfter: {type: integer}
+        overbookedEmployeeNames: {type: array, items: {type: string}}
+        unplacedRelationNames: {type: array, items: {type: string}}
+    Reschedule:
+      type: object
+      required: [changes]
+      properties:
+        changes: {type: array, maxItems: 2000, items: {$ref: '#/components/schemas/RescheduleChange'}}
+    RescheduleChange:
+      type: object
+      required: [assignmentId, date, employeeId, previous]
+      properties:
+        assignmentId: {type: string, format: uuid}
+        date: {type: string, format: date}
+        employeeId: {type: string, format: uuid}
+        previous: {$ref: '#/components/schemas/AssignmentSchedule'}
+    AssignmentSchedule:
+      type: object
+      required: [date, employeeId, skipped, skipReason, editedIndividually, replanDismissed]
+      properties:
+        date: {type: string, format: date}
+        employeeId: {type: string, format: uuid}
+        skipped: {type: boolean}
+        skipReason: {type: string, maxLength: 500, nullable: true}
+        editedIndividually: {type: boolean}
+        replanDismissed: {type: boolean}
+    RouteOrder:
+      type: object
+      required: [objectIds]
+      properties:
+        objectIds: {type: array, minItems: 1, maxItems: 2000, uniqueItems: true, items: {type: string, format: uuid}}
+    Absence:
+      type: object
+      description: Without an employee the whole company is closed. unfinishedCount is the work that is still planned in the period.
+      required: [id, employeeId, employeeName, startDate, endDate, reason, unfinishedCount]
+      properties:
+        id: {type: string, format: uuid}
+        employeeId: {type: string, format: uuid, nullable: true}
+        employeeName: {type: string, nullable: true}
+        startDate: {type: string, format: date}
+        endDate: {type: string, format: date}
+        reason: {type: string, nullable: true}
+        unfinishedCount: {type: integer}
+    AbsenceList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Absence'}}
+        nextCursor: {type: string, nullable: true}
+    AbsenceInput:
+      type: object
+      required: [startDate, endDate]
+      properties:
+        employeeId: {type: string, format: uuid, nullable: true}
+        startDate: {type: string, format: date}
+        endDate: {type: string, format: date}
+        reason: {type: string, maxLength: 100, nullable: true}
+    AbsencePatch:
+      type: object
+      properties:
+        employeeId: {type: string, format: uuid, nullable: true}
+        startDate: {type: string, format: date}
+        endDate: {type: string, format: date}
+        reason: {type: string, maxLength: 100, nullable: true}
+    SetupProgress:
+      type: object
+      required: [hasCompanyDetails, hasRelations, hasAssignments]
+      properties:
+        hasCompanyDetails: {type: boolean}
+        hasRelations: {type: boolean}
+        hasAssignments: {type: boolean}
 
     # Work list and live updates
 

@@ -22,13 +22,16 @@ func (ids resourceIDs) replaceID(name string, source resourceIDs) resourceIDs {
 func createResources(_ *testserver.Server, company testserver.Company) resourceIDs {
 	customer := company.CreateCustomer(nil, nil)
 	assignment := company.CreateAssignment(customer, nil)
+	absence := testserver.JSON{"startDate": "2027-06-01", "endDate": "2027-06-01"}
 	return resourceIDs{
+		"absenceId":      testserver.Decode[contract.Absence](company.Admin.Post("/absences", absence)).ID,
 		"assignmentId":   assignment.ID,
 		"assignmentIds":  company.CreateDoneAssignments(customer, 1)[0],
 		"categoryId":     testserver.Decode[contract.CategoryList](company.Admin.Get("/categories")).Items[0].ID,
 		"employeeId":     company.Seed.Employee.ID,
 		"invoiceId":      company.CreateIssuedInvoice(customer, 1).ID,
 		"objectId":       customer.Object.ID,
+		"objectIds":      customer.Object.ID,
 		"orderId":        customer.Order.ID,
 		"orderIds":       customer.Order.ID,
 		"parentClientId": company.CreateRelation(testserver.JSON{"kind": "client"}).ID,

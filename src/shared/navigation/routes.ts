@@ -33,6 +33,8 @@ export type RootStackParamList = {
   OverdueList: undefined;
   ReplanList: undefined;
   Absences: { employeeId?: string };
+  AbsenceEditor: { absenceId?: string; employeeId?: string; date?: string };
+  RouteOrder: { date: string; employeeId?: string };
 
   // Work list
   WorkList: undefined;
