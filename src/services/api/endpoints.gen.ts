@@ -8,6 +8,7 @@ export const addTagTypes = [
   "relations",
   "assignments",
   "invoices",
+  "absences",
   "invoiceTotals",
 ] as const;
 const injectedRtkApi = api
@@ -224,6 +225,150 @@ const injectedRtkApi = api
           body: queryArg.assignmentPatch,
         }),
         invalidatesTags: ["assignments", "relations", "invoices"],
+      }),
+      getOccupancy: build.query<GetOccupancyApiResponse, GetOccupancyApiArg>({
+        query: (queryArg) => ({
+          url: `/occupancy`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            employeeId: queryArg.employeeId,
+            perEmployee: queryArg.perEmployee,
+          },
+        }),
+        providesTags: ["assignments", "users", "absences"],
+      }),
+      listOverdueAssignments: build.query<
+        ListOverdueAssignmentsApiResponse,
+        ListOverdueAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/overdue-assignments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["assignments"],
+      }),
+      listReplanAssignments: build.query<
+        ListReplanAssignmentsApiResponse,
+        ListReplanAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/replan-assignments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["assignments"],
+      }),
+      dismissReplanAssignments: build.mutation<
+        DismissReplanAssignmentsApiResponse,
+        DismissReplanAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/replan-assignments/dismiss`,
+          method: "POST",
+          body: queryArg.replanDismissal,
+        }),
+        invalidatesTags: ["assignments"],
+      }),
+      rescheduleAssignments: build.mutation<
+        RescheduleAssignmentsApiResponse,
+        RescheduleAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reschedules`,
+          method: "POST",
+          body: queryArg.rescheduleInput,
+        }),
+        invalidatesTags: ["assignments", "relations"],
+      }),
+      previewReschedule: build.query<
+        PreviewRescheduleApiResponse,
+        PreviewRescheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reschedules/preview`,
+          method: "POST",
+          body: queryArg.rescheduleInput,
+        }),
+        providesTags: ["assignments", "users", "absences"],
+      }),
+      undoReschedule: build.mutation<
+        UndoRescheduleApiResponse,
+        UndoRescheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reschedules/undo`,
+          method: "POST",
+          body: queryArg.reschedule,
+        }),
+        invalidatesTags: ["assignments", "relations"],
+      }),
+      reorderRoute: build.mutation<ReorderRouteApiResponse, ReorderRouteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/route-order`,
+            method: "POST",
+            body: queryArg.routeOrder,
+          }),
+          invalidatesTags: ["assignments"],
+        },
+      ),
+      listAbsences: build.query<ListAbsencesApiResponse, ListAbsencesApiArg>({
+        query: (queryArg) => ({
+          url: `/absences`,
+          params: {
+            employeeId: queryArg.employeeId,
+          },
+        }),
+        providesTags: ["absences", "assignments"],
+      }),
+      createAbsence: build.mutation<
+        CreateAbsenceApiResponse,
+        CreateAbsenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/absences`,
+          method: "POST",
+          body: queryArg.absenceInput,
+        }),
+        invalidatesTags: ["absences"],
+      }),
+      getAbsence: build.query<GetAbsenceApiResponse, GetAbsenceApiArg>({
+        query: (queryArg) => ({ url: `/absences/${queryArg.absenceId}` }),
+        providesTags: ["absences", "assignments"],
+      }),
+      updateAbsence: build.mutation<
+        UpdateAbsenceApiResponse,
+        UpdateAbsenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/absences/${queryArg.absenceId}`,
+          method: "PATCH",
+          body: queryArg.absencePatch,
+        }),
+        invalidatesTags: ["absences"],
+      }),
+      deleteAbsence: build.mutation<
+        DeleteAbsenceApiResponse,
+        DeleteAbsenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/absences/${queryArg.absenceId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["absences"],
+      }),
+      getSetupProgress: build.query<
+        GetSetupProgressApiResponse,
+        GetSetupProgressApiArg
+      >({
+        query: () => ({ url: `/setup-progress` }),
+        providesTags: ["company", "relations", "assignments"],
       }),
       listUninvoicedRelations: build.query<
         ListUninvoicedRelationsApiResponse,
@@ -442,6 +587,74 @@ export type UpdateAssignmentApiArg = {
   assignmentId: string;
   assignmentPatch: AssignmentPatch;
 };
+export type GetOccupancyApiResponse = /** status 200 OK */ Occupancy;
+export type GetOccupancyApiArg = {
+  from: string;
+  to: string;
+  employeeId?: string;
+  /** Fills the employees of each day. */
+  perEmployee?: boolean;
+};
+export type ListOverdueAssignmentsApiResponse =
+  /** status 200 OK */ CountedAssignmentList;
+export type ListOverdueAssignmentsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
+export type ListReplanAssignmentsApiResponse =
+  /** status 200 OK */ CountedAssignmentList;
+export type ListReplanAssignmentsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
+export type DismissReplanAssignmentsApiResponse = unknown;
+export type DismissReplanAssignmentsApiArg = {
+  replanDismissal: ReplanDismissal;
+};
+export type RescheduleAssignmentsApiResponse = /** status 200 OK */ Reschedule;
+export type RescheduleAssignmentsApiArg = {
+  rescheduleInput: RescheduleInput;
+};
+export type PreviewRescheduleApiResponse =
+  /** status 200 OK */ ReschedulePreview;
+export type PreviewRescheduleApiArg = {
+  rescheduleInput: RescheduleInput;
+};
+export type UndoRescheduleApiResponse = unknown;
+export type UndoRescheduleApiArg = {
+  reschedule: Reschedule;
+};
+export type ReorderRouteApiResponse = unknown;
+export type ReorderRouteApiArg = {
+  routeOrder: RouteOrder;
+};
+export type ListAbsencesApiResponse = /** status 200 OK */ AbsenceList;
+export type ListAbsencesApiArg = {
+  employeeId?: string;
+};
+export type CreateAbsenceApiResponse = /** status 201 Created */ Absence;
+export type CreateAbsenceApiArg = {
+  absenceInput: AbsenceInput;
+};
+export type GetAbsenceApiResponse = /** status 200 OK */ Absence;
+export type GetAbsenceApiArg = {
+  absenceId: string;
+};
+export type UpdateAbsenceApiResponse = /** status 200 OK */ Absence;
+export type UpdateAbsenceApiArg = {
+  absenceId: string;
+  absencePatch: AbsencePatch;
+};
+export type DeleteAbsenceApiResponse = unknown;
+export type DeleteAbsenceApiArg = {
+  absenceId: string;
+};
+export type GetSetupProgressApiResponse = /** status 200 OK */ SetupProgress;
+export type GetSetupProgressApiArg = void;
 export type ListUninvoicedRelationsApiResponse =
   /** status 200 OK */ UninvoicedRelationList;
 export type ListUninvoicedRelationsApiArg = void;
@@ -797,6 +1010,100 @@ export type AssignmentPatch = {
   completionNote?: string | null;
   status?: "planned" | "done" | "skipped";
 };
+export type EmployeeOccupancy = {
+  employeeId: string;
+  employeeName: string;
+  plannedMinutes: number;
+  capacityMinutes: number;
+  absent: boolean;
+};
+export type DayOccupancy = {
+  date: string;
+  plannedMinutes: number;
+  capacityMinutes: number;
+  assignmentCount: number;
+  doneCount: number;
+  netCents: number;
+  employees: EmployeeOccupancy[];
+};
+export type Occupancy = {
+  days: DayOccupancy[];
+};
+export type CountedAssignmentList = {
+  items: Assignment[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ReplanDismissal = {
+  assignmentIds: string[];
+  dismissed: boolean;
+};
+export type AssignmentSchedule = {
+  date: string;
+  employeeId: string;
+  skipped: boolean;
+  skipReason: string | null;
+  editedIndividually: boolean;
+  replanDismissed: boolean;
+};
+export type RescheduleChange = {
+  assignmentId: string;
+  date: string;
+  employeeId: string;
+  previous: AssignmentSchedule;
+};
+export type Reschedule = {
+  changes: RescheduleChange[];
+};
+export type RescheduleInput = {
+  assignmentIds: string[];
+  date?: string;
+  employeeId?: string;
+  spread?: boolean;
+  notifyCustomer?: boolean;
+};
+export type ReschedulePreview = {
+  movedCount: number;
+  announcedCustomerCount: number;
+  capacityMinutes: number;
+  plannedMinutesBefore: number;
+  plannedMinutesAfter: number;
+  overbookedEmployeeNames: string[];
+  unplacedRelationNames: string[];
+};
+export type RouteOrder = {
+  objectIds: string[];
+};
+export type Absence = {
+  id: string;
+  employeeId: string | null;
+  employeeName: string | null;
+  startDate: string;
+  endDate: string;
+  reason: string | null;
+  unfinishedCount: number;
+};
+export type AbsenceList = {
+  items: Absence[];
+  nextCursor: string | null;
+};
+export type AbsenceInput = {
+  employeeId?: string | null;
+  startDate: string;
+  endDate: string;
+  reason?: string | null;
+};
+export type AbsencePatch = {
+  employeeId?: string | null;
+  startDate?: string;
+  endDate?: string;
+  reason?: string | null;
+};
+export type SetupProgress = {
+  hasCompanyDetails: boolean;
+  hasRelations: boolean;
+  hasAssignments: boolean;
+};
 export type UninvoicedRelation = {
   relationId: string;
   relationName: string;
@@ -934,6 +1241,20 @@ export const {
   useListAssignmentsQuery,
   useGetAssignmentQuery,
   useUpdateAssignmentMutation,
+  useGetOccupancyQuery,
+  useListOverdueAssignmentsQuery,
+  useListReplanAssignmentsQuery,
+  useDismissReplanAssignmentsMutation,
+  useRescheduleAssignmentsMutation,
+  usePreviewRescheduleQuery,
+  useUndoRescheduleMutation,
+  useReorderRouteMutation,
+  useListAbsencesQuery,
+  useCreateAbsenceMutation,
+  useGetAbsenceQuery,
+  useUpdateAbsenceMutation,
+  useDeleteAbsenceMutation,
+  useGetSetupProgressQuery,
   useListUninvoicedRelationsQuery,
   useListUninvoicedWorkQuery,
   useListInvoicesQuery,
