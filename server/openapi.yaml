@@ -226,6 +226,16 @@ paths:
 
   # Series
   /series:
+    get:
+      operationId: listSeries
+      summary: A relation's series that still repeat or have unfinished work, by next date
+      tags: [assignments]
+      x-access: admin
+      parameters:
+        - {name: relationId, in: query, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/SeriesList'}}}}
+        default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createSeries
       summary: Creates a series and 12 months of occurrences
@@ -255,6 +265,36 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Series'}}}}
         default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateSeries
+      summary: Changes a series and its future planned occurrences that were not edited individually
+      tags: [assignments, relations]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/SeriesPatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Series'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteSeries
+      summary: Deletes a series' unfinished occurrences; a series with finished work is ended, any other is removed
+      tags: [assignments, relations]
+      x-access: admin
+      parameters:
+        - {name: notifyCustomer, in: query, description: False suppresses the cancellation of announced work. Defaults to true., schema: {type: boolean}}
+      responses:
+        '204': {description: Deleted}
+        default: {$ref: '#/components/responses/Error'}
+  /series/{seriesId}/preview:
+    parameters: [{name: seriesId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: previewSeriesUpdate
+      summary: The dates from today onward that would follow the series after a change
+      tags: [assignments]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/SeriesPatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/SeriesPreview'}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Assignments
   /assignments:
@@ -272,6 +312,19 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/AssignmentList'}}}}
         default: {$ref: '#/components/responses/Error'}
+  /assignments/{assignmentId}/lines/{orderId}:
+    parameters:
+      - {name: assignmentId, in: path, required: true, schema: {type: string, format: uuid}}
+      - {name: orderId, in: path, required: true, schema: {type: string, format: uuid}}
+    patch:
+      operationId: updateAssignmentLine
+      summary: Corrects or waives a line of finished, uninvoiced work
+      tags: [assignments, relations, invoices]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/AssignmentLinePatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Assignment'}}}}
+        default: {$ref: '#/components/responses/Error'}
   /assignments/{assignmentId}:
     parameters: [{name: assignmentId, in: path, required: true, schema: {type: string, format: uuid}}]
     get:
@@ -281,6 +334,17 @@ paths:
       x-access: member
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Assignment'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteAssignment
+      summary: Deletes an unfinished occurrence; scope following also deletes the later ones and ends the series
+      tags: [assignments, relations]
+      x-access: admin
+      parameters:
+        - {name: scope, in: query, description: Defaults to occurrence., schema: {$ref: '#/components/schemas/DeletionScope'}}
+        - {name: notifyCustomer, in: query, description: False suppresses the cancellation of announced work. Defaults to true., schema: {type: boolean}}
+      responses:
+        '204': {description: Deleted}
         default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: updateAssignment
@@ -899,11 +963,37 @@ components:
         weekday: {type: integer, minimum: 1, maximum: 7, nullable: true}
         weekNumbers: {type: array, maxItems: 53, items: {type: integer, minimum: 1, maximum: 53}, nullable: true}
         excludedWeekdays: {type: array, maxItems: 6, items: {type: integer, minimum: 1, maximum: 7}, nullable: true}
+    SeriesPatch:
+      type: object
+      properties:
+        expectedUpdatedAt: {type: string, format: date-time, description: The answer is 409 when the series' updatedAt differs.}
+        employeeId: {type: string, format: uuid}
+        orderIds: {type: array, minItems: 1, maxItems: 100, uniqueItems: true, items: {type: string, format: uuid}}
+        minutes: {type: integer, minimum: 1, maximum: 1440}
+        note: {type: string, maxLength: 2000, nullable: true}
+        recurrence: {$ref: '#/components/schemas/Recurrence'}
+        startDate: {type: string, format: date}
+        endDate: {type: string, format: date, nullable: true}
+        interval: {type: integer, minimum: 1, maximum: 365}
+        weekday: {type: integer, minimum: 1, maximum: 7, nullable: true}
+        weekNumbers: {type: array, maxItems: 53, items: {type: integer, minimum: 1, maximum: 53}, nullable: true}
+        excludedWeekdays: {type: array, maxItems: 6, items: {type: integer, minimum: 1, maximum: 7}, nullable: true}
+    SeriesList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Series'}}
+        nextCursor: {type: string, nullable: true}
     Series:
       type: object
-      required: [id, objectId, employeeId, orderIds, recurrence, interval, weekday, weekNumbers, excludedWeekdays, startDate, endDate, minutes, note]
+      required: [id, relationId, objectId, employeeId, employeeName, orderIds, recurrence, interval, weekday, weekNumbers, excludedWeekdays, startDate, endDate, minutes, note, nextDate, updatedAt]
       properties:
         id: {type: string, format: uuid}
+        relationId: {type: string, format: uuid}
+        employeeName: {type: string}
+        nextDate: {type: string, format: date, nullable: true, description: The first unfinished occurrence from today onward.}
+        updatedAt: {type: string, format: date-time}
+        retainedCount: {type: integer, description: In the response to a change only. The occurrences from today onward that it left as they were.}
         objectId: {type: string, format: uuid}
         employeeId: {type: string, format: uuid}
         orderIds: {type: array, items: {type: string, format: uuid}}
@@ -918,9 +1008,11 @@ components:
         note: {type: string, nullable: true}
     SeriesPreview:
       type: object
-      required: [dates]
+      required: [dates, retainedCount, deferredWeek53Date]
       properties:
         dates: {type: array, items: {type: string, format: date}}
+        retainedCount: {type: integer, description: The occurrences from today onward that a change would leave as they are.}
+        deferredWeek53Date: {type: string, format: date, nullable: true, description: The rule's next date in week 53 when that is too far away to be generated.}
 
     # Assignments
     AssignmentStatus: {type: string, enum: [planned, announced, done, skipped, invoiced]}
@@ -968,9 +1060,25 @@ components:
         waived: {type: boolean}
         amountCents: {type: integer, format: int64}
         netCents: {type: integer, format: int64}
-    AssignmentPatch:
+    AssignmentLinePatch:
       type: object
       properties:
+        description: {type: string, minLength: 1, maxLength: 300}
+        amountCents: {type: integer, format: int64, minimum: 0, maximum: 100000000, description: Includes VAT when the order's price does.}
+        performed: {type: boolean}
+        waived: {type: boolean}
+    DeletionScope: {type: string, enum: [occurrence, following]}
+    AssignmentPatch:
+      type: object
+      description: date, employeeId, minutes, note and orderIds are for admins only.
+      properties:
+        expectedUpdatedAt: {type: string, format: date-time, description: The answer is 409 when the assignment's updatedAt differs.}
+        date: {type: string, format: date}
+        notifyCustomer: {type: boolean, description: False suppresses the message about a new date for announced work. Defaults to true.}
+        employeeId: {type: string, format: uuid}
+        minutes: {type: integer, minimum: 1, maximum: 1440}
+        note: {type: string, maxLength: 2000, nullable: true}
+        orderIds: {type: array, minItems: 1, maxItems: 100, uniqueItems: true, items: {type: string, format: uuid}}
         doneAt: {type: string, format: date-time}
         skipReason: {type: string, maxLength: 500, nullable: true}
         completionNote: {type: string, maxLength: 2000, nullable: true}

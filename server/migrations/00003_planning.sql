@@ -16,6 +16,7 @@ CREATE TABLE series (
     minutes           integer NOT NULL CHECK (minutes > 0),
     note              text,
     created_at        timestamptz NOT NULL,
+    updated_at        timestamptz NOT NULL DEFAULT now(),
     UNIQUE (company_id, id),
     FOREIGN KEY (company_id, object_id) REFERENCES objects (company_id, id) ON DELETE CASCADE,
     FOREIGN KEY (company_id, employee_id) REFERENCES users (company_id, id)

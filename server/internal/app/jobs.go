@@ -7,6 +7,7 @@ import (
 
 func listJobs(services api.Services) []scheduler.Job {
 	return []scheduler.Job{
+		{Name: "extend-series", Schedule: "15 3 * * *", Run: services.Planning.ExtendSeries},
 		{Name: "delete-expired-records", Schedule: "30 4 * * *", Run: services.Accounts.DeleteExpiredRecords},
 	}
 }

@@ -29,6 +29,7 @@ type Series struct {
 	Minutes          int
 	Note             *string
 	CreatedAt        time.Time
+	UpdatedAt        time.Time
 }
 
 // SeriesOrder links a series to one of its orders.
