@@ -167,6 +167,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["relations", "assignments"],
       }),
+      listSeries: build.query<ListSeriesApiResponse, ListSeriesApiArg>({
+        query: (queryArg) => ({
+          url: `/series`,
+          params: {
+            relationId: queryArg.relationId,
+          },
+        }),
+        providesTags: ["assignments"],
+      }),
       createSeries: build.mutation<CreateSeriesApiResponse, CreateSeriesApiArg>(
         {
           query: (queryArg) => ({
@@ -191,6 +200,39 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/series/${queryArg.seriesId}` }),
         providesTags: ["assignments"],
       }),
+      updateSeries: build.mutation<UpdateSeriesApiResponse, UpdateSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series/${queryArg.seriesId}`,
+            method: "PATCH",
+            body: queryArg.seriesPatch,
+          }),
+          invalidatesTags: ["assignments", "relations"],
+        },
+      ),
+      deleteSeries: build.mutation<DeleteSeriesApiResponse, DeleteSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series/${queryArg.seriesId}`,
+            method: "DELETE",
+            params: {
+              notifyCustomer: queryArg.notifyCustomer,
+            },
+          }),
+          invalidatesTags: ["assignments", "relations"],
+        },
+      ),
+      previewSeriesUpdate: build.query<
+        PreviewSeriesUpdateApiResponse,
+        PreviewSeriesUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/series/${queryArg.seriesId}/preview`,
+          method: "POST",
+          body: queryArg.seriesPatch,
+        }),
+        providesTags: ["assignments"],
+      }),
       listAssignments: build.query<
         ListAssignmentsApiResponse,
         ListAssignmentsApiArg
@@ -207,6 +249,17 @@ const injectedRtkApi = api
         }),
         providesTags: ["assignments"],
       }),
+      updateAssignmentLine: build.mutation<
+        UpdateAssignmentLineApiResponse,
+        UpdateAssignmentLineApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assignments/${queryArg.assignmentId}/lines/${queryArg.orderId}`,
+          method: "PATCH",
+          body: queryArg.assignmentLinePatch,
+        }),
+        invalidatesTags: ["assignments", "relations", "invoices"],
+      }),
       getAssignment: build.query<GetAssignmentApiResponse, GetAssignmentApiArg>(
         {
           query: (queryArg) => ({
@@ -215,6 +268,20 @@ const injectedRtkApi = api
           providesTags: ["assignments"],
         },
       ),
+      deleteAssignment: build.mutation<
+        DeleteAssignmentApiResponse,
+        DeleteAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assignments/${queryArg.assignmentId}`,
+          method: "DELETE",
+          params: {
+            scope: queryArg.scope,
+            notifyCustomer: queryArg.notifyCustomer,
+          },
+        }),
+        invalidatesTags: ["assignments", "relations"],
+      }),
       updateAssignment: build.mutation<
         UpdateAssignmentApiResponse,
         UpdateAssignmentApiArg
@@ -556,6 +623,10 @@ export type UpdateOrderApiArg = {
   orderId: string;
   orderPatch: OrderPatch;
 };
+export type ListSeriesApiResponse = /** status 200 OK */ SeriesList;
+export type ListSeriesApiArg = {
+  relationId: string;
+};
 export type CreateSeriesApiResponse = /** status 201 Created */ Series;
 export type CreateSeriesApiArg = {
   seriesInput: SeriesInput;
@@ -568,6 +639,22 @@ export type GetSeriesApiResponse = /** status 200 OK */ Series;
 export type GetSeriesApiArg = {
   seriesId: string;
 };
+export type UpdateSeriesApiResponse = /** status 200 OK */ Series;
+export type UpdateSeriesApiArg = {
+  seriesId: string;
+  seriesPatch: SeriesPatch;
+};
+export type DeleteSeriesApiResponse = unknown;
+export type DeleteSeriesApiArg = {
+  seriesId: string;
+  /** False suppresses the cancellation of announced work. Defaults to true. */
+  notifyCustomer?: boolean;
+};
+export type PreviewSeriesUpdateApiResponse = /** status 200 OK */ SeriesPreview;
+export type PreviewSeriesUpdateApiArg = {
+  seriesId: string;
+  seriesPatch: SeriesPatch;
+};
 export type ListAssignmentsApiResponse = /** status 200 OK */ AssignmentList;
 export type ListAssignmentsApiArg = {
   from: string;
@@ -578,9 +665,23 @@ export type ListAssignmentsApiArg = {
   /** The maximum item count of a page. */
   limit?: number;
 };
+export type UpdateAssignmentLineApiResponse = /** status 200 OK */ Assignment;
+export type UpdateAssignmentLineApiArg = {
+  assignmentId: string;
+  orderId: string;
+  assignmentLinePatch: AssignmentLinePatch;
+};
 export type GetAssignmentApiResponse = /** status 200 OK */ Assignment;
 export type GetAssignmentApiArg = {
   assignmentId: string;
+};
+export type DeleteAssignmentApiResponse = unknown;
+export type DeleteAssignmentApiArg = {
+  assignmentId: string;
+  /** Defaults to occurrence. */
+  scope?: DeletionScope;
+  /** False suppresses the cancellation of announced work. Defaults to true. */
+  notifyCustomer?: boolean;
 };
 export type UpdateAssignmentApiResponse = /** status 200 OK */ Assignment;
 export type UpdateAssignmentApiArg = {
@@ -927,6 +1028,13 @@ export type OrderPatch = {
 export type Recurrence = "none" | "day" | "week" | "month" | "weekNumbers";
 export type Series = {
   id: string;
+  relationId: string;
+  employeeName: string;
+  /** The first unfinished occurrence from today onward. */
+  nextDate: string | null;
+  updatedAt: string;
+  /** In the response to a change only. The occurrences from today onward that it left as they were. */
+  retainedCount?: number;
   objectId: string;
   employeeId: string;
   orderIds: string[];
@@ -939,6 +1047,10 @@ export type Series = {
   endDate: string | null;
   minutes: number;
   note: string | null;
+};
+export type SeriesList = {
+  items: Series[];
+  nextCursor: string | null;
 };
 export type SeriesInput = {
   objectId: string;
@@ -956,10 +1068,29 @@ export type SeriesInput = {
 };
 export type SeriesPreview = {
   dates: string[];
+  /** The occurrences from today onward that a change would leave as they are. */
+  retainedCount: number;
+  /** The rule's next date in week 53 when that is too far away to be generated. */
+  deferredWeek53Date: string | null;
 };
 export type RecurrenceRule = {
   recurrence: Recurrence;
   startDate: string;
+  endDate?: string | null;
+  interval?: number;
+  weekday?: number | null;
+  weekNumbers?: number[] | null;
+  excludedWeekdays?: number[] | null;
+};
+export type SeriesPatch = {
+  /** The answer is 409 when the series' updatedAt differs. */
+  expectedUpdatedAt?: string;
+  employeeId?: string;
+  orderIds?: string[];
+  minutes?: number;
+  note?: string | null;
+  recurrence?: Recurrence;
+  startDate?: string;
   endDate?: string | null;
   interval?: number;
   weekday?: number | null;
@@ -1004,7 +1135,24 @@ export type AssignmentList = {
   items: Assignment[];
   nextCursor: string | null;
 };
+export type AssignmentLinePatch = {
+  description?: string;
+  /** Includes VAT when the order's price does. */
+  amountCents?: number;
+  performed?: boolean;
+  waived?: boolean;
+};
+export type DeletionScope = "occurrence" | "following";
 export type AssignmentPatch = {
+  /** The answer is 409 when the assignment's updatedAt differs. */
+  expectedUpdatedAt?: string;
+  date?: string;
+  /** False suppresses the message about a new date for announced work. Defaults to true. */
+  notifyCustomer?: boolean;
+  employeeId?: string;
+  minutes?: number;
+  note?: string | null;
+  orderIds?: string[];
   doneAt?: string;
   skipReason?: string | null;
   completionNote?: string | null;
@@ -1235,11 +1383,17 @@ export const {
   useCreateOrderMutation,
   useGetOrderQuery,
   useUpdateOrderMutation,
+  useListSeriesQuery,
   useCreateSeriesMutation,
   usePreviewSeriesQuery,
   useGetSeriesQuery,
+  useUpdateSeriesMutation,
+  useDeleteSeriesMutation,
+  usePreviewSeriesUpdateQuery,
   useListAssignmentsQuery,
+  useUpdateAssignmentLineMutation,
   useGetAssignmentQuery,
+  useDeleteAssignmentMutation,
   useUpdateAssignmentMutation,
   useGetOccupancyQuery,
   useListOverdueAssignmentsQuery,
