@@ -8,6 +8,7 @@ export const addTagTypes = [
   "relations",
   "assignments",
   "invoices",
+  "absences",
   "invoiceTotals",
 ] as const;
 const injectedRtkApi = api
@@ -166,6 +167,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["relations", "assignments"],
       }),
+      listSeries: build.query<ListSeriesApiResponse, ListSeriesApiArg>({
+        query: (queryArg) => ({
+          url: `/series`,
+          params: {
+            relationId: queryArg.relationId,
+          },
+        }),
+        providesTags: ["assignments"],
+      }),
       createSeries: build.mutation<CreateSeriesApiResponse, CreateSeriesApiArg>(
         {
           query: (queryArg) => ({
@@ -190,6 +200,39 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/series/${queryArg.seriesId}` }),
         providesTags: ["assignments"],
       }),
+      updateSeries: build.mutation<UpdateSeriesApiResponse, UpdateSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series/${queryArg.seriesId}`,
+            method: "PATCH",
+            body: queryArg.seriesPatch,
+          }),
+          invalidatesTags: ["assignments", "relations"],
+        },
+      ),
+      deleteSeries: build.mutation<DeleteSeriesApiResponse, DeleteSeriesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/series/${queryArg.seriesId}`,
+            method: "DELETE",
+            params: {
+              notifyCustomer: queryArg.notifyCustomer,
+            },
+          }),
+          invalidatesTags: ["assignments", "relations"],
+        },
+      ),
+      previewSeriesUpdate: build.query<
+        PreviewSeriesUpdateApiResponse,
+        PreviewSeriesUpdateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/series/${queryArg.seriesId}/preview`,
+          method: "POST",
+          body: queryArg.seriesPatch,
+        }),
+        providesTags: ["assignments"],
+      }),
       listAssignments: build.query<
         ListAssignmentsApiResponse,
         ListAssignmentsApiArg
@@ -206,6 +249,17 @@ const injectedRtkApi = api
         }),
         providesTags: ["assignments"],
       }),
+      updateAssignmentLine: build.mutation<
+        UpdateAssignmentLineApiResponse,
+        UpdateAssignmentLineApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assignments/${queryArg.assignmentId}/lines/${queryArg.orderId}`,
+          method: "PATCH",
+          body: queryArg.assignmentLinePatch,
+        }),
+        invalidatesTags: ["assignments", "relations", "invoices"],
+      }),
       getAssignment: build.query<GetAssignmentApiResponse, GetAssignmentApiArg>(
         {
           query: (queryArg) => ({
@@ -214,6 +268,20 @@ const injectedRtkApi = api
           providesTags: ["assignments"],
         },
       ),
+      deleteAssignment: build.mutation<
+        DeleteAssignmentApiResponse,
+        DeleteAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assignments/${queryArg.assignmentId}`,
+          method: "DELETE",
+          params: {
+            scope: queryArg.scope,
+            notifyCustomer: queryArg.notifyCustomer,
+          },
+        }),
+        invalidatesTags: ["assignments", "relations"],
+      }),
       updateAssignment: build.mutation<
         UpdateAssignmentApiResponse,
         UpdateAssignmentApiArg
@@ -224,6 +292,150 @@ const injectedRtkApi = api
           body: queryArg.assignmentPatch,
         }),
         invalidatesTags: ["assignments", "relations", "invoices"],
+      }),
+      getOccupancy: build.query<GetOccupancyApiResponse, GetOccupancyApiArg>({
+        query: (queryArg) => ({
+          url: `/occupancy`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            employeeId: queryArg.employeeId,
+            perEmployee: queryArg.perEmployee,
+          },
+        }),
+        providesTags: ["assignments", "users", "absences"],
+      }),
+      listOverdueAssignments: build.query<
+        ListOverdueAssignmentsApiResponse,
+        ListOverdueAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/overdue-assignments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["assignments"],
+      }),
+      listReplanAssignments: build.query<
+        ListReplanAssignmentsApiResponse,
+        ListReplanAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/replan-assignments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["assignments"],
+      }),
+      dismissReplanAssignments: build.mutation<
+        DismissReplanAssignmentsApiResponse,
+        DismissReplanAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/replan-assignments/dismiss`,
+          method: "POST",
+          body: queryArg.replanDismissal,
+        }),
+        invalidatesTags: ["assignments"],
+      }),
+      rescheduleAssignments: build.mutation<
+        RescheduleAssignmentsApiResponse,
+        RescheduleAssignmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reschedules`,
+          method: "POST",
+          body: queryArg.rescheduleInput,
+        }),
+        invalidatesTags: ["assignments", "relations"],
+      }),
+      previewReschedule: build.query<
+        PreviewRescheduleApiResponse,
+        PreviewRescheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reschedules/preview`,
+          method: "POST",
+          body: queryArg.rescheduleInput,
+        }),
+        providesTags: ["assignments", "users", "absences"],
+      }),
+      undoReschedule: build.mutation<
+        UndoRescheduleApiResponse,
+        UndoRescheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reschedules/undo`,
+          method: "POST",
+          body: queryArg.reschedule,
+        }),
+        invalidatesTags: ["assignments", "relations"],
+      }),
+      reorderRoute: build.mutation<ReorderRouteApiResponse, ReorderRouteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/route-order`,
+            method: "POST",
+            body: queryArg.routeOrder,
+          }),
+          invalidatesTags: ["assignments"],
+        },
+      ),
+      listAbsences: build.query<ListAbsencesApiResponse, ListAbsencesApiArg>({
+        query: (queryArg) => ({
+          url: `/absences`,
+          params: {
+            employeeId: queryArg.employeeId,
+          },
+        }),
+        providesTags: ["absences", "assignments"],
+      }),
+      createAbsence: build.mutation<
+        CreateAbsenceApiResponse,
+        CreateAbsenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/absences`,
+          method: "POST",
+          body: queryArg.absenceInput,
+        }),
+        invalidatesTags: ["absences"],
+      }),
+      getAbsence: build.query<GetAbsenceApiResponse, GetAbsenceApiArg>({
+        query: (queryArg) => ({ url: `/absences/${queryArg.absenceId}` }),
+        providesTags: ["absences", "assignments"],
+      }),
+      updateAbsence: build.mutation<
+        UpdateAbsenceApiResponse,
+        UpdateAbsenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/absences/${queryArg.absenceId}`,
+          method: "PATCH",
+          body: queryArg.absencePatch,
+        }),
+        invalidatesTags: ["absences"],
+      }),
+      deleteAbsence: build.mutation<
+        DeleteAbsenceApiResponse,
+        DeleteAbsenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/absences/${queryArg.absenceId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["absences"],
+      }),
+      getSetupProgress: build.query<
+        GetSetupProgressApiResponse,
+        GetSetupProgressApiArg
+      >({
+        query: () => ({ url: `/setup-progress` }),
+        providesTags: ["company", "relations", "assignments"],
       }),
       listUninvoicedRelations: build.query<
         ListUninvoicedRelationsApiResponse,
@@ -411,6 +623,10 @@ export type UpdateOrderApiArg = {
   orderId: string;
   orderPatch: OrderPatch;
 };
+export type ListSeriesApiResponse = /** status 200 OK */ SeriesList;
+export type ListSeriesApiArg = {
+  relationId: string;
+};
 export type CreateSeriesApiResponse = /** status 201 Created */ Series;
 export type CreateSeriesApiArg = {
   seriesInput: SeriesInput;
@@ -423,6 +639,22 @@ export type GetSeriesApiResponse = /** status 200 OK */ Series;
 export type GetSeriesApiArg = {
   seriesId: string;
 };
+export type UpdateSeriesApiResponse = /** status 200 OK */ Series;
+export type UpdateSeriesApiArg = {
+  seriesId: string;
+  seriesPatch: SeriesPatch;
+};
+export type DeleteSeriesApiResponse = unknown;
+export type DeleteSeriesApiArg = {
+  seriesId: string;
+  /** False suppresses the cancellation of announced work. Defaults to true. */
+  notifyCustomer?: boolean;
+};
+export type PreviewSeriesUpdateApiResponse = /** status 200 OK */ SeriesPreview;
+export type PreviewSeriesUpdateApiArg = {
+  seriesId: string;
+  seriesPatch: SeriesPatch;
+};
 export type ListAssignmentsApiResponse = /** status 200 OK */ AssignmentList;
 export type ListAssignmentsApiArg = {
   from: string;
@@ -433,15 +665,97 @@ export type ListAssignmentsApiArg = {
   /** The maximum item count of a page. */
   limit?: number;
 };
+export type UpdateAssignmentLineApiResponse = /** status 200 OK */ Assignment;
+export type UpdateAssignmentLineApiArg = {
+  assignmentId: string;
+  orderId: string;
+  assignmentLinePatch: AssignmentLinePatch;
+};
 export type GetAssignmentApiResponse = /** status 200 OK */ Assignment;
 export type GetAssignmentApiArg = {
   assignmentId: string;
+};
+export type DeleteAssignmentApiResponse = unknown;
+export type DeleteAssignmentApiArg = {
+  assignmentId: string;
+  /** Defaults to occurrence. */
+  scope?: DeletionScope;
+  /** False suppresses the cancellation of announced work. Defaults to true. */
+  notifyCustomer?: boolean;
 };
 export type UpdateAssignmentApiResponse = /** status 200 OK */ Assignment;
 export type UpdateAssignmentApiArg = {
   assignmentId: string;
   assignmentPatch: AssignmentPatch;
 };
+export type GetOccupancyApiResponse = /** status 200 OK */ Occupancy;
+export type GetOccupancyApiArg = {
+  from: string;
+  to: string;
+  employeeId?: string;
+  /** Fills the employees of each day. */
+  perEmployee?: boolean;
+};
+export type ListOverdueAssignmentsApiResponse =
+  /** status 200 OK */ CountedAssignmentList;
+export type ListOverdueAssignmentsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
+export type ListReplanAssignmentsApiResponse =
+  /** status 200 OK */ CountedAssignmentList;
+export type ListReplanAssignmentsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
+export type DismissReplanAssignmentsApiResponse = unknown;
+export type DismissReplanAssignmentsApiArg = {
+  replanDismissal: ReplanDismissal;
+};
+export type RescheduleAssignmentsApiResponse = /** status 200 OK */ Reschedule;
+export type RescheduleAssignmentsApiArg = {
+  rescheduleInput: RescheduleInput;
+};
+export type PreviewRescheduleApiResponse =
+  /** status 200 OK */ ReschedulePreview;
+export type PreviewRescheduleApiArg = {
+  rescheduleInput: RescheduleInput;
+};
+export type UndoRescheduleApiResponse = unknown;
+export type UndoRescheduleApiArg = {
+  reschedule: Reschedule;
+};
+export type ReorderRouteApiResponse = unknown;
+export type ReorderRouteApiArg = {
+  routeOrder: RouteOrder;
+};
+export type ListAbsencesApiResponse = /** status 200 OK */ AbsenceList;
+export type ListAbsencesApiArg = {
+  employeeId?: string;
+};
+export type CreateAbsenceApiResponse = /** status 201 Created */ Absence;
+export type CreateAbsenceApiArg = {
+  absenceInput: AbsenceInput;
+};
+export type GetAbsenceApiResponse = /** status 200 OK */ Absence;
+export type GetAbsenceApiArg = {
+  absenceId: string;
+};
+export type UpdateAbsenceApiResponse = /** status 200 OK */ Absence;
+export type UpdateAbsenceApiArg = {
+  absenceId: string;
+  absencePatch: AbsencePatch;
+};
+export type DeleteAbsenceApiResponse = unknown;
+export type DeleteAbsenceApiArg = {
+  absenceId: string;
+};
+export type GetSetupProgressApiResponse = /** status 200 OK */ SetupProgress;
+export type GetSetupProgressApiArg = void;
 export type ListUninvoicedRelationsApiResponse =
   /** status 200 OK */ UninvoicedRelationList;
 export type ListUninvoicedRelationsApiArg = void;
@@ -714,6 +1028,13 @@ export type OrderPatch = {
 export type Recurrence = "none" | "day" | "week" | "month" | "weekNumbers";
 export type Series = {
   id: string;
+  relationId: string;
+  employeeName: string;
+  /** The first unfinished occurrence from today onward. */
+  nextDate: string | null;
+  updatedAt: string;
+  /** In the response to a change only. The occurrences from today onward that it left as they were. */
+  retainedCount?: number;
   objectId: string;
   employeeId: string;
   orderIds: string[];
@@ -726,6 +1047,10 @@ export type Series = {
   endDate: string | null;
   minutes: number;
   note: string | null;
+};
+export type SeriesList = {
+  items: Series[];
+  nextCursor: string | null;
 };
 export type SeriesInput = {
   objectId: string;
@@ -743,10 +1068,29 @@ export type SeriesInput = {
 };
 export type SeriesPreview = {
   dates: string[];
+  /** The occurrences from today onward that a change would leave as they are. */
+  retainedCount: number;
+  /** The rule's next date in week 53 when that is too far away to be generated. */
+  deferredWeek53Date: string | null;
 };
 export type RecurrenceRule = {
   recurrence: Recurrence;
   startDate: string;
+  endDate?: string | null;
+  interval?: number;
+  weekday?: number | null;
+  weekNumbers?: number[] | null;
+  excludedWeekdays?: number[] | null;
+};
+export type SeriesPatch = {
+  /** The answer is 409 when the series' updatedAt differs. */
+  expectedUpdatedAt?: string;
+  employeeId?: string;
+  orderIds?: string[];
+  minutes?: number;
+  note?: string | null;
+  recurrence?: Recurrence;
+  startDate?: string;
   endDate?: string | null;
   interval?: number;
   weekday?: number | null;
@@ -791,11 +1135,122 @@ export type AssignmentList = {
   items: Assignment[];
   nextCursor: string | null;
 };
+export type AssignmentLinePatch = {
+  description?: string;
+  /** Includes VAT when the order's price does. */
+  amountCents?: number;
+  performed?: boolean;
+  waived?: boolean;
+};
+export type DeletionScope = "occurrence" | "following";
 export type AssignmentPatch = {
+  /** The answer is 409 when the assignment's updatedAt differs. */
+  expectedUpdatedAt?: string;
+  date?: string;
+  /** False suppresses the message about a new date for announced work. Defaults to true. */
+  notifyCustomer?: boolean;
+  employeeId?: string;
+  minutes?: number;
+  note?: string | null;
+  orderIds?: string[];
   doneAt?: string;
   skipReason?: string | null;
   completionNote?: string | null;
   status?: "planned" | "done" | "skipped";
+};
+export type EmployeeOccupancy = {
+  employeeId: string;
+  employeeName: string;
+  plannedMinutes: number;
+  capacityMinutes: number;
+  absent: boolean;
+};
+export type DayOccupancy = {
+  date: string;
+  plannedMinutes: number;
+  capacityMinutes: number;
+  assignmentCount: number;
+  doneCount: number;
+  netCents: number;
+  employees: EmployeeOccupancy[];
+};
+export type Occupancy = {
+  days: DayOccupancy[];
+};
+export type CountedAssignmentList = {
+  items: Assignment[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type ReplanDismissal = {
+  assignmentIds: string[];
+  dismissed: boolean;
+};
+export type AssignmentSchedule = {
+  date: string;
+  employeeId: string;
+  skipped: boolean;
+  skipReason: string | null;
+  editedIndividually: boolean;
+  replanDismissed: boolean;
+};
+export type RescheduleChange = {
+  assignmentId: string;
+  date: string;
+  employeeId: string;
+  previous: AssignmentSchedule;
+};
+export type Reschedule = {
+  changes: RescheduleChange[];
+};
+export type RescheduleInput = {
+  assignmentIds: string[];
+  date?: string;
+  employeeId?: string;
+  spread?: boolean;
+  notifyCustomer?: boolean;
+};
+export type ReschedulePreview = {
+  movedCount: number;
+  announcedCustomerCount: number;
+  capacityMinutes: number;
+  plannedMinutesBefore: number;
+  plannedMinutesAfter: number;
+  overbookedEmployeeNames: string[];
+  unplacedRelationNames: string[];
+};
+export type RouteOrder = {
+  objectIds: string[];
+};
+export type Absence = {
+  id: string;
+  employeeId: string | null;
+  employeeName: string | null;
+  startDate: string;
+  endDate: string;
+  reason: string | null;
+  unfinishedCount: number;
+};
+export type AbsenceList = {
+  items: Absence[];
+  nextCursor: string | null;
+};
+export type AbsenceInput = {
+  employeeId?: string | null;
+  startDate: string;
+  endDate: string;
+  reason?: string | null;
+};
+export type AbsencePatch = {
+  employeeId?: string | null;
+  startDate?: string;
+  endDate?: string;
+  reason?: string | null;
+};
+export type SetupProgress = {
+  hasCompanyDetails: boolean;
+  hasRelations: boolean;
+  hasAssignments: boolean;
 };
 export type UninvoicedRelation = {
   relationId: string;
@@ -928,12 +1383,32 @@ export const {
   useCreateOrderMutation,
   useGetOrderQuery,
   useUpdateOrderMutation,
+  useListSeriesQuery,
   useCreateSeriesMutation,
   usePreviewSeriesQuery,
   useGetSeriesQuery,
+  useUpdateSeriesMutation,
+  useDeleteSeriesMutation,
+  usePreviewSeriesUpdateQuery,
   useListAssignmentsQuery,
+  useUpdateAssignmentLineMutation,
   useGetAssignmentQuery,
+  useDeleteAssignmentMutation,
   useUpdateAssignmentMutation,
+  useGetOccupancyQuery,
+  useListOverdueAssignmentsQuery,
+  useListReplanAssignmentsQuery,
+  useDismissReplanAssignmentsMutation,
+  useRescheduleAssignmentsMutation,
+  usePreviewRescheduleQuery,
+  useUndoRescheduleMutation,
+  useReorderRouteMutation,
+  useListAbsencesQuery,
+  useCreateAbsenceMutation,
+  useGetAbsenceQuery,
+  useUpdateAbsenceMutation,
+  useDeleteAbsenceMutation,
+  useGetSetupProgressQuery,
   useListUninvoicedRelationsQuery,
   useListUninvoicedWorkQuery,
   useListInvoicesQuery,
