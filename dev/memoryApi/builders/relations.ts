@@ -24,6 +24,10 @@ export function buildRelation(overrides: Partial<Relation> = {}): Relation {
     invoicePerCustomer: false,
     active: true,
     createdAt: '2027-01-01T10:00:00Z',
+    nextVisitDate: null,
+    nothingPlanned: false,
+    overdueCents: 0,
+    customerCount: 0,
     ...overrides,
   };
 }

@@ -26,6 +26,21 @@ func (h handlers) UpdateRelation(ctx context.Context, request contract.UpdateRel
 	return contract.UpdateRelation200JSONResponse(relation), err
 }
 
+func (h handlers) DeleteRelation(ctx context.Context, request contract.DeleteRelationRequestObject) (contract.DeleteRelationResponseObject, error) {
+	relation, err := h.Relations.DeleteRelation(ctx, getActor(ctx), request.RelationID)
+	return contract.DeleteRelation200JSONResponse(relation), err
+}
+
+func (h handlers) CountRelations(ctx context.Context, _ contract.CountRelationsRequestObject) (contract.CountRelationsResponseObject, error) {
+	counts, err := h.Relations.CountRelations(ctx, getActor(ctx))
+	return contract.CountRelations200JSONResponse(counts), err
+}
+
+func (h handlers) GetRelationSummary(ctx context.Context, request contract.GetRelationSummaryRequestObject) (contract.GetRelationSummaryResponseObject, error) {
+	summary, err := h.Relations.GetRelationSummary(ctx, getActor(ctx), request.RelationID)
+	return contract.GetRelationSummary200JSONResponse(summary), err
+}
+
 func (h handlers) ListObjects(ctx context.Context, request contract.ListObjectsRequestObject) (contract.ListObjectsResponseObject, error) {
 	objects, err := h.Relations.ListObjects(ctx, getActor(ctx), request.Params.RelationID)
 	return contract.ListObjects200JSONResponse(objects), err
@@ -46,6 +61,16 @@ func (h handlers) UpdateObject(ctx context.Context, request contract.UpdateObjec
 	return contract.UpdateObject200JSONResponse(object), err
 }
 
+func (h handlers) DeleteObject(ctx context.Context, request contract.DeleteObjectRequestObject) (contract.DeleteObjectResponseObject, error) {
+	object, err := h.Relations.DeleteObject(ctx, getActor(ctx), request.ObjectID)
+	return contract.DeleteObject200JSONResponse(object), err
+}
+
+func (h handlers) ListObjectVisits(ctx context.Context, request contract.ListObjectVisitsRequestObject) (contract.ListObjectVisitsResponseObject, error) {
+	visits, err := h.Relations.ListObjectVisits(ctx, getActor(ctx), request.ObjectID, request.Params)
+	return contract.ListObjectVisits200JSONResponse(visits), err
+}
+
 func (h handlers) CreateOrder(ctx context.Context, request contract.CreateOrderRequestObject) (contract.CreateOrderResponseObject, error) {
 	order, err := h.Relations.CreateOrder(ctx, getActor(ctx), *request.Body)
 	return contract.CreateOrder201JSONResponse(order), err
@@ -59,4 +84,9 @@ func (h handlers) GetOrder(ctx context.Context, request contract.GetOrderRequest
 func (h handlers) UpdateOrder(ctx context.Context, request contract.UpdateOrderRequestObject) (contract.UpdateOrderResponseObject, error) {
 	order, err := h.Relations.UpdateOrder(ctx, getActor(ctx), request.OrderID, *request.Body)
 	return contract.UpdateOrder200JSONResponse(order), err
+}
+
+func (h handlers) DeleteOrder(ctx context.Context, request contract.DeleteOrderRequestObject) (contract.DeleteOrderResponseObject, error) {
+	order, err := h.Relations.DeleteOrder(ctx, getActor(ctx), request.OrderID)
+	return contract.DeleteOrder200JSONResponse(order), err
 }

@@ -25,14 +25,26 @@ func (s *Service) ListObjects(ctx context.Context, actor model.Actor, relationID
 	return contract.ObjectList{Items: objects}, err
 }
 
-// CreateObject stores an object.
+// CreateObject stores an object and, when input has a price, its single order.
 func (s *Service) CreateObject(ctx context.Context, actor model.Actor, input contract.ObjectInput) (contract.WorkObject, error) {
 	object := model.Object{ID: database.NewID(), CompanyID: actor.CompanyID}
-	tx := s.db.WithContext(ctx)
-	if err := mergeObject(tx, &object, input); err != nil {
-		return contract.WorkObject{}, err
-	}
-	if err := tx.Create(&object).Error; err != nil {
+	err := s.db.RunInTransaction(ctx, func(ctx context.Context, tx *gorm.DB) error {
+		if err := mergeObject(tx, &object, input); err != nil {
+			return err
+		}
+		if err := tx.Create(&object).Error; err != nil || input.AmountCents == nil {
+			return err
+		}
+		names, err := FindDefaultNames(tx, actor.CompanyID)
+		if err != nil {
+			return err
+		}
+		_, err = s.CreateOrder(ctx, actor, contract.OrderInput{
+			ObjectID: object.ID, Description: names.OrderDescription, AmountCents: *input.AmountCents, PriceIncludesVAT: input.PriceIncludesVAT,
+		})
+		return err
+	})
+	if err != nil {
 		return contract.WorkObject{}, err
 	}
 	return s.GetObject(ctx, actor, object.ID)
@@ -65,6 +77,16 @@ func NormalizeObject(object *model.Object, relation model.Relation) {
 		object.Address = FormatAddress(relation)
 	}
 	object.AddressSortKey = BuildAddressSortKey(object.Address, relation.Postcode)
+}
+
+// updateObjectAddresses keeps the objects at a relation's own address in step with that address.
+func updateObjectAddresses(tx *gorm.DB, relation model.Relation, previousAddress string) error {
+	address := FormatAddress(relation)
+	if address == previousAddress {
+		return nil
+	}
+	return tx.Model(&model.Object{}).Where("relation_id = ? AND address = ? AND NOT archived", relation.ID, previousAddress).
+		Updates(model.Object{Address: address, AddressSortKey: BuildAddressSortKey(address, relation.Postcode)}).Error
 }
 
 func mergeObject(tx *gorm.DB, object *model.Object, body any) error {

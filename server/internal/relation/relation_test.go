@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"zeemplan/server/dev/testserver"
 	"zeemplan/server/internal/contract"
@@ -17,6 +18,46 @@ func listRelationNames(company testserver.Company, query string) []string {
 		names = append(names, item.Name)
 	}
 	return names
+}
+
+func listObjects(company testserver.Company, owner contract.Relation) []contract.WorkObject {
+	return testserver.Decode[contract.ObjectList](company.Admin.Get("/objects?relationId=" + owner.ID.String())).Items
+}
+
+func TestCreateRelation_CreatesNoObjectUnlessAsked(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+
+	assert.Empty(t, listObjects(company, company.CreateRelation(nil)))
+}
+
+func TestCreateRelation_TurnsAPriceIntoAnObjectWithOneOrder(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+
+	objects := listObjects(company, company.CreateRelation(testserver.JSON{"amountCents": 2250, "priceIncludesVat": true}))
+
+	require.Len(t, objects, 1)
+	require.Len(t, objects[0].Orders, 1)
+	order := objects[0].Orders[0]
+	assert.Equal(t, []any{"Glasbewassing", int64(2250), true}, []any{order.Description, order.AmountCents, order.PriceIncludesVAT})
+}
+
+func TestUpdateRelation_MovesOnlyTheObjectsAtItsOwnAddress(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	customer := company.CreateRelation(testserver.JSON{"withObject": true})
+	company.Admin.Post("/objects", testserver.JSON{"relationId": customer.ID, "label": "Shop", "address": "Markt 1"}).RequireSuccess()
+
+	company.Admin.Patch("/relations/"+customer.ID.String(), testserver.JSON{"street": "Kerkstraat 15"}).RequireSuccess()
+
+	objects := listObjects(company, customer)
+	assert.Equal(t, []string{"Kerkstraat 15, 8011 AB Zwolle", "Markt 1"}, []string{objects[0].Address, objects[1].Address})
+}
+
+func TestUpdateRelation_KeepsAClientWithCustomersAClient(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	client := company.CreateRelation(testserver.JSON{"kind": "client"})
+	company.CreateRelation(testserver.JSON{"parentClientId": client.ID})
+
+	company.Admin.Patch("/relations/"+client.ID.String(), testserver.JSON{"kind": "customer"}).RequireFieldError("kind", "client_has_customers")
 }
 
 func TestCreateRelation_NormalizesPostcodeAndPhone(t *testing.T) {

@@ -1,6 +1,9 @@
 export { RelationHeader } from './components/RelationHeader';
+export { RelationMetrics } from './components/RelationMetrics';
 export { RelationPickerSheet } from './components/RelationPickerSheet';
+export { ClientCustomersScreen } from './screens/ClientCustomersScreen';
 export { ObjectEditorScreen } from './screens/ObjectEditorScreen';
+export { ObjectHistoryScreen } from './screens/ObjectHistoryScreen';
 export { OrderEditorScreen } from './screens/OrderEditorScreen';
 export { RelationContactTab } from './screens/RelationContactTab';
 export { RelationEditorScreen } from './screens/RelationEditorScreen';

@@ -2,62 +2,95 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { WorkObject } from '../../../services/api';
+import { useListUsersQuery, type Series, type WorkObject } from '../../../services/api';
 import {
   ActionRow,
   AppText,
+  Banner,
   Button,
-  ListItem,
+  Column,
   Row,
   TitledSection,
 } from '../../../shared/components';
-import { formatCents } from '../../../shared/utils/money';
-import { joinDetails } from '../../../shared/utils/text';
+import { describeRecurrence } from '../../../shared/utils/recurrence';
+import { getFirstName, joinDetails } from '../../../shared/utils/text';
 import { spacing } from '../../../theme';
+import { NavigationRow } from './NavigationRow';
+import { OrderRow } from './OrderRow';
 
-export function ObjectSection({ object }: { object: WorkObject }): ReactElement {
+interface Props {
+  object: WorkObject;
+  /** The object's series that have not ended. */
+  series: Series[];
+  canPlan: boolean;
+}
+
+export function ObjectSection({ object, series, canPlan }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: objectId, relationId } = object;
   return (
     <TitledSection icon="map-marker-outline" title={object.label}>
-      <Row style={styles.address}>
-        <AppText variant="caption" color="textSecondary" stretch>
-          {object.address}
-        </AppText>
-        <Button
-          variant="link"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('ObjectEditor', { relationId, objectId })}
-        />
-      </Row>
+      <Column>
+        <Row style={styles.address}>
+          <AppText variant="caption" color="textSecondary" stretch>
+            {object.address}
+          </AppText>
+          <Button
+            variant="link"
+            label={t('common.edit')}
+            accessibilityLabel={t('relations.object.editNamed', { name: object.label })}
+            onPress={() => navigation.navigate('ObjectEditor', { relationId, objectId })}
+          />
+        </Row>
+        {object.notes && (
+          <Column style={styles.notes}>
+            <Banner tone="warning" icon="key-outline" text={object.notes} />
+          </Column>
+        )}
+      </Column>
       {object.orders.map(order => (
-        <ListItem
-          key={order.id}
-          title={order.description}
-          subtitle={joinDetails(
-            t(order.priceIncludesVat ? 'relations.order.inclVat' : 'relations.order.plusVat', {
-              rate: order.vatRate,
-            }),
-            order.vatMode !== 'normal' && t(`common.vatMode.${order.vatMode}`),
-          )}
-          trailing={
-            <AppText variant="strong" tabular>
-              {formatCents(order.amountCents)}
-            </AppText>
-          }
-          onPress={() => navigation.navigate('OrderEditor', { objectId, orderId: order.id })}
-        />
+        <OrderRow key={order.id} order={order} />
       ))}
+      {series.map(item => (
+        <SeriesRow key={item.id} series={item} />
+      ))}
+      <NavigationRow
+        icon="history"
+        text={t('relations.history.title')}
+        onPress={() => navigation.navigate('ObjectHistory', { objectId })}
+      />
       <ActionRow
         icon="plus"
         label={t('relations.order.add')}
         onPress={() => navigation.navigate('OrderEditor', { objectId })}
       />
+      {canPlan && object.orders.length > 0 && (
+        <ActionRow
+          icon="calendar-plus"
+          label={t('relations.plan')}
+          onPress={() => navigation.navigate('AssignmentEditor', { relationId, objectId })}
+        />
+      )}
     </TitledSection>
+  );
+}
+
+function SeriesRow({ series }: { series: Series }): ReactElement {
+  const navigation = useNavigation();
+  const employee = useListUsersQuery().currentData?.items.find(
+    ({ id }) => id === series.employeeId,
+  );
+  return (
+    <NavigationRow
+      icon={series.recurrence === 'none' ? 'calendar-outline' : 'repeat'}
+      text={joinDetails(describeRecurrence(series), employee && getFirstName(employee.name))}
+      onPress={() => navigation.navigate('AssignmentEditor', { seriesId: series.id })}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   address: { paddingHorizontal: spacing.md },
+  notes: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

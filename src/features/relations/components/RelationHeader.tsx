@@ -1,29 +1,38 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetRelationQuery } from '../../../services/api';
 import { IconButton, MetricsHeader } from '../../../shared/components';
+import { useOpenLink } from '../hooks/useOpenLink';
+import { RelationMenu } from './RelationMenu';
 
 export function RelationHeader({ relationId }: { relationId: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openLink = useOpenLink();
   const { currentData: relation } = useGetRelationQuery({ relationId });
+  if (!relation) {
+    return <MetricsHeader leading="back" title={t('relations.title')} />;
+  }
   return (
     <MetricsHeader
       leading="back"
-      title={relation?.name ?? t('relations.title')}
+      title={relation.name}
       subtitle={
-        relation?.parentClientName
+        relation.parentClientName
           ? t('relations.billedTo', { name: relation.parentClientName })
-          : relation?.street
+          : `${relation.street}, ${relation.city}`
       }
       actions={
-        <IconButton
-          variant="onBrand"
-          icon="calendar-plus"
-          label={t('relations.plan')}
-          onPress={() => navigation.navigate('AssignmentEditor', { relationId })}
-        />
+        <>
+          {relation.phone && (
+            <IconButton
+              variant="onBrand"
+              icon="phone-outline"
+              label={t('relations.call')}
+              onPress={() => openLink(`tel:${relation.phone}`)}
+            />
+          )}
+          <RelationMenu relation={relation} />
+        </>
       }
     />
   );

@@ -1,67 +1,42 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  useListRelationPagesInfiniteQuery,
-  type Relation,
-  type RelationKind,
-} from '../../../services/api';
-import { Badge, Card, EmptyState, ListItem, QueryList, Tile } from '../../../shared/components';
-import { useDebouncedValue } from '../../../shared/hooks';
-import { joinDetails } from '../../../shared/utils/text';
-import { spacing } from '../../../theme';
+import type { ListRelationsApiArg, Relation } from '../../../services/api';
+import { EmptyState, QueryList } from '../../../shared/components';
+import { useDebouncedValue, useToday } from '../../../shared/hooks';
+import { useRelationSearch } from '../hooks/useRelationSearch';
+import { RelationRow } from './RelationRow';
 
 interface Props {
-  search: string;
-  kind?: RelationKind;
-  /** Shown when the company has no relations at all. */
+  filter: ListRelationsApiArg;
+  /** Shown when the filter matches nothing without a search. */
   emptyState: ReactElement;
   onSelect(relation: Relation): void;
 }
 
-export function RelationList({ search, kind, emptyState, onSelect }: Props): ReactElement {
+export function RelationList({ filter, emptyState, onSelect }: Props): ReactElement {
+  const today = useToday();
+  const search = useDebouncedValue(filter.search?.trim()) || undefined;
+  const { query, relations } = useRelationSearch({ ...filter, search });
+  return (
+    <QueryList
+      query={query}
+      data={relations}
+      keyExtractor={relation => relation.id}
+      emptyState={search ? <NoRelationsFound /> : emptyState}
+      renderItem={({ item }) => (
+        <RelationRow relation={item} today={today} onPress={() => onSelect(item)} />
+      )}
+    />
+  );
+}
+
+export function NoRelationsFound(): ReactElement {
   const { t } = useTranslation();
-  const searchText = useDebouncedValue(search.trim()) || undefined;
-  const query = useListRelationPagesInfiniteQuery({ search: searchText, kind });
-  const noResults = (
+  return (
     <EmptyState
       icon="magnify"
       title={t('common.noResults')}
       message={t('common.noResultsMessage')}
     />
   );
-
-  return (
-    <QueryList
-      query={query}
-      data={query.currentData?.pages.flatMap(page => page.items)}
-      keyExtractor={relation => relation.id}
-      emptyState={searchText || kind ? noResults : emptyState}
-      renderItem={({ item: relation }) => {
-        const isClient = relation.kind === 'client';
-        return (
-          <Card style={styles.card}>
-            <ListItem
-              leading={
-                <Tile
-                  tone={isClient ? 'accent' : 'info'}
-                  icon={isClient ? 'domain' : 'home-outline'}
-                />
-              }
-              title={relation.name}
-              subtitle={joinDetails(relation.street, relation.city)}
-              trailing={
-                isClient ? <Badge tone="accent" label={t('relations.client')} /> : undefined
-              }
-              onPress={() => onSelect(relation)}
-            />
-          </Card>
-        );
-      }}
-    />
-  );
 }
-
-const styles = StyleSheet.create({
-  card: { marginBottom: spacing.sm },
-});

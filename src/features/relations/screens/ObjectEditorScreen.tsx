@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   useCreateObjectMutation,
+  useDeleteObjectMutation,
   useGetObjectQuery,
   useUpdateObjectMutation,
   type WorkObject,
@@ -17,8 +18,19 @@ import {
   useApiForm,
 } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import {
+  directPriceDefaults,
+  DirectPriceFields,
+  directPriceShape,
+} from '../components/DirectPriceFields';
+import { RemoveButton } from '../components/RemoveButton';
 
-const schema = z.object({ label: requiredText, address: z.string(), notes: optionalText });
+const schema = z.object({
+  label: requiredText,
+  address: z.string(),
+  notes: optionalText,
+  ...directPriceShape,
+});
 
 export function ObjectEditorScreen({
   route,
@@ -49,17 +61,19 @@ function ObjectForm({ relationId, object, onSaved }: FormProps): ReactElement {
   const { t } = useTranslation();
   const [createObject] = useCreateObjectMutation();
   const [updateObject] = useUpdateObjectMutation();
+  const [deleteObject] = useDeleteObjectMutation();
   const form = useApiForm({
     schema,
     defaultValues: {
       label: object?.label ?? '',
       address: object?.address ?? '',
       notes: object?.notes ?? '',
+      ...directPriceDefaults,
     },
-    save: values =>
+    save: ({ amountCents, priceIncludesVat, ...values }) =>
       (object
         ? updateObject({ objectId: object.id, objectPatch: values })
-        : createObject({ objectInput: { ...values, relationId } })
+        : createObject({ objectInput: { ...values, relationId, amountCents, priceIncludesVat } })
       ).unwrap(),
     onSaved,
   });
@@ -95,6 +109,16 @@ function ObjectForm({ relationId, object, onSaved }: FormProps): ReactElement {
           />
         </Column>
       </Card>
+      {object ? (
+        <RemoveButton
+          label={t('relations.object.remove')}
+          name={object.label}
+          message={t('relations.object.removeMessage')}
+          remove={() => deleteObject({ objectId: object.id }).unwrap().then(onSaved)}
+        />
+      ) : (
+        <DirectPriceFields control={control} />
+      )}
     </FormScreen>
   );
 }

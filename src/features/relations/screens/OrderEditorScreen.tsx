@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   useCreateOrderMutation,
+  useDeleteOrderMutation,
   useGetOrderQuery,
   useListCategoriesQuery,
   useUpdateOrderMutation,
   type Order,
 } from '../../../services/api';
 import { useProfile } from '../../../services/session';
-import { Column, PlaceholderScreen, Row, TitledSection } from '../../../shared/components';
+import { AppText, Column, PlaceholderScreen, Row, TitledSection } from '../../../shared/components';
 import {
   FormScreen,
   FormSelectField,
@@ -24,6 +25,7 @@ import {
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { formatAmount } from '../../../shared/utils/money';
 import { listVatRateOptions } from '../../../shared/utils/vat';
+import { RemoveButton } from '../components/RemoveButton';
 
 const schema = z.object({
   description: requiredText,
@@ -59,6 +61,7 @@ function OrderForm({ objectId, order, onSaved }: FormProps): ReactElement {
   const categories = useListCategoriesQuery().data?.items ?? [];
   const [createOrder] = useCreateOrderMutation();
   const [updateOrder] = useUpdateOrderMutation();
+  const [deleteOrder] = useDeleteOrderMutation();
   const form = useApiForm({
     schema,
     defaultValues: {
@@ -91,6 +94,7 @@ function OrderForm({ objectId, order, onSaved }: FormProps): ReactElement {
             control={control}
             name="description"
             label={t('relations.order.description')}
+            placeholder={t('relations.order.descriptionPlaceholder')}
           />
           <FormSelectField
             control={control}
@@ -145,6 +149,19 @@ function OrderForm({ objectId, order, onSaved }: FormProps): ReactElement {
           )}
         </Column>
       </TitledSection>
+      {order && (
+        <>
+          <AppText variant="caption" color="textSecondary">
+            {t('relations.order.editNotice')}
+          </AppText>
+          <RemoveButton
+            label={t('relations.order.remove')}
+            name={order.description}
+            message={t('relations.order.removeMessage')}
+            remove={() => deleteOrder({ orderId: order.id }).unwrap().then(onSaved)}
+          />
+        </>
+      )}
     </FormScreen>
   );
 }

@@ -1,40 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useGetRelationQuery } from '../../../services/api';
-import {
-  ActionRow,
-  DetailRow,
-  QueryView,
-  ScrollContent,
-  TitledSection,
-} from '../../../shared/components';
+import { QueryView, ScrollContent } from '../../../shared/components';
 import { usePullToRefresh } from '../../../shared/hooks';
+import { ClientCustomersRow } from '../components/ClientCustomersRow';
+import {
+  AnnouncementDetails,
+  ContactDetails,
+  InvoicingDetails,
+} from '../components/RelationDetails';
+import { RelationMetrics } from '../components/RelationMetrics';
 
 export function RelationContactTab({ relationId }: { relationId: string }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = useGetRelationQuery({ relationId });
   return (
     <ScrollContent refresh={usePullToRefresh(query.refetch)}>
+      <RelationMetrics relationId={relationId} />
       <QueryView query={query}>
         {relation => (
-          <TitledSection icon="card-account-details-outline" title={t('relations.contact')}>
-            <DetailRow
-              label={t('relations.address')}
-              value={`${relation.street}\n${relation.postcode} ${relation.city}`}
-            />
-            {relation.email && <DetailRow label={t('relations.email')} value={relation.email} />}
-            {relation.phone && <DetailRow label={t('relations.phone')} value={relation.phone} />}
-            {relation.vatNumber && (
-              <DetailRow label={t('relations.vatNumber')} value={relation.vatNumber} />
-            )}
-            <ActionRow
-              icon="pencil-outline"
-              label={t('relations.edit')}
-              onPress={() => navigation.navigate('RelationEditor', { relationId })}
-            />
-          </TitledSection>
+          <>
+            <ContactDetails relation={relation} />
+            {relation.kind === 'client' && <ClientCustomersRow client={relation} />}
+            <InvoicingDetails relation={relation} />
+            <AnnouncementDetails relation={relation} />
+          </>
         )}
       </QueryView>
     </ScrollContent>

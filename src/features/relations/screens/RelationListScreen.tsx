@@ -1,61 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RelationKind } from '../../../services/api';
+import { useCountRelationsQuery } from '../../../services/api';
 import {
   Button,
   EmptyState,
-  FilterPills,
   IconButton,
   Screen,
   ScreenHeader,
   SearchField,
 } from '../../../shared/components';
-import { RelationList } from '../components/RelationList';
+import {
+  RELATION_FILTERS,
+  RelationFilterPills,
+  type RelationFilterName,
+} from '../components/RelationFilterPills';
+import { NoRelationsFound, RelationList } from '../components/RelationList';
 
 export function RelationListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
-  const [kind, setKind] = useState<RelationKind>();
+  const [filterName, setFilterName] = useState<RelationFilterName>('all');
+  const { currentData: counts } = useCountRelationsQuery();
+  const hasNoRelations =
+    counts !== undefined && counts.customerCount + counts.clientCount + counts.inactiveCount === 0;
   const addRelation = () => navigation.navigate('RelationEditor', {});
+  const openImport = () => navigation.navigate('Import');
 
   return (
     <Screen>
       <ScreenHeader
         title={t('relations.title')}
         actions={
-          <IconButton
-            icon="account-plus-outline"
-            label={t('relations.new')}
-            onPress={addRelation}
-          />
+          <>
+            <IconButton
+              icon="tray-arrow-down"
+              label={t('relations.importOrExport')}
+              onPress={openImport}
+            />
+            <IconButton
+              icon="account-plus-outline"
+              label={t('relations.new')}
+              onPress={addRelation}
+            />
+          </>
         }
       >
-        <SearchField placeholder={t('relations.search')} value={search} onChange={setSearch} />
-        <FilterPills
-          label={t('relations.kind')}
-          value={kind}
-          onChange={setKind}
-          options={[
-            { value: undefined, label: t('common.all') },
-            { value: 'customer', label: t('relations.customers') },
-            { value: 'client', label: t('relations.clients') },
-          ]}
-        />
+        {!hasNoRelations && (
+          <>
+            <SearchField placeholder={t('relations.search')} value={search} onChange={setSearch} />
+            <RelationFilterPills counts={counts} value={filterName} onChange={setFilterName} />
+          </>
+        )}
       </ScreenHeader>
       <RelationList
-        search={search}
-        kind={kind}
+        filter={hasNoRelations ? {} : { ...RELATION_FILTERS[filterName], search }}
         onSelect={relation => navigation.navigate('RelationDetail', { relationId: relation.id })}
         emptyState={
-          <EmptyState
-            icon="account-group-outline"
-            title={t('relations.emptyTitle')}
-            message={t('relations.emptyMessage')}
-          >
-            <Button label={t('relations.add')} onPress={addRelation} />
-          </EmptyState>
+          hasNoRelations || filterName === 'all' ? (
+            <EmptyState
+              icon="account-group-outline"
+              title={t('relations.emptyTitle')}
+              message={t('relations.emptyMessage')}
+            >
+              <Button label={t('relations.add')} onPress={addRelation} />
+              <Button variant="secondary" label={t('relations.import')} onPress={openImport} />
+            </EmptyState>
+          ) : (
+            <NoRelationsFound />
+          )
         }
       />
     </Screen>

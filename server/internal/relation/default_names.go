@@ -1,0 +1,27 @@
+package relation
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"zeemplan/server/internal/contract"
+	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/model"
+)
+
+// DefaultNames name an object and an order that the user created without naming them.
+type DefaultNames struct {
+	ObjectLabel      string
+	OrderDescription string
+}
+
+var defaultNamesByLanguage = map[contract.Language]DefaultNames{
+	contract.LanguageNL: {ObjectLabel: "Hoofdadres", OrderDescription: "Glasbewassing"},
+	contract.LanguageEN: {ObjectLabel: "Main address", OrderDescription: "Window cleaning"},
+}
+
+// FindDefaultNames returns the names in the company's language, because they appear on its invoices.
+func FindDefaultNames(tx *gorm.DB, companyID uuid.UUID) (DefaultNames, error) {
+	company, err := database.FindOne[model.Company](tx.Select("language").Where("id = ?", companyID), "company")
+	return defaultNamesByLanguage[company.Language], err
+}

@@ -1,0 +1,32 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Icon, Touchable } from '../../../shared/components';
+import { sizes, spacing } from '../../../theme';
+
+interface Props {
+  icon: ComponentProps<typeof Icon>['name'];
+  text: string;
+  onPress(): void;
+}
+
+/** A compact row that opens another screen or app. */
+export function NavigationRow({ icon, text, onPress }: Props): ReactElement {
+  return (
+    <Touchable aria-label={text} onPress={() => onPress()} style={styles.row}>
+      <Icon name={icon} />
+      <AppText stretch>{text}</AppText>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});
