@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Relation } from '../../../services/api';
@@ -61,7 +61,9 @@ export function InvoicingDetails({ relation }: Props): ReactElement {
         <NavigationRow
           icon="domain"
           text={t('relations.billedTo', { name: parentClientName })}
-          onPress={() => navigation.navigate('RelationDetail', { relationId: parentClientId })}
+          onPress={() =>
+            navigation.dispatch(StackActions.push('RelationDetail', { relationId: parentClientId }))
+          }
         />
       )}
       <DetailRow

@@ -37,6 +37,7 @@ export function RelationRow({ relation, today, onPress }: Props): ReactElement {
         title={relation.name}
         subtitle={describeRelation(relation, today)}
         trailing={renderBadge()}
+        detailKey={relation.id}
         onPress={onPress}
       />
     </Card>
