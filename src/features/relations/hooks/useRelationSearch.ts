@@ -18,11 +18,9 @@ interface RelationSearch {
 
 /** Returns the relations of every cached list, each in its latest version, and the cache's age. */
 function readCachedRelations(state: ApiState): { relations: Relation[]; loadedAt?: number } {
-  const entries = Object.values(state.api.queries)
-    .filter(entry => entry?.endpointName === 'listRelationPages' && entry.data)
-    .map(entry =>
-      api.endpoints.listRelationPages.select(entry?.originalArgs as ListRelationsApiArg)(state),
-    )
+  const entries = api.util
+    .selectCachedArgsForQuery(state, 'listRelationPages')
+    .map(filter => api.endpoints.listRelationPages.select(filter)(state))
     .sort((a, b) => (a.fulfilledTimeStamp ?? 0) - (b.fulfilledTimeStamp ?? 0));
   const relations = entries.flatMap(entry => entry.data?.pages ?? []).flatMap(page => page.items);
   return {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { fillFields, pressControl, renderSignedInApp } from '../../../../dev/jest/renderApp';
 import { buildAssignment } from '../../../../dev/memoryApi/builders/assignments';
 import { buildRelation } from '../../../../dev/memoryApi/builders/relations';
@@ -50,6 +51,8 @@ test.each(['cafe', '06-1234', '8011lw', 'markt 1'])(
 );
 
 test('deleting first names the finished work that was not invoiced', async () => {
+  // On iOS a menu acts on its modal's dismissal, which Jest's Modal never reports.
+  jest.replaceProperty(Platform, 'OS', 'android');
   const relation = buildRelation();
   const server = await openRelations(relation);
   server.fixtures.assignments = [buildAssignment({ relationId: relation.id, status: 'done' })];
