@@ -114,12 +114,14 @@ paths:
   /relations:
     get:
       operationId: listRelations
-      summary: Active relations, by name
+      summary: Relations by name; the active ones unless status says otherwise
       tags: [relations]
       x-access: admin
       parameters:
         - {name: search, in: query, schema: {type: string, maxLength: 200}}
         - {name: kind, in: query, schema: {$ref: '#/components/schemas/RelationKind'}}
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/RelationStatus'}}
+        - {name: parentClientId, in: query, schema: {type: string, format: uuid}}
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -134,6 +136,15 @@ paths:
       responses:
         '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Relation'}}}}
         default: {$ref: '#/components/responses/Error'}
+  /relations/counts:
+    get:
+      operationId: countRelations
+      summary: The number of relations behind each list filter
+      tags: [relations]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/RelationCounts'}}}}
+        default: {$ref: '#/components/responses/Error'}
   /relations/{relationId}:
     parameters: [{name: relationId, in: path, required: true, schema: {type: string, format: uuid}}]
     get:
@@ -146,12 +157,30 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: updateRelation
-      summary: Changes a relation
+      summary: Changes, deactivates or reactivates a relation
       tags: [relations, assignments, invoices]
       x-access: admin
       requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RelationPatch'}}}}
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Relation'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteRelation
+      summary: Deletes a relation with its work, or deactivates it when an invoice refers to it
+      tags: [relations, assignments, invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Relation'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /relations/{relationId}/summary:
+    parameters: [{name: relationId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getRelationSummary
+      summary: A relation's balances, and what deleting it would remove
+      tags: [relations]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/RelationSummary'}}}}
         default: {$ref: '#/components/responses/Error'}
   /objects:
     get:
@@ -192,6 +221,27 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/WorkObject'}}}}
         default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteObject
+      summary: Deletes an object with its unfinished work; archives it when it has finished work
+      tags: [relations, assignments]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/WorkObject'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /objects/{objectId}/visits:
+    parameters: [{name: objectId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: listObjectVisits
+      summary: An object's past assignments, latest first
+      tags: [assignments]
+      x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/ObjectVisitList'}}}}
+        default: {$ref: '#/components/responses/Error'}
   /orders:
     post:
       operationId: createOrder
@@ -218,6 +268,14 @@ paths:
       tags: [relations, assignments]
       x-access: admin
       requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/OrderPatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Order'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteOrder
+      summary: Removes an order from series and unfinished work; archives it when finished work uses it
+      tags: [relations, assignments]
+      x-access: admin
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Order'}}}}
         default: {$ref: '#/components/responses/Error'}
@@ -790,9 +848,10 @@ components:
 
     # Relations, objects and orders
     RelationKind: {type: string, enum: [client, customer]}
+    RelationStatus: {type: string, enum: [active, inactive, nothingPlanned, paymentOverdue]}
     Relation:
       type: object
-      required: [id, kind, name, contactPerson, street, postcode, city, country, email, phone, vatNumber, cocNumber, announceEmail, announceSms, leadDays, parentClientId, parentClientName, paysOnSite, invoicePerCustomer, active, createdAt]
+      required: [id, kind, name, contactPerson, street, postcode, city, country, email, phone, vatNumber, cocNumber, announceEmail, announceSms, leadDays, parentClientId, parentClientName, paysOnSite, invoicePerCustomer, active, createdAt, nextVisitDate, nothingPlanned, overdueCents, customerCount]
       properties:
         id: {type: string, format: uuid}
         kind: {$ref: '#/components/schemas/RelationKind'}
@@ -815,6 +874,29 @@ components:
         invoicePerCustomer: {type: boolean}
         active: {type: boolean}
         createdAt: {type: string, format: date-time}
+        nextVisitDate: {type: string, format: date, nullable: true}
+        nothingPlanned: {type: boolean, description: The relation is active and has orders but no future work.}
+        overdueCents: {type: integer, format: int64}
+        customerCount: {type: integer, description: The number of active customers that this client pays for.}
+    RelationCounts:
+      type: object
+      required: [customerCount, clientCount, inactiveCount, nothingPlannedCount, paymentOverdueCount]
+      properties:
+        customerCount: {type: integer}
+        clientCount: {type: integer}
+        inactiveCount: {type: integer}
+        nothingPlannedCount: {type: integer}
+        paymentOverdueCount: {type: integer}
+    RelationSummary:
+      type: object
+      required: [toInvoiceCents, outstandingCents, hasInvoices, objectCount, unfinishedCount, uninvoicedCount]
+      properties:
+        toInvoiceCents: {type: integer, format: int64, description: Net amount of finished work; a client's includes that of its customers.}
+        outstandingCents: {type: integer, format: int64}
+        hasInvoices: {type: boolean}
+        objectCount: {type: integer}
+        unfinishedCount: {type: integer}
+        uninvoicedCount: {type: integer}
     RelationList:
       type: object
       required: [items, nextCursor]
@@ -843,9 +925,13 @@ components:
         paysOnSite: {type: boolean}
         invoicePerCustomer: {type: boolean}
         leadDays: {type: integer, minimum: 1, maximum: 14, nullable: true}
+        withObject: {type: boolean, description: Also creates an object at the relation's address.}
+        amountCents: {type: integer, format: int64, minimum: 0, maximum: 100000000, nullable: true, description: Also creates that object with one order at this price.}
+        priceIncludesVat: {type: boolean}
     RelationPatch:
       type: object
       properties:
+        active: {type: boolean}
         kind: {$ref: '#/components/schemas/RelationKind'}
         name: {type: string, minLength: 1, maxLength: 200}
         contactPerson: {type: string, maxLength: 200, nullable: true}
@@ -888,12 +974,30 @@ components:
         label: {type: string, minLength: 1, maxLength: 200}
         address: {type: string, maxLength: 400}
         notes: {type: string, maxLength: 2000, nullable: true}
+        amountCents: {type: integer, format: int64, minimum: 0, maximum: 100000000, nullable: true, description: Also creates one order at this price.}
+        priceIncludesVat: {type: boolean}
     ObjectPatch:
       type: object
       properties:
         label: {type: string, minLength: 1, maxLength: 200}
         address: {type: string, minLength: 1, maxLength: 400}
         notes: {type: string, maxLength: 2000, nullable: true}
+    ObjectVisit:
+      type: object
+      required: [assignmentId, date, status, employeeName, netCents, remark]
+      properties:
+        assignmentId: {type: string, format: uuid}
+        date: {type: string, format: date}
+        status: {$ref: '#/components/schemas/AssignmentStatus'}
+        employeeName: {type: string}
+        netCents: {type: integer, format: int64}
+        remark: {type: string, nullable: true, description: The skip reason or the completion note.}
+    ObjectVisitList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ObjectVisit'}}
+        nextCursor: {type: string, nullable: true}
     Order:
       type: object
       required: [id, objectId, categoryId, description, amountCents, priceIncludesVat, vatRate, vatMode, gAccountPercent]

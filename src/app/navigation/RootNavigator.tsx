@@ -5,7 +5,9 @@ import { AssignmentEditorScreen } from '../../features/assignments';
 import { SignInScreen } from '../../features/auth';
 import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
 import {
+  ClientCustomersScreen,
   ObjectEditorScreen,
+  ObjectHistoryScreen,
   OrderEditorScreen,
   RelationEditorScreen,
 } from '../../features/relations';
@@ -51,6 +53,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="RelationEditor" component={RelationEditorScreen} />
             <Stack.Screen name="ObjectEditor" component={ObjectEditorScreen} />
             <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
+            <Stack.Screen name="ClientCustomers" component={ClientCustomersScreen} />
+            <Stack.Screen name="ObjectHistory" component={ObjectHistoryScreen} />
             {/* Invoices */}
             <Stack.Screen name="InvoiceBuilder" component={InvoiceBuilderScreen} />
             <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />

@@ -4,7 +4,9 @@ import {
   generatedApi,
   type InvoiceList,
   type ListInvoicesApiArg,
+  type ListObjectVisitsApiArg,
   type ListRelationsApiArg,
+  type ObjectVisitList,
   type RelationList,
 } from './endpoints.gen';
 
@@ -34,6 +36,15 @@ export const api = generatedApi
           params: { ...queryArg, cursor: pageParam || undefined },
         }),
         providesTags: ['relations'],
+      }),
+
+      listObjectVisitPages: build.infiniteQuery<ObjectVisitList, ListObjectVisitsApiArg, string>({
+        infiniteQueryOptions,
+        query: ({ queryArg, pageParam }) => ({
+          url: `/objects/${queryArg.objectId}/visits`,
+          params: { cursor: pageParam || undefined },
+        }),
+        providesTags: ['assignments'],
       }),
 
       listInvoicePages: build.infiniteQuery<InvoiceList, ListInvoicesApiArg, string>({
@@ -66,5 +77,6 @@ export const {
   useDownloadFileQuery,
   useLazyDownloadFileQuery,
   useListInvoicePagesInfiniteQuery,
+  useListObjectVisitPagesInfiniteQuery,
   useListRelationPagesInfiniteQuery,
 } = api;

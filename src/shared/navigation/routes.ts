@@ -42,7 +42,9 @@ export type RootStackParamList = {
 
   // Relations and import
   RelationDetail: { relationId: string };
-  RelationEditor: { relationId?: string };
+  RelationEditor: { relationId?: string; parentClientId?: string };
+  ClientCustomers: { relationId: string };
+  ObjectHistory: { objectId: string };
   ObjectEditor: { relationId: string; objectId?: string };
   OrderEditor: { objectId: string; orderId?: string };
   Import: undefined;

@@ -40,6 +40,7 @@ export const errors = {
     invalid_vat_rate: 'This VAT rate does not apply in your country.',
     email_in_use: 'This e-mail address already has an account.',
     password_too_short: 'Use at least 10 characters.',
+    client_has_customers: 'This client still pays for customers.',
     not_a_client: 'Only a customer can have a paying client.',
     before_start: 'The end is before the start.',
     before_today: 'Choose today or a later date.',

@@ -42,6 +42,7 @@ export const errors: typeof english = {
     invalid_vat_rate: 'Dit btw-tarief geldt niet in jouw land.',
     email_in_use: 'Dit e-mailadres heeft al een account.',
     password_too_short: 'Gebruik minstens 10 tekens.',
+    client_has_customers: 'Deze opdrachtgever betaalt nog voor klanten.',
     not_a_client: 'Alleen een klant kan een opdrachtgever hebben.',
     before_start: 'Het einde ligt vóór het begin.',
     before_today: 'Kies vandaag of een latere datum.',

@@ -6,7 +6,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { QueryPlaceholder, StaleDataBanner, type QueryResult } from './QueryView';
 import { useListPadding } from './Screen';
 
-interface ListQuery extends QueryResult {
+export interface ListQuery extends QueryResult {
   refetch(): PromiseLike<unknown>;
   // Present on infinite queries.
   hasNextPage?: boolean;
