@@ -4,6 +4,7 @@ import (
 	"context"
 	"strings"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/contract"
@@ -49,14 +50,23 @@ func (s *Service) CreateCompany(ctx context.Context, name string, country contra
 
 // GetCompany returns the actor's company.
 func (s *Service) GetCompany(ctx context.Context, actor model.Actor) (contract.Company, error) {
-	return database.FindOne[contract.Company](s.db.WithContext(ctx).Table("companies").Where("id = ?", actor.CompanyID), "company")
+	tx := s.db.WithContext(ctx)
+	company, err := database.FindOne[contract.Company](tx.Table("companies").Where("id = ?", actor.CompanyID), "company")
+	if err != nil {
+		return contract.Company{}, err
+	}
+	company.InvoicePrefixInUse, err = isPrefixInUse(tx, company.ID, company.InvoicePrefix)
+	return company, err
 }
 
 // UpdateCompany applies patch to the actor's company.
 func (s *Service) UpdateCompany(ctx context.Context, actor model.Actor, patch contract.CompanyPatch) (contract.Company, error) {
 	err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
-		company, err := database.FindOne[model.Company](tx.Clauses(database.ForUpdate).Where("id = ?", actor.CompanyID), "company")
+		company, err := lockCompany(tx, actor.CompanyID)
 		if err != nil {
+			return err
+		}
+		if err := checkNumberingChange(tx, company, patch); err != nil {
 			return err
 		}
 		if err := model.MergeFields(&company, patch); err != nil {
@@ -71,6 +81,11 @@ func (s *Service) UpdateCompany(ctx context.Context, actor model.Actor, patch co
 		return contract.Company{}, err
 	}
 	return s.GetCompany(ctx, actor)
+}
+
+// lockCompany serializes changes to a company's settings and users, and the issuing of invoices.
+func lockCompany(tx *gorm.DB, id uuid.UUID) (model.Company, error) {
+	return database.FindOne[model.Company](tx.Clauses(database.ForUpdate).Where("id = ?", id), "company")
 }
 
 func normalizeCompany(company *model.Company) error {

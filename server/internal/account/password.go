@@ -9,21 +9,30 @@ import (
 )
 
 const (
-	minPasswordLength = 10
+	// MinPasswordLength is the minimum character count of a new password.
+	MinPasswordLength = 10
 	// bcrypt ignores everything after this many bytes.
 	maxPasswordByteCount = 72
 )
 
 // HashPassword checks the length of a new password and returns its bcrypt hash.
 func HashPassword(password string) (string, error) {
-	if length := utf8.RuneCountInString(password); length < minPasswordLength {
-		return "", apperror.Invalid("password", "password_too_short", "must have at least %d characters, got %d", minPasswordLength, length)
-	}
-	if len(password) > maxPasswordByteCount {
-		return "", apperror.Invalid("password", "too_long", "must have at most %d bytes, got %d", maxPasswordByteCount, len(password))
+	var fieldErrors apperror.FieldErrors
+	checkPassword(&fieldErrors, password)
+	if err := fieldErrors.Err(); err != nil {
+		return "", err
 	}
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)
 	return string(hash), err
+}
+
+func checkPassword(fieldErrors *apperror.FieldErrors, password string) {
+	if length := utf8.RuneCountInString(password); length < MinPasswordLength {
+		fieldErrors.Add("password", "password_too_short", "must have at least %d characters, got %d", MinPasswordLength, length)
+	}
+	if len(password) > maxPasswordByteCount {
+		fieldErrors.Add("password", "password_too_long", "must have at most %d bytes, got %d", maxPasswordByteCount, len(password))
+	}
 }
 
 func verifyPassword(hash *string, password string) bool {

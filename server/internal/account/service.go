@@ -11,9 +11,11 @@ type Service struct {
 	db          *database.Database
 	clock       calendar.Clock
 	tokenSecret []byte
+	publicURL   string
 }
 
-// NewService returns a service that signs access tokens with tokenSecret.
-func NewService(db *database.Database, clock calendar.Clock, tokenSecret string) *Service {
-	return &Service{db: db, clock: clock, tokenSecret: []byte(tokenSecret)}
+// NewService returns a service that signs access tokens with tokenSecret and e-mails links
+// to pages under publicURL.
+func NewService(db *database.Database, clock calendar.Clock, tokenSecret, publicURL string) *Service {
+	return &Service{db: db, clock: clock, tokenSecret: []byte(tokenSecret), publicURL: publicURL}
 }

@@ -8,10 +8,10 @@ import (
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"zeemplan/server/internal/apperror"
-	"zeemplan/server/internal/businessid"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/model"
@@ -25,14 +25,14 @@ const (
 
 // Login verifies the credentials and starts a session.
 func (s *Service) Login(ctx context.Context, input contract.LoginInput) (contract.TokenPair, error) {
-	email, _ := businessid.NormalizeEmail(input.Email)
-	var user model.User
-	err := s.db.WithContext(ctx).Where("email = ?", email).Take(&user).Error
+	user, err := findUserByEmail(s.db.WithContext(ctx), input.Email)
 	switch {
 	case database.IsNotFound(err):
 		return contract.TokenPair{}, apperror.Unauthorized("unknown_account", "no account has this e-mail address")
 	case err != nil:
 		return contract.TokenPair{}, err
+	case user.PasswordHash == nil && user.Active:
+		return contract.TokenPair{}, apperror.Unauthorized("invitation_pending", "invitation is not accepted")
 	case !verifyPassword(user.PasswordHash, input.Password):
 		return contract.TokenPair{}, apperror.Unauthorized("bad_credentials", "password does not match")
 	case !user.Active:
@@ -106,6 +106,14 @@ func (s *Service) issueTokens(sessionID uuid.UUID, refreshToken string) (contrac
 	claims := jwt.RegisteredClaims{ID: sessionID.String(), ExpiresAt: jwt.NewNumericDate(s.clock.Now().Add(accessTokenLifetime))}
 	accessToken, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.tokenSecret)
 	return contract.TokenPair{AccessToken: accessToken, RefreshToken: refreshToken}, err
+}
+
+// revokeAccess deletes a user's e-mailed links and every session but keptSessionID, which may be uuid.Nil.
+func revokeAccess(tx *gorm.DB, userID, keptSessionID uuid.UUID) error {
+	if err := tx.Where("user_id = ?", userID).Delete(&accountToken{}).Error; err != nil {
+		return err
+	}
+	return tx.Where("user_id = ? AND id <> ?", userID, keptSessionID).Delete(&model.Session{}).Error
 }
 
 func hashToken(token string) []byte {

@@ -13,16 +13,12 @@ import (
 	"zeemplan/server/internal/contract"
 )
 
-func postLogin(server *testserver.Server, email, password string) testserver.Response {
-	return server.NewAnonymousClient().Post("/auth/login", testserver.JSON{"email": email, "password": password})
-}
-
 func postRefresh(server *testserver.Server, tokens contract.TokenPair) testserver.Response {
 	return server.NewAnonymousClient().Post("/auth/refresh", testserver.JSON{"refreshToken": tokens.RefreshToken})
 }
 
 func signInAsEmployee(server *testserver.Server) contract.TokenPair {
-	return testserver.Decode[contract.TokenPair](postLogin(server, server.CreateCompany().Seed.Employee.Email, seed.Password))
+	return testserver.Decode[contract.TokenPair](server.PostLogin(server.CreateCompany().Seed.Employee.Email, seed.Password))
 }
 
 func newTokenClient(server *testserver.Server, tokens contract.TokenPair) testserver.Client {
@@ -30,19 +26,19 @@ func newTokenClient(server *testserver.Server, tokens contract.TokenPair) testse
 }
 
 func TestLogin_RejectsAnUnknownAccount(t *testing.T) {
-	postLogin(testserver.Start(t), "nobody@example.com", seed.Password).RequireError(http.StatusUnauthorized, "unknown_account")
+	testserver.Start(t).PostLogin("nobody@example.com", seed.Password).RequireError(http.StatusUnauthorized, "unknown_account")
 }
 
 func TestLogin_RejectsAWrongPassword(t *testing.T) {
 	server := testserver.Start(t)
 
-	postLogin(server, server.CreateCompany().Seed.Admin.Email, "wrong password").RequireError(http.StatusUnauthorized, "bad_credentials")
+	server.PostLogin(server.CreateCompany().Seed.Admin.Email, "wrong password").RequireError(http.StatusUnauthorized, "bad_credentials")
 }
 
 func TestLogin_IgnoresCaseAndSpacesInTheEmailAddress(t *testing.T) {
 	server := testserver.Start(t)
 
-	response := postLogin(server, " "+strings.ToUpper(server.CreateCompany().Seed.Admin.Email)+" ", seed.Password)
+	response := server.PostLogin(" "+strings.ToUpper(server.CreateCompany().Seed.Admin.Email)+" ", seed.Password)
 
 	assert.Equal(t, http.StatusOK, response.Status)
 }

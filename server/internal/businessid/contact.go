@@ -8,6 +8,8 @@ import (
 	"github.com/nyaruka/phonenumbers"
 )
 
+const maxEmailByteCount = 254
+
 var (
 	dutchPostcodePattern   = regexp.MustCompile(`^\d{4}[A-Z]{2}$`)
 	belgianPostcodePattern = regexp.MustCompile(`^\d{4}$`)
@@ -34,7 +36,7 @@ func NormalizePostcode(text, country string) (string, bool) {
 func NormalizeEmail(text string) (string, bool) {
 	email := strings.ToLower(strings.TrimSpace(text))
 	address, err := mail.ParseAddress(email)
-	return email, err == nil && address.Address == email && emailDomainPattern.MatchString(email)
+	return email, err == nil && len(email) <= maxEmailByteCount && address.Address == email && emailDomainPattern.MatchString(email)
 }
 
 // NormalizePhone returns the E.164 form, reading a national number as one of country.
