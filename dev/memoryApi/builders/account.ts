@@ -10,6 +10,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     name: 'Marit Kuipers',
     email: 'marit@example.com',
     language: 'en',
+    overdueEmail: true,
     companyName: 'Glashelder Zwolle',
     country: 'NL',
     ...overrides,
