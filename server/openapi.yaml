@@ -71,6 +71,25 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Profile'}}}}
         default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateProfile
+      summary: Changes the signed-in user's preferences
+      tags: [users]
+      x-access: member
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/ProfilePatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Profile'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Changes the password and revokes the user's other sessions
+      tags: [sessions]
+      x-access: member
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PasswordChangeInput'}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
 
   # Company, users and categories
   /company:
@@ -91,6 +110,32 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Company'}}}}
         default: {$ref: '#/components/responses/Error'}
+  /company/logo:
+    get:
+      operationId: getLogo
+      summary: The logo printed on invoices
+      tags: [logo]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Logo'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: uploadLogo
+      summary: Replaces the logo with a PNG or JPEG of at most 5 MB and 25 megapixels
+      tags: [logo]
+      x-access: admin
+      requestBody: {required: true, content: {multipart/form-data: {schema: {type: object, required: [file], properties: {file: {type: string, format: binary}}}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Logo'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteLogo
+      summary: Removes the logo
+      tags: [logo]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
   /users:
     get:
       operationId: listUsers
@@ -100,6 +145,75 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/UserList'}}}}
         default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: inviteUser
+      summary: Adds a user and e-mails an invitation
+      tags: [users, assignments]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/UserInput'}}}}
+      responses:
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{userId}:
+    parameters: [{name: userId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getUser
+      summary: One user
+      tags: [users]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateUser
+      summary: Changes a user; 409 has code last_admin
+      tags: [users, assignments]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/UserPatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{userId}/open-work:
+    parameters: [{name: userId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getOpenWork
+      summary: The work that a successor would take over
+      tags: [users, assignments, series]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/OpenWork'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{userId}/invitation:
+    parameters: [{name: userId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: resendInvitation
+      summary: E-mails a new invitation, which replaces the previous one
+      tags: [users]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{userId}/deactivate:
+    parameters: [{name: userId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: deactivateUser
+      summary: Revokes a user's access and reassigns the open work; 409 has code last_admin
+      tags: [users, assignments, series]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/DeactivationInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{userId}/reactivate:
+    parameters: [{name: userId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: reactivateUser
+      summary: Restores a user's access
+      tags: [users, assignments]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}}
+        default: {$ref: '#/components/responses/Error'}
   /categories:
     get:
       operationId: listCategories
@@ -108,6 +222,34 @@ paths:
       x-access: admin
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/CategoryList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createCategory
+      summary: Adds a work category
+      tags: [categories]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/CategoryInput'}}}}
+      responses:
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Category'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /categories/{categoryId}:
+    parameters: [{name: categoryId, in: path, required: true, schema: {type: string, format: uuid}}]
+    patch:
+      operationId: renameCategory
+      summary: Renames a work category
+      tags: [categories, relations, invoices]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/CategoryInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Category'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteCategory
+      summary: Takes a category off its orders and deletes it, or archives it when finished work refers to it
+      tags: [categories, relations, assignments]
+      x-access: admin
+      responses:
+        '204': {description: No content}
         default: {$ref: '#/components/responses/Error'}
 
   # Relations, objects and orders
@@ -702,7 +844,7 @@ components:
         refreshToken: {type: string}
     Profile:
       type: object
-      required: [id, companyId, role, name, email, language, companyName, country]
+      required: [id, companyId, role, name, email, language, overdueEmail, companyName, country]
       properties:
         id: {type: string, format: uuid}
         companyId: {type: string, format: uuid}
@@ -710,14 +852,26 @@ components:
         name: {type: string}
         email: {type: string}
         language: {$ref: '#/components/schemas/Language'}
+        overdueEmail: {type: boolean}
         companyName: {type: string}
         country: {$ref: '#/components/schemas/Country'}
+    ProfilePatch:
+      type: object
+      properties:
+        language: {$ref: '#/components/schemas/Language'}
+        overdueEmail: {type: boolean}
+    PasswordChangeInput:
+      type: object
+      required: [currentPassword, password]
+      properties:
+        currentPassword: {type: string, minLength: 1, maxLength: 1000}
+        password: {type: string, minLength: 1, maxLength: 1000}
 
     # Company, users and categories
     InvoiceLayout: {type: string, enum: [windowCleaning, cleaningCompany]}
     Company:
       type: object
-      required: [id, name, country, language, street, postcode, city, phone, replyToEmail, legalFooter, vatNumber, cocNumber, iban, gAccountIban, invoicePrefix, nextInvoiceNo, paymentTermDays, layout, accountingLink, announceEmail, announceSms]
+      required: [id, name, country, language, street, postcode, city, phone, replyToEmail, legalFooter, vatNumber, cocNumber, iban, gAccountIban, invoicePrefix, invoicePrefixInUse, nextInvoiceNo, paymentTermDays, layout, accountingLink, announceEmail, announceSms]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
@@ -734,6 +888,7 @@ components:
         iban: {type: string}
         gAccountIban: {type: string, nullable: true}
         invoicePrefix: {type: string}
+        invoicePrefixInUse: {type: boolean, description: An issued invoice has this prefix; nextInvoiceNo then changes only with the prefix.}
         nextInvoiceNo: {type: integer}
         paymentTermDays: {type: integer}
         layout: {$ref: '#/components/schemas/InvoiceLayout'}
@@ -760,15 +915,49 @@ components:
         announceEmail: {type: boolean}
         announceSms: {type: boolean}
         paymentTermDays: {type: integer, minimum: 0, maximum: 365}
+        invoicePrefix: {type: string, maxLength: 12}
+        nextInvoiceNo: {type: integer, minimum: 1, maximum: 99999999}
+    Logo:
+      type: object
+      required: [jpeg]
+      properties:
+        jpeg: {type: string, format: byte, nullable: true}
     User:
       type: object
-      required: [id, role, name, email, active]
+      required: [id, role, name, email, active, invitationPending, capacityMinutes]
       properties:
         id: {type: string, format: uuid}
         role: {$ref: '#/components/schemas/Role'}
         name: {type: string}
         email: {type: string}
         active: {type: boolean}
+        invitationPending: {type: boolean}
+        capacityMinutes: {type: array, description: Monday to Sunday., items: {type: integer}}
+    UserInput:
+      type: object
+      required: [name, email, role]
+      properties:
+        name: {type: string, minLength: 1, maxLength: 200}
+        email: {type: string, minLength: 1, maxLength: 254}
+        role: {$ref: '#/components/schemas/Role'}
+        capacityMinutes: {type: array, minItems: 7, maxItems: 7, description: Monday to Sunday., items: {type: integer, minimum: 0, maximum: 1440}}
+    UserPatch:
+      type: object
+      properties:
+        name: {type: string, minLength: 1, maxLength: 200}
+        email: {type: string, minLength: 1, maxLength: 254, description: Changes only while the invitation is pending; the new address is invited.}
+        role: {$ref: '#/components/schemas/Role'}
+        capacityMinutes: {type: array, minItems: 7, maxItems: 7, description: Monday to Sunday., items: {type: integer, minimum: 0, maximum: 1440}}
+    OpenWork:
+      type: object
+      required: [assignmentCount, seriesCount]
+      properties:
+        assignmentCount: {type: integer}
+        seriesCount: {type: integer}
+    DeactivationInput:
+      type: object
+      properties:
+        successorId: {type: string, format: uuid, description: Required when the user has open work.}
     UserList:
       type: object
       required: [items, nextCursor]
@@ -777,10 +966,16 @@ components:
         nextCursor: {type: string, nullable: true}
     Category:
       type: object
-      required: [id, name]
+      required: [id, name, orderCount]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
+        orderCount: {type: integer}
+    CategoryInput:
+      type: object
+      required: [name]
+      properties:
+        name: {type: string, minLength: 1, maxLength: 100}
     CategoryList:
       type: object
       required: [items, nextCursor]

@@ -35,7 +35,7 @@ CREATE TABLE users (
     company_id         uuid NOT NULL REFERENCES companies,
     role               text NOT NULL CHECK (role IN ('admin', 'employee')),
     name               text NOT NULL,
-    email              text NOT NULL UNIQUE CHECK (email = lower(email)),
+    email              text NOT NULL CHECK (email = lower(email)),
     language           text NOT NULL CHECK (language IN ('nl', 'en')),
     -- NULL until an invited user accepts the invitation.
     password_hash      text,
@@ -43,8 +43,11 @@ CREATE TABLE users (
     active             boolean NOT NULL,
     overdue_email      boolean NOT NULL,
     created_at         timestamptz NOT NULL,
-    UNIQUE (company_id, id)
+    UNIQUE (company_id, id),
+    UNIQUE (email, company_id)
 );
+-- An address is taken only once confirmed, so a stranger's sign-up or invitation cannot block it.
+CREATE UNIQUE INDEX users_confirmed_email ON users (email) WHERE email_confirmed_at IS NOT NULL;
 
 CREATE TABLE employee_capacities (
     company_id uuid NOT NULL,
@@ -73,6 +76,13 @@ CREATE TABLE account_tokens (
     purpose    text NOT NULL CHECK (purpose IN ('confirmation', 'invitation', 'passwordReset')),
     expires_at timestamptz NOT NULL,
     FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id) ON DELETE CASCADE
+);
+
+-- The rate limiter's attempts per route and account or client address, in the current window.
+CREATE TABLE attempt_counts (
+    key_hash      bytea PRIMARY KEY,
+    attempt_count integer NOT NULL,
+    expires_at    timestamptz NOT NULL
 );
 
 -- The stored response of each write that carried an Idempotency-Key header.

@@ -47,6 +47,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 		PublicURL:   options.PublicURL,
 		TokenSecret: tokenSecret,
 		SMTP:        smtpSettings,
+		RateLimit:   config.RateLimit{PerAccount: 100_000, PerAddress: 100_000},
 	}
 	dependencies := app.Dependencies{Clock: options.Clock, Logger: options.Logger, SmsSender: fakes.FakeSmsSender{Inbox: options.Inbox}}
 	if options.Configure != nil {

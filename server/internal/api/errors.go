@@ -37,6 +37,9 @@ func convertError(err error) *apperror.Error {
 			return convertError(apperror.Invalid(match[1], "invalid", "is missing or malformed: %s", httpError.Message))
 		}
 	}
+	if errors.Is(err, http.ErrNotMultipart) || errors.Is(err, http.ErrMissingBoundary) {
+		return apperror.New(http.StatusUnsupportedMediaType, "unsupported_media_type", "body must be multipart/form-data: %s", err)
+	}
 	if status := echo.StatusCode(err); status >= http.StatusBadRequest && status < http.StatusInternalServerError {
 		code := strings.ToLower(strings.ReplaceAll(http.StatusText(status), " ", "_"))
 		return apperror.New(status, code, "%s", err)

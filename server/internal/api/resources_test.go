@@ -37,5 +37,7 @@ func createResources(_ *testserver.Server, company testserver.Company) resourceI
 		"parentClientId": company.CreateRelation(testserver.JSON{"kind": "client"}).ID,
 		"relationId":     customer.Relation.ID,
 		"seriesId":       assignment.SeriesID,
+		"successorId":    company.Seed.Admin.ID,
+		"userId":         company.Seed.Employee.ID,
 	}
 }

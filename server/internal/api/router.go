@@ -14,6 +14,7 @@ import (
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/planning"
+	"zeemplan/server/internal/ratelimit"
 	"zeemplan/server/internal/relation"
 )
 
@@ -23,6 +24,7 @@ const minGzipByteCount = 1024
 type Services struct {
 	Database  *database.Database
 	Accounts  *account.Service
+	Limiter   *ratelimit.Limiter
 	Relations *relation.Service
 	Planning  *planning.Service
 	Billing   *billing.Service
@@ -40,6 +42,7 @@ func NewRouter(services Services, logger *slog.Logger) *echo.Echo {
 		logRequest,
 		middleware.Recover(),
 		middleware.GzipWithConfig(middleware.GzipConfig{Level: 1, MinLength: minGzipByteCount}),
+		newLoginLimitMiddleware(services.Limiter),
 		newAuthenticationMiddleware(services.Accounts),
 		authorizeRole,
 		newIdempotencyMiddleware(services.Database),

@@ -13,6 +13,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"zeemplan/server/internal/account"
+	"zeemplan/server/internal/accountpages"
 	"zeemplan/server/internal/api"
 	"zeemplan/server/internal/billing"
 	"zeemplan/server/internal/calendar"
@@ -22,6 +23,7 @@ import (
 	"zeemplan/server/internal/mail"
 	"zeemplan/server/internal/outbox"
 	"zeemplan/server/internal/planning"
+	"zeemplan/server/internal/ratelimit"
 	"zeemplan/server/internal/relation"
 	"zeemplan/server/internal/scheduler"
 	"zeemplan/server/internal/sms"
@@ -64,7 +66,8 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	}
 	services := api.Services{
 		Database:  db,
-		Accounts:  account.NewService(db, clock, settings.TokenSecret),
+		Accounts:  account.NewService(db, clock, settings.TokenSecret, settings.PublicURL),
+		Limiter:   ratelimit.NewLimiter(db, clock, settings.RateLimit),
 		Relations: relation.NewService(db, clock),
 		Planning:  planning.NewService(db, clock),
 		Billing:   billing.NewService(db, clock),
@@ -73,6 +76,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err := desktop.RegisterRoutes(router, settings.WebDirectory); err != nil {
 		return nil, err
 	}
+	accountpages.Register(router, services.Accounts, services.Limiter, settings.PublicURL)
 	return &App{
 		Services: services,
 		Router:   router,

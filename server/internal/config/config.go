@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/mail"
+	"net/netip"
 	"net/url"
 	"slices"
 	"strings"
@@ -27,6 +28,15 @@ type Config struct {
 	// WebDirectory holds the built desktop app. Without it, /app/ is not served.
 	WebDirectory string `env:"WEB_DIRECTORY"`
 	SMTP         SMTP   `envPrefix:"SMTP_"`
+	RateLimit    RateLimit
+}
+
+// RateLimit holds the sign-in, sign-up and reset attempts allowed per 15 minutes.
+type RateLimit struct {
+	PerAccount int `env:"RATE_LIMIT_PER_ACCOUNT" envDefault:"10"`
+	PerAddress int `env:"RATE_LIMIT_PER_ADDRESS" envDefault:"60"`
+	// TrustedProxies are the CIDR ranges whose X-Forwarded-For header names the client address.
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 }
 
 // SMTP holds the settings of the outgoing mail server.
