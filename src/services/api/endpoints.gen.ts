@@ -4,9 +4,11 @@ export const addTagTypes = [
   "sessions",
   "users",
   "company",
+  "logo",
+  "assignments",
+  "series",
   "categories",
   "relations",
-  "assignments",
   "invoices",
   "absences",
   "invoiceTotals",
@@ -48,6 +50,28 @@ const injectedRtkApi = api
         query: () => ({ url: `/me` }),
         providesTags: ["users", "company"],
       }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.profilePatch,
+        }),
+        invalidatesTags: ["users"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "POST",
+          body: queryArg.passwordChangeInput,
+        }),
+        invalidatesTags: ["sessions"],
+      }),
       getCompany: build.query<GetCompanyApiResponse, GetCompanyApiArg>({
         query: () => ({ url: `/company` }),
         providesTags: ["company"],
@@ -63,9 +87,80 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["company"],
       }),
+      getLogo: build.query<GetLogoApiResponse, GetLogoApiArg>({
+        query: () => ({ url: `/company/logo` }),
+        providesTags: ["logo"],
+      }),
+      uploadLogo: build.mutation<UploadLogoApiResponse, UploadLogoApiArg>({
+        query: (queryArg) => ({
+          url: `/company/logo`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["logo"],
+      }),
+      deleteLogo: build.mutation<DeleteLogoApiResponse, DeleteLogoApiArg>({
+        query: () => ({ url: `/company/logo`, method: "DELETE" }),
+        invalidatesTags: ["logo"],
+      }),
       listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
         query: () => ({ url: `/users` }),
         providesTags: ["users"],
+      }),
+      inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users`,
+          method: "POST",
+          body: queryArg.userInput,
+        }),
+        invalidatesTags: ["users", "assignments"],
+      }),
+      getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+        query: (queryArg) => ({ url: `/users/${queryArg.userId}` }),
+        providesTags: ["users"],
+      }),
+      updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}`,
+          method: "PATCH",
+          body: queryArg.userPatch,
+        }),
+        invalidatesTags: ["users", "assignments"],
+      }),
+      getOpenWork: build.query<GetOpenWorkApiResponse, GetOpenWorkApiArg>({
+        query: (queryArg) => ({ url: `/users/${queryArg.userId}/open-work` }),
+        providesTags: ["users", "assignments", "series"],
+      }),
+      resendInvitation: build.mutation<
+        ResendInvitationApiResponse,
+        ResendInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/invitation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["users"],
+      }),
+      deactivateUser: build.mutation<
+        DeactivateUserApiResponse,
+        DeactivateUserApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/deactivate`,
+          method: "POST",
+          body: queryArg.deactivationInput,
+        }),
+        invalidatesTags: ["users", "assignments", "series"],
+      }),
+      reactivateUser: build.mutation<
+        ReactivateUserApiResponse,
+        ReactivateUserApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/reactivate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["users", "assignments"],
       }),
       listCategories: build.query<
         ListCategoriesApiResponse,
@@ -73,6 +168,38 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/categories` }),
         providesTags: ["categories"],
+      }),
+      createCategory: build.mutation<
+        CreateCategoryApiResponse,
+        CreateCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories`,
+          method: "POST",
+          body: queryArg.categoryInput,
+        }),
+        invalidatesTags: ["categories"],
+      }),
+      renameCategory: build.mutation<
+        RenameCategoryApiResponse,
+        RenameCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories/${queryArg.categoryId}`,
+          method: "PATCH",
+          body: queryArg.categoryInput,
+        }),
+        invalidatesTags: ["categories", "relations", "invoices"],
+      }),
+      deleteCategory: build.mutation<
+        DeleteCategoryApiResponse,
+        DeleteCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories/${queryArg.categoryId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["categories", "relations", "assignments"],
       }),
       listRelations: build.query<ListRelationsApiResponse, ListRelationsApiArg>(
         {
@@ -561,16 +688,77 @@ export type LogoutApiResponse = unknown;
 export type LogoutApiArg = void;
 export type GetProfileApiResponse = /** status 200 OK */ Profile;
 export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 OK */ Profile;
+export type UpdateProfileApiArg = {
+  profilePatch: ProfilePatch;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChangeInput: PasswordChangeInput;
+};
 export type GetCompanyApiResponse = /** status 200 OK */ Company;
 export type GetCompanyApiArg = void;
 export type UpdateCompanyApiResponse = /** status 200 OK */ Company;
 export type UpdateCompanyApiArg = {
   companyPatch: CompanyPatch;
 };
+export type GetLogoApiResponse = /** status 200 OK */ Logo;
+export type GetLogoApiArg = void;
+export type UploadLogoApiResponse = /** status 200 OK */ Logo;
+export type UploadLogoApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type DeleteLogoApiResponse = unknown;
+export type DeleteLogoApiArg = void;
 export type ListUsersApiResponse = /** status 200 OK */ UserList;
 export type ListUsersApiArg = void;
+export type InviteUserApiResponse = /** status 201 Created */ User;
+export type InviteUserApiArg = {
+  userInput: UserInput;
+};
+export type GetUserApiResponse = /** status 200 OK */ User;
+export type GetUserApiArg = {
+  userId: string;
+};
+export type UpdateUserApiResponse = /** status 200 OK */ User;
+export type UpdateUserApiArg = {
+  userId: string;
+  userPatch: UserPatch;
+};
+export type GetOpenWorkApiResponse = /** status 200 OK */ OpenWork;
+export type GetOpenWorkApiArg = {
+  userId: string;
+};
+export type ResendInvitationApiResponse = unknown;
+export type ResendInvitationApiArg = {
+  userId: string;
+};
+export type DeactivateUserApiResponse = /** status 200 OK */ User;
+export type DeactivateUserApiArg = {
+  userId: string;
+  deactivationInput: DeactivationInput;
+};
+export type ReactivateUserApiResponse = /** status 200 OK */ User;
+export type ReactivateUserApiArg = {
+  userId: string;
+};
 export type ListCategoriesApiResponse = /** status 200 OK */ CategoryList;
 export type ListCategoriesApiArg = void;
+export type CreateCategoryApiResponse = /** status 201 Created */ Category;
+export type CreateCategoryApiArg = {
+  categoryInput: CategoryInput;
+};
+export type RenameCategoryApiResponse = /** status 200 OK */ Category;
+export type RenameCategoryApiArg = {
+  categoryId: string;
+  categoryInput: CategoryInput;
+};
+export type DeleteCategoryApiResponse = unknown;
+export type DeleteCategoryApiArg = {
+  categoryId: string;
+};
 export type ListRelationsApiResponse = /** status 200 OK */ RelationList;
 export type ListRelationsApiArg = {
   search?: string;
@@ -840,8 +1028,17 @@ export type Profile = {
   name: string;
   email: string;
   language: Language;
+  overdueEmail: boolean;
   companyName: string;
   country: Country;
+};
+export type ProfilePatch = {
+  language?: Language;
+  overdueEmail?: boolean;
+};
+export type PasswordChangeInput = {
+  currentPassword: string;
+  password: string;
 };
 export type InvoiceLayout = "windowCleaning" | "cleaningCompany";
 export type Company = {
@@ -860,6 +1057,8 @@ export type Company = {
   iban: string;
   gAccountIban: string | null;
   invoicePrefix: string;
+  /** An issued invoice has this prefix; nextInvoiceNo then changes only with the prefix. */
+  invoicePrefixInUse: boolean;
   nextInvoiceNo: number;
   paymentTermDays: number;
   layout: InvoiceLayout;
@@ -885,6 +1084,11 @@ export type CompanyPatch = {
   announceEmail?: boolean;
   announceSms?: boolean;
   paymentTermDays?: number;
+  invoicePrefix?: string;
+  nextInvoiceNo?: number;
+};
+export type Logo = {
+  jpeg: string | null;
 };
 export type User = {
   id: string;
@@ -892,18 +1096,48 @@ export type User = {
   name: string;
   email: string;
   active: boolean;
+  invitationPending: boolean;
+  /** Monday to Sunday. */
+  capacityMinutes: number[];
 };
 export type UserList = {
   items: User[];
   nextCursor: string | null;
 };
+export type UserInput = {
+  name: string;
+  email: string;
+  role: Role;
+  /** Monday to Sunday. */
+  capacityMinutes?: number[];
+};
+export type UserPatch = {
+  name?: string;
+  /** Changes only while the invitation is pending; the new address is invited. */
+  email?: string;
+  role?: Role;
+  /** Monday to Sunday. */
+  capacityMinutes?: number[];
+};
+export type OpenWork = {
+  assignmentCount: number;
+  seriesCount: number;
+};
+export type DeactivationInput = {
+  /** Required when the user has open work. */
+  successorId?: string;
+};
 export type Category = {
   id: string;
   name: string;
+  orderCount: number;
 };
 export type CategoryList = {
   items: Category[];
   nextCursor: string | null;
+};
+export type CategoryInput = {
+  name: string;
 };
 export type RelationKind = "client" | "customer";
 export type Relation = {
@@ -1368,10 +1602,25 @@ export const {
   useRefreshSessionMutation,
   useLogoutMutation,
   useGetProfileQuery,
+  useUpdateProfileMutation,
+  useChangePasswordMutation,
   useGetCompanyQuery,
   useUpdateCompanyMutation,
+  useGetLogoQuery,
+  useUploadLogoMutation,
+  useDeleteLogoMutation,
   useListUsersQuery,
+  useInviteUserMutation,
+  useGetUserQuery,
+  useUpdateUserMutation,
+  useGetOpenWorkQuery,
+  useResendInvitationMutation,
+  useDeactivateUserMutation,
+  useReactivateUserMutation,
   useListCategoriesQuery,
+  useCreateCategoryMutation,
+  useRenameCategoryMutation,
+  useDeleteCategoryMutation,
   useListRelationsQuery,
   useCreateRelationMutation,
   useGetRelationQuery,
