@@ -208,6 +208,8 @@ const injectedRtkApi = api
             params: {
               search: queryArg.search,
               kind: queryArg.kind,
+              status: queryArg.status,
+              parentClientId: queryArg.parentClientId,
               cursor: queryArg.cursor,
               limit: queryArg.limit,
             },
@@ -226,6 +228,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["relations"],
       }),
+      countRelations: build.query<
+        CountRelationsApiResponse,
+        CountRelationsApiArg
+      >({
+        query: () => ({ url: `/relations/counts` }),
+        providesTags: ["relations"],
+      }),
       getRelation: build.query<GetRelationApiResponse, GetRelationApiArg>({
         query: (queryArg) => ({ url: `/relations/${queryArg.relationId}` }),
         providesTags: ["relations"],
@@ -240,6 +249,25 @@ const injectedRtkApi = api
           body: queryArg.relationPatch,
         }),
         invalidatesTags: ["relations", "assignments", "invoices"],
+      }),
+      deleteRelation: build.mutation<
+        DeleteRelationApiResponse,
+        DeleteRelationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/relations/${queryArg.relationId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["relations", "assignments", "invoices"],
+      }),
+      getRelationSummary: build.query<
+        GetRelationSummaryApiResponse,
+        GetRelationSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/relations/${queryArg.relationId}/summary`,
+        }),
+        providesTags: ["relations"],
       }),
       listObjects: build.query<ListObjectsApiResponse, ListObjectsApiArg>({
         query: (queryArg) => ({
@@ -274,6 +302,28 @@ const injectedRtkApi = api
           invalidatesTags: ["relations", "assignments"],
         },
       ),
+      deleteObject: build.mutation<DeleteObjectApiResponse, DeleteObjectApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/objects/${queryArg.objectId}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["relations", "assignments"],
+        },
+      ),
+      listObjectVisits: build.query<
+        ListObjectVisitsApiResponse,
+        ListObjectVisitsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objects/${queryArg.objectId}/visits`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["assignments"],
+      }),
       createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
         query: (queryArg) => ({
           url: `/orders`,
@@ -291,6 +341,13 @@ const injectedRtkApi = api
           url: `/orders/${queryArg.orderId}`,
           method: "PATCH",
           body: queryArg.orderPatch,
+        }),
+        invalidatesTags: ["relations", "assignments"],
+      }),
+      deleteOrder: build.mutation<DeleteOrderApiResponse, DeleteOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${queryArg.orderId}`,
+          method: "DELETE",
         }),
         invalidatesTags: ["relations", "assignments"],
       }),
@@ -763,6 +820,8 @@ export type ListRelationsApiResponse = /** status 200 OK */ RelationList;
 export type ListRelationsApiArg = {
   search?: string;
   kind?: RelationKind;
+  status?: RelationStatus;
+  parentClientId?: string;
   /** The nextCursor of the previous page. */
   cursor?: string;
   /** The maximum item count of a page. */
@@ -772,6 +831,8 @@ export type CreateRelationApiResponse = /** status 201 Created */ Relation;
 export type CreateRelationApiArg = {
   relationInput: RelationInput;
 };
+export type CountRelationsApiResponse = /** status 200 OK */ RelationCounts;
+export type CountRelationsApiArg = void;
 export type GetRelationApiResponse = /** status 200 OK */ Relation;
 export type GetRelationApiArg = {
   relationId: string;
@@ -780,6 +841,15 @@ export type UpdateRelationApiResponse = /** status 200 OK */ Relation;
 export type UpdateRelationApiArg = {
   relationId: string;
   relationPatch: RelationPatch;
+};
+export type DeleteRelationApiResponse = /** status 200 OK */ Relation;
+export type DeleteRelationApiArg = {
+  relationId: string;
+};
+export type GetRelationSummaryApiResponse =
+  /** status 200 OK */ RelationSummary;
+export type GetRelationSummaryApiArg = {
+  relationId: string;
 };
 export type ListObjectsApiResponse = /** status 200 OK */ ObjectList;
 export type ListObjectsApiArg = {
@@ -798,6 +868,18 @@ export type UpdateObjectApiArg = {
   objectId: string;
   objectPatch: ObjectPatch;
 };
+export type DeleteObjectApiResponse = /** status 200 OK */ WorkObject;
+export type DeleteObjectApiArg = {
+  objectId: string;
+};
+export type ListObjectVisitsApiResponse = /** status 200 OK */ ObjectVisitList;
+export type ListObjectVisitsApiArg = {
+  objectId: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
 export type CreateOrderApiResponse = /** status 201 Created */ Order;
 export type CreateOrderApiArg = {
   orderInput: OrderInput;
@@ -810,6 +892,10 @@ export type UpdateOrderApiResponse = /** status 200 OK */ Order;
 export type UpdateOrderApiArg = {
   orderId: string;
   orderPatch: OrderPatch;
+};
+export type DeleteOrderApiResponse = /** status 200 OK */ Order;
+export type DeleteOrderApiArg = {
+  orderId: string;
 };
 export type ListSeriesApiResponse = /** status 200 OK */ SeriesList;
 export type ListSeriesApiArg = {
@@ -1162,11 +1248,19 @@ export type Relation = {
   invoicePerCustomer: boolean;
   active: boolean;
   createdAt: string;
+  nextVisitDate: string | null;
+  /** The relation is active and has orders but no future work. */
+  nothingPlanned: boolean;
+  overdueCents: number;
+  /** The number of active customers that this client pays for. */
+  customerCount: number;
 };
 export type RelationList = {
   items: Relation[];
   nextCursor: string | null;
 };
+export type RelationStatus =
+  "active" | "inactive" | "nothingPlanned" | "paymentOverdue";
 export type RelationInput = {
   kind?: RelationKind;
   name: string;
@@ -1185,8 +1279,21 @@ export type RelationInput = {
   paysOnSite?: boolean;
   invoicePerCustomer?: boolean;
   leadDays?: number | null;
+  /** Also creates an object at the relation's address. */
+  withObject?: boolean;
+  /** Also creates that object with one order at this price. */
+  amountCents?: number | null;
+  priceIncludesVat?: boolean;
+};
+export type RelationCounts = {
+  customerCount: number;
+  clientCount: number;
+  inactiveCount: number;
+  nothingPlannedCount: number;
+  paymentOverdueCount: number;
 };
 export type RelationPatch = {
+  active?: boolean;
   kind?: RelationKind;
   name?: string;
   contactPerson?: string | null;
@@ -1204,6 +1311,15 @@ export type RelationPatch = {
   paysOnSite?: boolean;
   invoicePerCustomer?: boolean;
   leadDays?: number | null;
+};
+export type RelationSummary = {
+  /** Net amount of finished work; a client's includes that of its customers. */
+  toInvoiceCents: number;
+  outstandingCents: number;
+  hasInvoices: boolean;
+  objectCount: number;
+  unfinishedCount: number;
+  uninvoicedCount: number;
 };
 export type VatMode = "normal" | "reverseCharge" | "gAccount";
 export type Order = {
@@ -1234,11 +1350,29 @@ export type ObjectInput = {
   label: string;
   address?: string;
   notes?: string | null;
+  /** Also creates one order at this price. */
+  amountCents?: number | null;
+  priceIncludesVat?: boolean;
 };
 export type ObjectPatch = {
   label?: string;
   address?: string;
   notes?: string | null;
+};
+export type AssignmentStatus =
+  "planned" | "announced" | "done" | "skipped" | "invoiced";
+export type ObjectVisit = {
+  assignmentId: string;
+  date: string;
+  status: AssignmentStatus;
+  employeeName: string;
+  netCents: number;
+  /** The skip reason or the completion note. */
+  remark: string | null;
+};
+export type ObjectVisitList = {
+  items: ObjectVisit[];
+  nextCursor: string | null;
 };
 export type OrderInput = {
   objectId: string;
@@ -1331,8 +1465,6 @@ export type SeriesPatch = {
   weekNumbers?: number[] | null;
   excludedWeekdays?: number[] | null;
 };
-export type AssignmentStatus =
-  "planned" | "announced" | "done" | "skipped" | "invoiced";
 export type AssignmentLine = {
   orderId: string;
   description: string;
@@ -1623,15 +1755,21 @@ export const {
   useDeleteCategoryMutation,
   useListRelationsQuery,
   useCreateRelationMutation,
+  useCountRelationsQuery,
   useGetRelationQuery,
   useUpdateRelationMutation,
+  useDeleteRelationMutation,
+  useGetRelationSummaryQuery,
   useListObjectsQuery,
   useCreateObjectMutation,
   useGetObjectQuery,
   useUpdateObjectMutation,
+  useDeleteObjectMutation,
+  useListObjectVisitsQuery,
   useCreateOrderMutation,
   useGetOrderQuery,
   useUpdateOrderMutation,
+  useDeleteOrderMutation,
   useListSeriesQuery,
   useCreateSeriesMutation,
   usePreviewSeriesQuery,
