@@ -2,8 +2,8 @@ package outbox
 
 import (
 	"context"
-	"errors"
 	"log/slog"
+	"strings"
 	"time"
 
 	"gorm.io/gorm"
@@ -37,12 +37,23 @@ func (d *Dispatcher) leaseMessage(ctx context.Context) (messageRow, bool, error)
 
 // deliverMessage makes one attempt and records its result. No transaction is open while sending.
 func (d *Dispatcher) deliverMessage(ctx context.Context, message messageRow) error {
+	rejectionReason, err := d.admitMessage(ctx, message)
+	if err != nil {
+		return err
+	}
+	if rejectionReason != "" {
+		changes := map[string]any{"status": contract.DeliveryStatusFailed, "leased_until": nil, "error": rejectionReason}
+		return d.db.WithContext(ctx).Model(&message).Updates(changes).Error
+	}
 	if err := d.sendMessage(ctx, message); err != nil {
 		// The error's text can contain the recipient's address, so it is stored and not logged.
 		slog.Warn("delivery failed", "messageId", message.ID, "channel", message.Channel, "attemptCount", message.AttemptCount)
 		return d.recordFailure(ctx, message, err)
 	}
 	return d.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
+		if err := d.options.OnSent(tx, message.ID); err != nil {
+			return err
+		}
 		changes := map[string]any{"status": contract.DeliveryStatusSent, "sent_at": d.clock.Now(), "leased_until": nil, "error": nil}
 		if err := tx.Model(&message).Updates(changes).Error; err != nil {
 			return err
@@ -52,7 +63,8 @@ func (d *Dispatcher) deliverMessage(ctx context.Context, message messageRow) err
 }
 
 func (d *Dispatcher) recordFailure(ctx context.Context, message messageRow, sendError error) error {
-	changes := map[string]any{"leased_until": nil, "error": sendError.Error()}
+	// The text comes from a remote server; PostgreSQL rejects NUL and invalid UTF-8.
+	changes := map[string]any{"leased_until": nil, "error": strings.ToValidUTF8(strings.ReplaceAll(sendError.Error(), "\x00", ""), "")}
 	if message.AttemptCount > len(retryDelays) {
 		changes["status"] = contract.DeliveryStatusFailed
 	} else {
@@ -65,17 +77,14 @@ func (d *Dispatcher) sendMessage(ctx context.Context, message messageRow) error 
 	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
 	if message.Channel == contract.ChannelSMS {
-		if d.smsSender == nil {
-			return errors.New("no SMS gateway is configured")
-		}
-		return d.smsSender.Send(ctx, message.Recipient, message.Body)
+		return d.options.SmsSender.Send(ctx, message.Recipient, message.Body)
 	}
 	attachments, err := database.FindAll[mail.Attachment](
 		d.db.WithContext(ctx).Model(&attachmentRow{}).Where("message_id = ?", message.ID).Order("file_name"))
 	if err != nil {
 		return err
 	}
-	return d.mailSender.Send(ctx, mail.Message{
+	return d.options.MailSender.Send(ctx, mail.Message{
 		ID:          message.ID.String(),
 		SenderName:  message.SenderName,
 		ReplyTo:     message.ReplyTo,

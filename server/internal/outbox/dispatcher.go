@@ -6,9 +6,12 @@ import (
 	"sync"
 	"time"
 
+	"github.com/google/uuid"
 	"golang.org/x/sync/errgroup"
+	"gorm.io/gorm"
 
 	"zeemplan/server/internal/calendar"
+	"zeemplan/server/internal/config"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/mail"
 	"zeemplan/server/internal/sms"
@@ -22,19 +25,31 @@ const (
 	drainPollInterval = 20 * time.Millisecond
 )
 
+// Options configure a Dispatcher.
+type Options struct {
+	MailSender mail.Sender
+	// SmsSender is nil when SMS is not configured.
+	SmsSender sms.SmsSender
+	Settings  config.Messages
+	// OnSent runs in the transaction that records a message as sent, before its row is locked.
+	OnSent func(tx *gorm.DB, messageID uuid.UUID) error
+}
+
 // Dispatcher delivers the stored messages. Any number of instances can share a database.
 type Dispatcher struct {
 	db         *database.Database
 	clock      calendar.Clock
-	mailSender mail.Sender
-	smsSender  sms.SmsSender
+	options    Options
 	wakeSignal chan struct{}
 }
 
-// NewDispatcher returns a dispatcher. smsSender is nil when SMS is not configured.
-func NewDispatcher(db *database.Database, clock calendar.Clock, mailSender mail.Sender, smsSender sms.SmsSender) *Dispatcher {
-	return &Dispatcher{db: db, clock: clock, mailSender: mailSender, smsSender: smsSender, wakeSignal: make(chan struct{}, 1)}
+// NewDispatcher returns a Dispatcher.
+func NewDispatcher(db *database.Database, clock calendar.Clock, options Options) *Dispatcher {
+	return &Dispatcher{db: db, clock: clock, options: options, wakeSignal: make(chan struct{}, 1)}
 }
+
+// IsSMSConfigured reports whether text messages can be delivered.
+func (d *Dispatcher) IsSMSConfigured() bool { return d.options.SmsSender != nil }
 
 // Run delivers messages as they are enqueued. It returns when ctx has ended and the deliveries in
 // progress have finished.

@@ -53,7 +53,7 @@ func (attachmentRow) TableName() string { return "outbox_attachments" }
 // Enqueue stores message in tx and returns its id, or uuid.Nil for a duplicate. Delivery starts
 // when tx commits.
 func Enqueue(tx *gorm.DB, message Message) (uuid.UUID, error) {
-	row := messageRow{ID: database.NewID(), Message: message, Status: contract.DeliveryStatusQueued, NextAttemptAt: tx.NowFunc()}
+	row := buildRow(tx, message)
 	result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
 	if result.Error != nil || result.RowsAffected == 0 {
 		return uuid.Nil, result.Error
@@ -64,4 +64,25 @@ func Enqueue(tx *gorm.DB, message Message) (uuid.UUID, error) {
 		}
 	}
 	return row.ID, database.Notify(tx, notificationChannel, "")
+}
+
+// EnqueueAll is Enqueue in bulk, for messages without attachments. It returns their ids in order;
+// a duplicate is an error.
+func EnqueueAll(tx *gorm.DB, messages []Message) ([]uuid.UUID, error) {
+	if len(messages) == 0 {
+		return nil, nil
+	}
+	rows, ids := make([]messageRow, len(messages)), make([]uuid.UUID, len(messages))
+	for index, message := range messages {
+		rows[index] = buildRow(tx, message)
+		ids[index] = rows[index].ID
+	}
+	if err := tx.Create(&rows).Error; err != nil {
+		return nil, err
+	}
+	return ids, database.Notify(tx, notificationChannel, "")
+}
+
+func buildRow(tx *gorm.DB, message Message) messageRow {
+	return messageRow{ID: database.NewID(), Message: message, Status: contract.DeliveryStatusQueued, NextAttemptAt: tx.NowFunc()}
 }
