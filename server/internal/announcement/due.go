@@ -59,8 +59,8 @@ func selectDueItems(tx *gorm.DB, settings companySettings, today calendar.Date) 
 			THEN assignments.date > ? AND assignments.date - coalesce(relations.lead_days, ?) <= ?
 			ELSE last_sent.announced_date <> assignments.date AND assignments.notify_on_change END`, today, settings.leadDays, today).
 		// A queued or failed message for this date stands, unless an earlier day's limit stopped it.
-		Where(`NOT coalesce(latest.announced_date = assignments.date AND latest.status IN ('queued', 'failed'), false)
-			OR (latest.error = ? AND (latest.created_at AT TIME ZONE ?)::date < ?)`,
+		Where(`(NOT coalesce(latest.announced_date = assignments.date AND latest.status IN ('queued', 'failed'), false)
+			OR (latest.error = ? AND (latest.created_at AT TIME ZONE ?)::date < ?))`,
 			outbox.ReasonDailyLimitReached, calendar.Location.String(), today).
 		Clauses(lockAssignmentsForShare)
 }
