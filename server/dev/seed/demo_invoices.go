@@ -44,7 +44,7 @@ func (s *demoSeeder) seedInvoice(ctx context.Context, relationID uuid.UUID, invo
 		return nil
 	}
 	isRecent := s.today.DaysSince(invoiceDate) < 14
-	invoice, err := s.Billing.CreateInvoice(ctx, s.actor, contract.InvoiceInput{AssignmentIds: assignmentIDs})
+	invoice, err := s.Billing.CreateInvoice(ctx, s.actor, contract.InvoiceInput{AssignmentIds: &assignmentIDs})
 	if err != nil || (isRecent && index == 0) {
 		return err
 	}

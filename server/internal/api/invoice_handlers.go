@@ -61,3 +61,38 @@ func (h handlers) CreditInvoice(ctx context.Context, request contract.CreditInvo
 	credit, err := h.Billing.CreditInvoice(ctx, getActor(ctx), request.InvoiceID, optional.GetOr(request.Body.Rebill, false))
 	return contract.CreditInvoice201JSONResponse(credit), err
 }
+
+func (h handlers) GetInvoiceEmail(ctx context.Context, request contract.GetInvoiceEmailRequestObject) (contract.GetInvoiceEmailResponseObject, error) {
+	email, err := h.Billing.GetInvoiceEmail(ctx, getActor(ctx), request.InvoiceID)
+	return contract.GetInvoiceEmail200JSONResponse(email), err
+}
+
+func (h handlers) RetryInvoiceDelivery(ctx context.Context, request contract.RetryInvoiceDeliveryRequestObject) (contract.RetryInvoiceDeliveryResponseObject, error) {
+	invoice, err := h.Billing.RetryInvoiceDelivery(ctx, getActor(ctx), request.InvoiceID)
+	return contract.RetryInvoiceDelivery200JSONResponse(invoice), err
+}
+
+func (h handlers) GetInvoiceSummary(ctx context.Context, request contract.GetInvoiceSummaryRequestObject) (contract.GetInvoiceSummaryResponseObject, error) {
+	summary, err := h.Billing.GetInvoiceSummary(ctx, getActor(ctx), request.Params.RelationID)
+	return contract.GetInvoiceSummary200JSONResponse(summary), err
+}
+
+func (h handlers) ListInvoiceProposals(ctx context.Context, request contract.ListInvoiceProposalsRequestObject) (contract.ListInvoiceProposalsResponseObject, error) {
+	proposals, err := h.Billing.ListInvoiceProposals(ctx, getActor(ctx), request.Params)
+	return contract.ListInvoiceProposals200JSONResponse(proposals), err
+}
+
+func (h handlers) CreateInvoiceBatch(ctx context.Context, request contract.CreateInvoiceBatchRequestObject) (contract.CreateInvoiceBatchResponseObject, error) {
+	batch, err := h.Billing.CreateInvoiceBatch(ctx, getActor(ctx), request.Body.AssignmentIds)
+	return contract.CreateInvoiceBatch202JSONResponse(batch), err
+}
+
+func (h handlers) GetInvoiceBatch(ctx context.Context, request contract.GetInvoiceBatchRequestObject) (contract.GetInvoiceBatchResponseObject, error) {
+	batch, err := h.Billing.GetInvoiceBatch(ctx, getActor(ctx), request.BatchID)
+	return contract.GetInvoiceBatch200JSONResponse(batch), err
+}
+
+func (h handlers) DownloadInvoiceBatchPDF(ctx context.Context, request contract.DownloadInvoiceBatchPDFRequestObject) (contract.DownloadInvoiceBatchPDFResponseObject, error) {
+	pdf, err := h.Billing.GetInvoiceBatchPDF(ctx, getActor(ctx), request.BatchID)
+	return contract.DownloadInvoiceBatchPDF200ApplicationPDFResponse{Body: bytes.NewReader(pdf)}, err
+}

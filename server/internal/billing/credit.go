@@ -2,11 +2,13 @@ package billing
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/apperror"
+	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/invoicepdf"
@@ -46,21 +48,27 @@ func (s *Service) insertCredit(tx *gorm.DB, original model.Invoice, creditID uui
 	if err != nil {
 		return err
 	}
-	for index := range lines {
-		line := &lines[index]
-		line.Qty, line.NetCents, line.VATCents = line.Qty.Neg(), -line.NetCents, -line.VATCents
+	documents := []*invoicepdf.Document{new(buildCredit(original, lines, creditID, calendar.GetToday(s.clock)))}
+	if err := assignNumbers(tx, original.CompanyID, documents); err != nil {
+		return err
 	}
+	if err := insertInvoices(tx, documents); err != nil {
+		return err
+	}
+	return storePDFs(tx, original.CompanyID, documents)
+}
+
+// buildCredit negates the stored amounts of original. The credit has no number yet.
+func buildCredit(original model.Invoice, lines []model.InvoiceLine, creditID uuid.UUID, today calendar.Date) invoicepdf.Document {
+	creditLines := mapSlice(lines, func(line model.InvoiceLine) model.InvoiceLine {
+		line.Qty, line.NetCents, line.VATCents = line.Qty.Neg(), -line.NetCents, -line.VATCents
+		return line
+	})
 	credit := original
 	credit.ID, credit.CreditedInvoiceID, credit.Status = creditID, &original.ID, contract.InvoiceStatusCredited
 	credit.NetCents, credit.VATCents = -original.NetCents, -original.VATCents
 	credit.GAccountCents, credit.TotalCents = -original.GAccountCents, -original.TotalCents
-	credit.PaidCents, credit.SentAt, credit.CreatedAt = 0, nil, s.clock.Now()
-	if _, err := s.assignNumber(tx, &credit); err != nil {
-		return err
-	}
-	credit.DueDate = credit.Date
-	if err := insertInvoice(tx, &credit, lines); err != nil {
-		return err
-	}
-	return storePDF(tx, invoicepdf.Document{Invoice: credit, Parties: *credit.Parties, Lines: lines, CreditedInvoice: &original})
+	credit.Number, credit.PaidCents, credit.SentAt, credit.CreatedAt = nil, 0, nil, time.Time{}
+	credit.Date, credit.DueDate = today, today
+	return invoicepdf.Document{Invoice: credit, Parties: *credit.Parties, Lines: creditLines, CreditedInvoice: &original}
 }

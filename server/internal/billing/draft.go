@@ -10,59 +10,60 @@ import (
 	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/invoicepdf"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/money"
 	"zeemplan/server/internal/optional"
 )
 
-// draft is an invoice that is calculated but not stored.
-type draft struct {
-	invoice model.Invoice
-	lines   []model.InvoiceLine
-	parties model.InvoiceParties
-	rates   []money.RateAmounts
-}
-
-// PreviewInvoice returns the totals that CreateInvoice would store.
+// PreviewInvoice returns the totals that CreateInvoice would store, and what issuing still lacks.
 func (s *Service) PreviewInvoice(ctx context.Context, actor model.Actor, input contract.InvoiceInput) (contract.InvoiceTotals, error) {
 	tx := s.db.WithContext(ctx)
-	if err := checkAssignmentsDone(tx, actor, input.AssignmentIds); err != nil {
+	if err := checkAssignmentsDone(tx, actor, optional.GetOr(input.AssignmentIds, nil)); err != nil {
 		return contract.InvoiceTotals{}, err
 	}
-	draft, err := s.buildDraft(tx, actor, input)
-	totals := contract.InvoiceTotals{
-		RelationID:    draft.invoice.RelationID,
-		NetCents:      draft.invoice.NetCents,
-		VATCents:      draft.invoice.VATCents,
-		GAccountCents: draft.invoice.GAccountCents,
-		TotalCents:    draft.invoice.TotalCents,
+	source, err := s.findDraftSource(tx, actor, input)
+	if err != nil {
+		return contract.InvoiceTotals{}, err
 	}
-	for _, rate := range draft.rates {
-		totals.Rates = append(totals.Rates, contract.VATRateTotal{VATRate: rate.VATRate, NetCents: rate.NetCents, VATCents: rate.VATCents})
-	}
-	return totals, err
+	draft, err := calculateDraft(source)
+	_, hasOneMonth := getCommonValue(source.work, getWorkMonth)
+	return contract.InvoiceTotals{
+		RelationID:          draft.Invoice.RelationID,
+		VATMode:             draft.Invoice.VATMode,
+		GAccountPercent:     draft.Invoice.GAccountPercent,
+		NetCents:            draft.Invoice.NetCents,
+		VATCents:            draft.Invoice.VATCents,
+		GAccountCents:       draft.Invoice.GAccountCents,
+		TotalCents:          draft.Invoice.TotalCents,
+		SpansMultipleMonths: !hasOneMonth,
+		MissingFields:       listFieldErrors(checkIssuable(draft.Document)),
+		Rates: mapSlice(draft.rates, func(rate money.RateAmounts) contract.VATRateTotal {
+			return contract.VATRateTotal{VATRate: rate.VATRate, NetCents: rate.NetCents, VATCents: rate.VATCents}
+		}),
+	}, err
 }
 
 // CreateInvoice stores a draft and moves its assignments to invoiced.
 func (s *Service) CreateInvoice(ctx context.Context, actor model.Actor, input contract.InvoiceInput) (contract.Invoice, error) {
 	var invoiceID uuid.UUID
 	err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
-		if err := checkAssignmentsDone(tx.Clauses(database.ForUpdate), actor, input.AssignmentIds); err != nil {
+		if err := checkAssignmentsDone(tx.Clauses(database.ForUpdate), actor, optional.GetOr(input.AssignmentIds, nil)); err != nil {
 			return err
 		}
-		draft, err := s.buildDraft(tx, actor, input)
+		source, err := s.findDraftSource(tx, actor, input)
 		if err != nil {
 			return err
 		}
-		if err := checkVATRequirements(draft.invoice, draft.parties); err != nil {
+		draft, err := calculateDraft(source)
+		if err != nil {
 			return err
 		}
-		invoiceID = draft.invoice.ID
-		if err := insertInvoice(tx, &draft.invoice, draft.lines); err != nil {
+		if err := checkVATRequirements(draft.Document); err != nil {
 			return err
 		}
-		return tx.Model(&model.Assignment{}).Where("id = ANY(?)", database.UUIDArray(input.AssignmentIds)).
-			Updates(map[string]any{"status": contract.AssignmentStatusInvoiced, "invoice_id": invoiceID}).Error
+		invoiceID = draft.Invoice.ID
+		return storeDrafts(tx, []*invoicepdf.Document{&draft.Document})
 	})
 	if err != nil {
 		return contract.Invoice{}, err
@@ -87,53 +88,58 @@ func (s *Service) DeleteInvoice(ctx context.Context, actor model.Actor, id uuid.
 	})
 }
 
-func (s *Service) buildDraft(tx *gorm.DB, actor model.Actor, input contract.InvoiceInput) (draft, error) {
-	work, err := findWorkLines(tx, input.AssignmentIds)
+func (s *Service) findDraftSource(tx *gorm.DB, actor model.Actor, input contract.InvoiceInput) (draftSource, error) {
+	manualLines := optional.GetOr(input.ManualLines, nil)
+	if err := checkCategoriesExist(tx, actor.CompanyID, manualLines); err != nil {
+		return draftSource{}, err
+	}
+	work, err := findWorkLines(tx, actor.CompanyID, optional.GetOr(input.AssignmentIds, nil))
 	if err != nil {
-		return draft{}, err
+		return draftSource{}, err
 	}
-	invoice := model.Invoice{
-		ID:        database.NewID(),
-		CompanyID: actor.CompanyID,
-		Date:      calendar.GetToday(s.clock),
-		Status:    contract.InvoiceStatusDraft,
-		Reference: optional.TrimText(input.Reference),
+	if len(work) == 0 && len(manualLines) == 0 {
+		return draftSource{}, apperror.Invalid("assignmentIds", "nothing_to_invoice", "must have a billable line when manualLines is empty")
 	}
-	if err := chooseRecipient(&invoice, input, work); err != nil {
-		return draft{}, err
-	}
-	if err := chooseVATMode(&invoice, input, work); err != nil {
-		return draft{}, err
-	}
-	company, err := findCompany(tx, actor.CompanyID)
+	recipientID, err := chooseRecipientID(input, work)
 	if err != nil {
-		return draft{}, err
+		return draftSource{}, err
 	}
-	parties, err := snapshotParties(tx, company, invoice.RelationID)
-	if err != nil {
-		return draft{}, err
-	}
-	invoice.DueDate = invoice.Date.AddDays(company.PaymentTermDays)
-	lines := make([]model.InvoiceLine, len(work))
-	for index, line := range work {
-		lines[index] = line.InvoiceLine
-	}
-	rates := applyTotals(&invoice, lines, parties)
-	return draft{invoice: invoice, lines: lines, parties: parties, rates: rates}, nil
+	company, recipient, err := findParties(tx, actor.CompanyID, recipientID)
+	return draftSource{company: company, recipient: recipient, input: input, work: work, today: calendar.GetToday(s.clock)}, err
 }
 
-func insertInvoice(tx *gorm.DB, invoice *model.Invoice, lines []model.InvoiceLine) error {
-	for index := range lines {
-		line := &lines[index]
-		line.ID, line.CompanyID, line.InvoiceID, line.Position = database.NewID(), invoice.CompanyID, invoice.ID, index
-	}
-	if err := tx.Create(invoice).Error; err != nil {
+// storeDrafts inserts the drafts and moves the assignments of their lines, which must be locked, to invoiced.
+func storeDrafts(tx *gorm.DB, drafts []*invoicepdf.Document) error {
+	if err := insertInvoices(tx, drafts); err != nil {
 		return err
 	}
-	return tx.Create(&lines).Error
+	return tx.Exec(`
+		UPDATE assignments SET status = 'invoiced', invoice_id = invoice_lines.invoice_id, updated_at = ?
+		FROM invoice_lines WHERE invoice_lines.assignment_id = assignments.id AND invoice_lines.invoice_id = ANY(?)`,
+		tx.NowFunc(), getDocumentInvoiceIDs(drafts)).Error
+}
+
+func insertInvoices(tx *gorm.DB, documents []*invoicepdf.Document) error {
+	var lines []*model.InvoiceLine
+	for _, document := range documents {
+		for index := range document.Lines {
+			line := &document.Lines[index]
+			line.ID, line.CompanyID, line.InvoiceID, line.Position = database.NewID(), document.Invoice.CompanyID, document.Invoice.ID, index
+			lines = append(lines, line)
+		}
+	}
+	invoices := mapSlice(documents, func(document *invoicepdf.Document) *model.Invoice { return &document.Invoice })
+	if err := tx.Create(invoices).Error; err != nil {
+		return err
+	}
+	return tx.Create(lines).Error
 }
 
 func releaseAssignments(tx *gorm.DB, invoiceID uuid.UUID) error {
 	return tx.Model(&model.Assignment{}).Where("invoice_id = ?", invoiceID).
 		Updates(map[string]any{"status": contract.AssignmentStatusDone, "invoice_id": nil}).Error
+}
+
+func getDocumentInvoiceIDs(documents []*invoicepdf.Document) database.UUIDArray {
+	return mapSlice(documents, func(document *invoicepdf.Document) uuid.UUID { return document.Invoice.ID })
 }

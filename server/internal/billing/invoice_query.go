@@ -11,6 +11,7 @@ import (
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/optional"
+	"zeemplan/server/internal/textnorm"
 )
 
 const (
@@ -18,9 +19,15 @@ const (
 
 	// statusExpression takes today's date as its parameter.
 	statusExpression = "CASE WHEN invoices.status = 'sent' AND invoices.due_date < ? THEN 'overdue' ELSE invoices.status END"
+
+	// relationCondition takes the id of the recipient or the customer as its parameter.
+	relationCondition = "? IN (invoices.relation_id, invoices.customer_relation_id)"
+
+	latestEmailJoin = `LEFT JOIN LATERAL (
+		SELECT status, error FROM outbox WHERE invoice_id = invoices.id ORDER BY outbox.id DESC LIMIT 1) latest_email ON true`
 )
 
-type invoiceSortKey struct {
+type dateSortKey struct {
 	Date calendar.Date
 	ID   uuid.UUID
 }
@@ -44,27 +51,43 @@ func (s *Service) ListInvoices(ctx context.Context, actor model.Actor, params co
 		query = query.Where(statusExpression+" = ?", calendar.GetToday(s.clock), *params.Status)
 	}
 	if params.RelationID != nil {
-		query = query.Where("? IN (invoices.relation_id, invoices.customer_relation_id)", *params.RelationID)
+		query = query.Where(relationCondition, *params.RelationID)
+	}
+	if optional.GetOr(params.Unpaid, false) {
+		query = query.Where("invoices.outstanding_cents > 0")
+	}
+	if search := optional.TrimText(params.Search); search != nil {
+		textPattern, foldedPattern := database.BuildContainsPattern(*search), database.BuildContainsPattern(textnorm.FoldText(*search))
+		query = query.Where(`(invoices.number ILIKE ? OR invoices.reference ILIKE ? OR relations.search_text LIKE ?
+			OR invoices.customer_relation_id IN (SELECT id FROM relations WHERE company_id = ? AND search_text LIKE ?))`,
+			textPattern, textPattern, foldedPattern, actor.CompanyID, foldedPattern)
 	}
 	if params.Cursor != nil {
-		key, err := database.DecodeCursor[invoiceSortKey](*params.Cursor)
+		key, err := database.DecodeCursor[dateSortKey](*params.Cursor)
 		if err != nil {
 			return contract.InvoiceList{}, err
 		}
 		query = query.Where("(invoices.date, invoices.id) < (?, ?)", key.Date, key.ID)
 	}
 	invoices, nextCursor, err := database.FindPage(query, optional.GetOr(params.Limit, defaultPageSize),
-		func(invoice contract.Invoice) invoiceSortKey { return invoiceSortKey{invoice.Date, invoice.ID} })
+		func(invoice contract.Invoice) dateSortKey { return dateSortKey{invoice.Date, invoice.ID} })
 	return contract.InvoiceList{Items: invoices, NextCursor: nextCursor}, err
 }
 
 func (s *Service) selectInvoices(ctx context.Context, actor model.Actor) *gorm.DB {
 	return s.db.WithContext(ctx).Table("invoices").
-		Select(`invoices.id, number, relation_id, customer_relation_id, date, due_date, vat_mode, g_account_percent, reference,
-			net_cents, vat_cents, g_account_cents, total_cents, paid_cents, outstanding_cents, credited_invoice_id, sent_at,
-			relations.name AS relation_name, relations.email AS relation_email, number || '.pdf' AS pdf_key,
-			(SELECT status FROM outbox WHERE invoice_id = invoices.id ORDER BY outbox.id DESC LIMIT 1) AS delivery_status,
+		Select(`invoices.id, invoices.number, invoices.relation_id, invoices.customer_relation_id, invoices.date, invoices.due_date,
+			invoices.vat_mode, invoices.g_account_percent, invoices.reference, invoices.net_cents, invoices.vat_cents,
+			invoices.g_account_cents, invoices.total_cents, invoices.paid_cents, invoices.outstanding_cents,
+			invoices.credited_invoice_id, invoices.sent_at, invoices.last_reminder_date,
+			relations.name AS relation_name, relations.email AS relation_email, invoices.number || '.pdf' AS pdf_key,
+			latest_email.status AS delivery_status, latest_email.error AS delivery_error,
+			credits.id AS credit_invoice_id, credits.number AS credit_invoice_number, originals.number AS credited_invoice_number,
+			(SELECT max(date) FROM payments WHERE invoice_id = invoices.id) AS last_payment_date,
 			`+statusExpression+" AS status", calendar.GetToday(s.clock)).
 		Joins("JOIN relations ON relations.id = invoices.relation_id").
+		Joins("LEFT JOIN invoices credits ON credits.credited_invoice_id = invoices.id").
+		Joins("LEFT JOIN invoices originals ON originals.id = invoices.credited_invoice_id").
+		Joins(latestEmailJoin).
 		Where("invoices.company_id = ?", actor.CompanyID)
 }

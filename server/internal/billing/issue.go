@@ -2,7 +2,7 @@ package billing
 
 import (
 	"context"
-	"errors"
+	"encoding/json"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -27,65 +27,90 @@ func (s *Service) IssueInvoice(ctx context.Context, actor model.Actor, id uuid.U
 	return s.GetInvoice(ctx, actor, id)
 }
 
-// ensureIssued locks an invoice and, if it is a draft, numbers it, snapshots the parties and
-// stores its PDF.
+// ensureIssued locks an invoice and issues it if it is a draft.
 func (s *Service) ensureIssued(tx *gorm.DB, actor model.Actor, id uuid.UUID) (model.Invoice, error) {
 	invoice, err := lockInvoice(tx, actor, id)
 	if err != nil || invoice.Status != contract.InvoiceStatusDraft {
 		return invoice, err
 	}
-	company, err := s.assignNumber(tx, &invoice)
+	document, err := s.findDraftDocument(tx, invoice)
 	if err != nil {
 		return invoice, err
 	}
-	parties, err := snapshotParties(tx, company, invoice.RelationID)
-	if err != nil {
+	if err := checkIssuable(document); err != nil {
 		return invoice, err
 	}
-	if err := errors.Join(checkSellerComplete(parties), checkVATRequirements(invoice, parties)); err != nil {
+	if err := storeLineVAT(tx, document.Lines); err != nil {
 		return invoice, err
+	}
+	err = issueDrafts(tx, actor.CompanyID, []*invoicepdf.Document{&document})
+	return document.Invoice, err
+}
+
+// findDraftDocument returns a stored draft as it would be issued today, with the current details
+// of both parties.
+func (s *Service) findDraftDocument(tx *gorm.DB, invoice model.Invoice) (invoicepdf.Document, error) {
+	company, recipient, err := findParties(tx, invoice.CompanyID, invoice.RelationID)
+	if err != nil {
+		return invoicepdf.Document{}, err
 	}
 	lines, err := findLines(tx, invoice.ID)
 	if err != nil {
-		return invoice, err
+		return invoicepdf.Document{}, err
 	}
-	if err := recalculateLines(tx, &invoice, lines, parties); err != nil {
-		return invoice, err
-	}
-	invoice.Parties = &parties
-	invoice.DueDate = invoice.Date.AddDays(company.PaymentTermDays)
-	invoice.Status = derivePaymentStatus(invoice)
-	if err := database.UpdateAll(tx, &invoice); err != nil {
-		return invoice, err
-	}
-	return invoice, storePDF(tx, invoicepdf.Document{Invoice: invoice, Parties: parties, Lines: lines})
-}
-
-// assignNumber gives invoice the next number and today's date, and returns the company. The
-// company row stays locked until tx ends, so numbers have no gaps.
-func (s *Service) assignNumber(tx *gorm.DB, invoice *model.Invoice) (model.Company, error) {
-	var company model.Company
-	err := tx.Raw("UPDATE companies SET next_invoice_no = next_invoice_no + 1 WHERE id = ? RETURNING *", invoice.CompanyID).
-		Scan(&company).Error
-	invoice.Number = new(fmt.Sprintf("%s%04d", company.InvoicePrefix, company.NextInvoiceNo-1))
 	invoice.Date = calendar.GetToday(s.clock)
-	return company, err
+	invoice.DueDate = invoice.Date.AddDays(company.PaymentTermDays)
+	document := invoicepdf.Document{Invoice: invoice, Parties: snapshotParties(company, recipient), Lines: lines}
+	applyTotals(&document)
+	return document, nil
 }
 
-// recalculateLines stores new VAT amounts when the recipient has come under another rounding rule
-// since the draft was built.
-func recalculateLines(tx *gorm.DB, invoice *model.Invoice, lines []model.InvoiceLine, parties model.InvoiceParties) error {
-	storedVATCents := make([]int64, len(lines))
-	for index, line := range lines {
-		storedVATCents[index] = line.VATCents
+// storeLineVAT stores the VAT of each line. It differs from the draft's when the recipient has
+// come under another rounding rule since.
+func storeLineVAT(tx *gorm.DB, lines []model.InvoiceLine) error {
+	vatCentsByLineID := make(map[uuid.UUID]int64, len(lines))
+	for _, line := range lines {
+		vatCentsByLineID[line.ID] = line.VATCents
 	}
-	applyTotals(invoice, lines, parties)
-	for index, line := range lines {
-		if line.VATCents != storedVATCents[index] {
-			if err := tx.Model(&line).Update("vat_cents", line.VATCents).Error; err != nil {
-				return err
-			}
+	vatCentsJSON, err := json.Marshal(vatCentsByLineID)
+	if err != nil {
+		return err
+	}
+	return tx.Exec(`
+		UPDATE invoice_lines SET vat_cents = value::bigint FROM jsonb_each_text(?::jsonb)
+		WHERE id = key::uuid AND vat_cents <> value::bigint`, string(vatCentsJSON)).Error
+}
+
+// issueDrafts books the payments made on site, numbers the stored drafts, snapshots their parties
+// and stores their PDFs. Call it late in tx: other issuers of the company wait until tx ends.
+func issueDrafts(tx *gorm.DB, companyID uuid.UUID, drafts []*invoicepdf.Document) error {
+	if err := bookOnSitePayments(tx, companyID, drafts); err != nil {
+		return err
+	}
+	if err := assignNumbers(tx, companyID, drafts); err != nil {
+		return err
+	}
+	for _, document := range drafts {
+		document.Invoice.Parties, document.Invoice.Status = &document.Parties, contract.InvoiceStatusSent
+		if err := database.UpdateAll(tx, &document.Invoice); err != nil {
+			return err
 		}
 	}
-	return nil
+	if err := updateBalances(tx, getDocumentInvoiceIDs(drafts)); err != nil {
+		return err
+	}
+	return storePDFs(tx, companyID, drafts)
+}
+
+// assignNumbers gives the invoices the next numbers. The company row stays locked until tx ends,
+// so numbers have no gaps.
+func assignNumbers(tx *gorm.DB, companyID uuid.UUID, documents []*invoicepdf.Document) error {
+	var company model.Company
+	err := tx.Raw("UPDATE companies SET next_invoice_no = next_invoice_no + ? WHERE id = ? RETURNING invoice_prefix, next_invoice_no",
+		len(documents), companyID).Scan(&company).Error
+	firstNumber := company.NextInvoiceNo - len(documents)
+	for index, document := range documents {
+		document.Invoice.Number = new(fmt.Sprintf("%s%04d", company.InvoicePrefix, firstNumber+index))
+	}
+	return err
 }

@@ -1,23 +1,21 @@
 package billing
 
 import (
+	"errors"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/apperror"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/invoicepdf"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/optional"
 )
 
 // snapshotParties returns the current details of the company and of an invoice's recipient.
-func snapshotParties(tx *gorm.DB, company model.Company, recipientID uuid.UUID) (model.InvoiceParties, error) {
-	recipient, err := database.FindByID[model.Relation](tx, "relation", company.ID, recipientID)
-	return buildParties(company, recipient), err
-}
-
-func buildParties(company model.Company, recipient model.Relation) model.InvoiceParties {
+func snapshotParties(company model.Company, recipient model.Relation) model.InvoiceParties {
 	return model.InvoiceParties{
 		Seller: model.Party{
 			Name:      company.Name,
@@ -50,31 +48,57 @@ func buildParties(company model.Company, recipient model.Relation) model.Invoice
 }
 
 // checkVATRequirements verifies the identifiers that the invoice's VAT mode needs.
-func checkVATRequirements(invoice model.Invoice, parties model.InvoiceParties) error {
+func checkVATRequirements(document invoicepdf.Document) error {
 	var fieldErrors apperror.FieldErrors
-	if invoice.VATMode == contract.VATModeReverseCharge && parties.Buyer.VATNumber == "" {
-		fieldErrors.Add("vatNumber", "recipient_vat_number_required", "of the recipient is required when vatMode is reverseCharge")
-	}
-	if invoice.GAccountPercent != nil && parties.GAccountIBAN == "" {
-		fieldErrors.Add("company.gAccountIban", "company_detail_required", "is required for a G-account share")
-	}
+	addVATErrors(&fieldErrors, document)
 	return fieldErrors.Err()
 }
 
-// checkSellerComplete verifies the company details that the law requires on an invoice.
-func checkSellerComplete(parties model.InvoiceParties) error {
+// checkIssuable verifies the VAT mode's identifiers and the company details that the law requires.
+func checkIssuable(document invoicepdf.Document) error {
 	var fieldErrors apperror.FieldErrors
+	addVATErrors(&fieldErrors, document)
+	seller := document.Parties.Seller
 	for _, field := range []struct{ name, value string }{
-		{"street", parties.Seller.Street},
-		{"postcode", parties.Seller.Postcode},
-		{"city", parties.Seller.City},
-		{"vatNumber", parties.Seller.VATNumber},
-		{"cocNumber", parties.Seller.CocNumber},
-		{"iban", parties.IBAN},
+		{"street", seller.Street},
+		{"postcode", seller.Postcode},
+		{"city", seller.City},
+		{"vatNumber", seller.VATNumber},
+		{"cocNumber", seller.CocNumber},
+		{"iban", document.Parties.IBAN},
 	} {
 		if field.value == "" {
 			fieldErrors.Add("company."+field.name, "company_detail_required", "is required to issue an invoice")
 		}
 	}
 	return fieldErrors.Err()
+}
+
+func addVATErrors(fieldErrors *apperror.FieldErrors, document invoicepdf.Document) {
+	if document.Invoice.VATMode == contract.VATModeReverseCharge && document.Parties.Buyer.VATNumber == "" {
+		fieldErrors.Add("vatNumber", "recipient_vat_number_required", "of the recipient is required when vatMode is reverseCharge")
+	}
+	if document.Invoice.GAccountPercent != nil && document.Parties.GAccountIBAN == "" {
+		fieldErrors.Add("company.gAccountIban", "company_detail_required", "is required for a G-account share")
+	}
+}
+
+// listFieldErrors returns the fields that a validation error names; the slice is never nil.
+func listFieldErrors(err error) []contract.FieldError {
+	validationError, isValidationError := errors.AsType[*apperror.Error](err)
+	if !isValidationError {
+		return []contract.FieldError{}
+	}
+	return mapSlice(validationError.Fields, func(field apperror.Field) contract.FieldError {
+		return contract.FieldError{Field: field.Field, Reason: field.Reason}
+	})
+}
+
+func findParties(tx *gorm.DB, companyID, recipientID uuid.UUID) (model.Company, model.Relation, error) {
+	company, err := findCompany(tx, companyID)
+	if err != nil {
+		return model.Company{}, model.Relation{}, err
+	}
+	recipient, err := database.FindByID[model.Relation](tx, "relation", companyID, recipientID)
+	return company, recipient, err
 }

@@ -3,6 +3,7 @@ package billing
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/apperror"
@@ -17,44 +18,127 @@ const defaultPaymentMethod = "bankTransfer"
 
 // CreatePayment records a payment on an issued invoice and updates its status.
 func (s *Service) CreatePayment(ctx context.Context, actor model.Actor, input contract.PaymentInput) (contract.Payment, error) {
-	payment := model.Payment{
-		ID:          database.NewID(),
-		CompanyID:   actor.CompanyID,
-		InvoiceID:   input.InvoiceID,
-		Date:        optional.GetOr(input.Date, calendar.GetToday(s.clock)),
-		AmountCents: input.AmountCents,
-		Method:      optional.GetOr(input.Method, defaultPaymentMethod),
-	}
+	var payment model.Payment
 	err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
 		invoice, err := lockInvoice(tx, actor, input.InvoiceID)
 		if err != nil {
 			return err
 		}
-		if invoice.Status == contract.InvoiceStatusDraft {
-			return apperror.Conflict("invoice_not_issued", "invoice %s is a draft and cannot be paid", invoice.ID)
-		}
-		payment.RelationID = invoice.RelationID
-		if err := tx.Create(&payment).Error; err != nil {
+		if err := checkPayable(invoice); err != nil {
 			return err
 		}
-		invoice.PaidCents += payment.AmountCents
-		invoice.Status = derivePaymentStatus(invoice)
-		return tx.Model(&invoice).Select("paid_cents", "status").Updates(&invoice).Error
+		payment = s.buildPayment(invoice, input.AmountCents, input.Date, input.Method)
+		return insertPayments(tx, payment)
 	})
 	if err != nil {
 		return contract.Payment{}, err
 	}
-	return database.FindByID[contract.Payment](s.db.WithContext(ctx).Table("payments"), "payment", actor.CompanyID, payment.ID)
+	return s.GetPayment(ctx, actor, payment.ID)
 }
 
-// derivePaymentStatus returns the stored status of an issued invoice.
-func derivePaymentStatus(invoice model.Invoice) contract.InvoiceStatus {
-	switch {
-	case invoice.Status == contract.InvoiceStatusCredited:
-		return contract.InvoiceStatusCredited
-	case invoice.PaidCents >= invoice.TotalCents:
-		return contract.InvoiceStatusPaid
-	default:
-		return contract.InvoiceStatusSent
+// MarkInvoicesPaid records a payment of each invoice's remaining balance and returns the payments.
+// It passes over an invoice that has nothing left to pay.
+func (s *Service) MarkInvoicesPaid(ctx context.Context, actor model.Actor, input contract.MarkPaidInput) (contract.PaymentList, error) {
+	var payments []model.Payment
+	err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
+		invoices, err := lockInvoices(tx, actor.CompanyID, input.InvoiceIds)
+		if err != nil {
+			return err
+		}
+		for _, invoice := range invoices {
+			if err := checkPayable(invoice); err != nil {
+				return err
+			}
+			if outstandingCents := getOutstandingCents(invoice); outstandingCents > 0 {
+				payments = append(payments, s.buildPayment(invoice, outstandingCents, input.Date, input.Method))
+			}
+		}
+		return insertPayments(tx, payments...)
+	})
+	if err != nil {
+		return contract.PaymentList{}, err
+	}
+	paymentIDs := mapSlice(payments, func(payment model.Payment) uuid.UUID { return payment.ID })
+	items, err := database.FindAll[contract.Payment](s.selectPayments(ctx, actor).Where("payments.id = ANY(?)", database.UUIDArray(paymentIDs)))
+	return contract.PaymentList{Items: items}, err
+}
+
+// DeletePayment deletes a payment, or both sides of a balance transfer, and updates the statuses.
+func (s *Service) DeletePayment(ctx context.Context, actor model.Actor, id uuid.UUID) error {
+	return s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
+		payment, err := database.FindByID[model.Payment](tx, "payment", actor.CompanyID, id)
+		if err != nil {
+			return err
+		}
+		payments, err := database.FindAll[model.Payment](tx.
+			Where("company_id = ? AND (id = ? OR transfer_id = ?)", actor.CompanyID, id, payment.TransferID))
+		if err != nil {
+			return err
+		}
+		return deletePayments(tx, actor.CompanyID, payments)
+	})
+}
+
+// deletePayments deletes payments that are each on another invoice.
+func deletePayments(tx *gorm.DB, companyID uuid.UUID, payments []model.Payment) error {
+	invoiceIDs := mapSlice(payments, getPaymentInvoiceID)
+	if _, err := lockInvoices(tx, companyID, invoiceIDs); err != nil {
+		return err
+	}
+	for _, payment := range payments {
+		result := tx.Where("invoice_id = ?", payment.InvoiceID).Delete(&payment)
+		if result.Error != nil {
+			return result.Error
+		}
+		if result.RowsAffected == 0 {
+			return apperror.NotFound("payment")
+		}
+		// Otherwise billing the work again would book the deleted payment once more.
+		if err := tx.Model(&model.Assignment{}).Where("id = ?", payment.AssignmentID).Update("on_site_payment_method", nil).Error; err != nil {
+			return err
+		}
+	}
+	if err := updateBalances(tx, invoiceIDs); err != nil {
+		return err
+	}
+	overdrawn, err := database.FindAll[model.Invoice](tx.Select("id").Where("id = ANY(?) AND paid_cents < 0", database.UUIDArray(invoiceIDs)))
+	if err == nil && len(overdrawn) > 0 {
+		return apperror.Conflict("payment_refunded", "the payment on invoice %s was refunded or moved; delete that entry first", overdrawn[0].ID)
+	}
+	return err
+}
+
+func (s *Service) buildPayment(invoice model.Invoice, amountCents int64, date *calendar.Date, method *string) model.Payment {
+	return model.Payment{
+		ID:          database.NewID(),
+		CompanyID:   invoice.CompanyID,
+		InvoiceID:   invoice.ID,
+		RelationID:  invoice.RelationID,
+		Date:        optional.GetOr(date, calendar.GetToday(s.clock)),
+		AmountCents: amountCents,
+		Method:      optional.GetOr(method, defaultPaymentMethod),
 	}
 }
+
+func checkPayable(invoice model.Invoice) error {
+	if invoice.Status == contract.InvoiceStatusDraft {
+		return apperror.Conflict("invoice_not_issued", "invoice %s is a draft and cannot be paid", invoice.ID)
+	}
+	if invoice.CreditedInvoiceID != nil {
+		return apperror.Conflict("not_payable", "invoice %s is a credit invoice and cannot be paid", invoice.ID)
+	}
+	return nil
+}
+
+// insertPayments stores payments on invoices that are locked.
+func insertPayments(tx *gorm.DB, payments ...model.Payment) error {
+	if len(payments) == 0 {
+		return nil
+	}
+	if err := tx.Create(&payments).Error; err != nil {
+		return err
+	}
+	return updateBalances(tx, mapSlice(payments, getPaymentInvoiceID))
+}
+
+func getPaymentInvoiceID(payment model.Payment) uuid.UUID { return payment.InvoiceID }

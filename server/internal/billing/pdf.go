@@ -2,8 +2,11 @@ package billing
 
 import (
 	"context"
+	"fmt"
+	"runtime"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/contract"
@@ -22,19 +25,27 @@ func (s *Service) GetInvoicePDF(ctx context.Context, actor model.Actor, id uuid.
 	if invoice.Status != contract.InvoiceStatusDraft {
 		return findStoredPDF(tx, id)
 	}
-	company, err := findCompany(tx, actor.CompanyID)
+	document, err := s.findDraftPreview(tx, invoice)
 	if err != nil {
 		return nil, err
 	}
-	parties, err := snapshotParties(tx, company, invoice.RelationID)
-	if err != nil {
+	if document.Logo, err = findLogo(tx, actor.CompanyID); err != nil {
 		return nil, err
 	}
-	lines, err := findLines(tx, id)
+	return invoicepdf.RenderInvoice(document)
+}
+
+// findDraftPreview is findDraftDocument with the payments on site that issuing will book.
+func (s *Service) findDraftPreview(tx *gorm.DB, invoice model.Invoice) (invoicepdf.Document, error) {
+	document, err := s.findDraftDocument(tx, invoice)
 	if err != nil {
-		return nil, err
+		return document, err
 	}
-	return invoicepdf.RenderInvoice(invoicepdf.Document{Invoice: invoice, Parties: parties, Lines: lines})
+	payments, err := findOnSitePayments(tx, []uuid.UUID{invoice.ID})
+	for _, payment := range payments {
+		document.Invoice.PaidCents += payment.AmountCents
+	}
+	return document, err
 }
 
 func findStoredPDF(tx *gorm.DB, invoiceID uuid.UUID) ([]byte, error) {
@@ -42,10 +53,42 @@ func findStoredPDF(tx *gorm.DB, invoiceID uuid.UUID) ([]byte, error) {
 	return document.PDF, err
 }
 
-func storePDF(tx *gorm.DB, document invoicepdf.Document) error {
-	pdf, err := invoicepdf.RenderInvoice(document)
+// findLogo returns the company's logo as JPEG, or nil.
+func findLogo(tx *gorm.DB, companyID uuid.UUID) ([]byte, error) {
+	var logo struct{ JPEG []byte }
+	err := tx.Raw("SELECT jpeg FROM company_logos WHERE company_id = ?", companyID).Scan(&logo).Error
+	return logo.JPEG, err
+}
+
+// storePDFs renders the documents in parallel and stores them.
+func storePDFs(tx *gorm.DB, companyID uuid.UUID, documents []*invoicepdf.Document) error {
+	logo, err := findLogo(tx, companyID)
 	if err != nil {
 		return err
 	}
-	return tx.Create(&model.InvoiceDocument{InvoiceID: document.Invoice.ID, CompanyID: document.Invoice.CompanyID, PDF: pdf}).Error
+	rows := make([]model.InvoiceDocument, len(documents))
+	var group errgroup.Group
+	group.SetLimit(runtime.GOMAXPROCS(0))
+	for index, document := range documents {
+		document.Logo = logo
+		group.Go(func() error {
+			pdf, err := renderWithRecovery(*document)
+			rows[index] = model.InvoiceDocument{InvoiceID: document.Invoice.ID, CompanyID: companyID, PDF: pdf}
+			return err
+		})
+	}
+	if err := group.Wait(); err != nil {
+		return err
+	}
+	return tx.Create(&rows).Error
+}
+
+// renderWithRecovery converts a panic to an error, since Echo's recovery covers only the request's goroutine.
+func renderWithRecovery(document invoicepdf.Document) (pdf []byte, err error) {
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("render invoice %s: panic: %v", document.Invoice.ID, cause)
+		}
+	}()
+	return invoicepdf.RenderInvoice(document)
 }

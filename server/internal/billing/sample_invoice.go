@@ -27,19 +27,19 @@ func (s *Service) RenderSampleInvoice(ctx context.Context, actor model.Actor, la
 	if err != nil {
 		return nil, err
 	}
-	var logo struct{ JPEG []byte }
-	if err := tx.Table("company_logos").Where("company_id = ?", company.ID).Find(&logo).Error; err != nil {
+	logo, err := findLogo(tx, company.ID)
+	if err != nil {
 		return nil, err
 	}
 	company.Layout = optional.GetOr(layout, company.Layout)
 	texts, today := sampleTextsByLanguage[company.Language], calendar.GetToday(s.clock)
-	parties := buildParties(company, model.Relation{Name: texts.recipientName, Street: texts.street, City: texts.city, Country: string(company.Country)})
+	parties := snapshotParties(company, model.Relation{Name: texts.recipientName, Street: texts.street, City: texts.city, Country: string(company.Country)})
 	invoice := model.Invoice{
 		Status: contract.InvoiceStatusDraft, VATMode: contract.VATModeNormal, Date: today, DueDate: today.AddDays(company.PaymentTermDays),
 	}
-	lines := buildSampleLines(texts, today)
-	applyTotals(&invoice, lines, parties)
-	return invoicepdf.RenderInvoice(invoicepdf.Document{Invoice: invoice, Parties: parties, Lines: lines, Logo: logo.JPEG})
+	document := invoicepdf.Document{Invoice: invoice, Parties: parties, Lines: buildSampleLines(texts, today), Logo: logo}
+	applyTotals(&document)
+	return invoicepdf.RenderInvoice(document)
 }
 
 // buildSampleLines repeats one order, which is where the two layouts differ.

@@ -2,7 +2,7 @@ package billing
 
 import (
 	"context"
-	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,10 +12,26 @@ import (
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/mail"
 	"zeemplan/server/internal/model"
-	"zeemplan/server/internal/money"
 	"zeemplan/server/internal/optional"
 	"zeemplan/server/internal/outbox"
 )
+
+// GetInvoiceEmail returns the subject and message that SendInvoice uses by default.
+func (s *Service) GetInvoiceEmail(ctx context.Context, actor model.Actor, id uuid.UUID) (contract.InvoiceEmail, error) {
+	tx := s.db.WithContext(ctx)
+	invoice, err := database.FindByID[model.Invoice](tx, "invoice", actor.CompanyID, id)
+	if err != nil {
+		return contract.InvoiceEmail{}, err
+	}
+	if invoice.Status != contract.InvoiceStatusDraft {
+		return composeDefaultEmail(invoice, *invoice.Parties), nil
+	}
+	document, err := s.findDraftPreview(tx, invoice)
+	if err != nil {
+		return contract.InvoiceEmail{}, err
+	}
+	return composeDefaultEmail(document.Invoice, document.Parties), nil
+}
 
 // SendInvoice issues a draft and queues the invoice for the recipient's current e-mail address.
 func (s *Service) SendInvoice(ctx context.Context, actor model.Actor, id uuid.UUID, input contract.SendInvoiceInput) (contract.Invoice, error) {
@@ -24,14 +40,11 @@ func (s *Service) SendInvoice(ctx context.Context, actor model.Actor, id uuid.UU
 		if err != nil {
 			return err
 		}
-		message, err := buildInvoiceMessage(tx, invoice, input)
+		address, err := findRecipientAddress(tx, invoice)
 		if err != nil {
 			return err
 		}
-		if _, err := outbox.Enqueue(tx, message); err != nil {
-			return err
-		}
-		return tx.Model(&invoice).Update("sent_at", s.clock.Now()).Error
+		return queueInvoiceEmail(tx, invoice, address, input)
 	})
 	if err != nil {
 		return contract.Invoice{}, err
@@ -39,43 +52,60 @@ func (s *Service) SendInvoice(ctx context.Context, actor model.Actor, id uuid.UU
 	return s.GetInvoice(ctx, actor, id)
 }
 
-func buildInvoiceMessage(tx *gorm.DB, invoice model.Invoice, input contract.SendInvoiceInput) (outbox.Message, error) {
-	recipient, err := database.FindByID[model.Relation](tx, "relation", invoice.CompanyID, invoice.RelationID)
+// RetryInvoiceDelivery queues the invoice's failing e-mail again, with its text unchanged.
+func (s *Service) RetryInvoiceDelivery(ctx context.Context, actor model.Actor, id uuid.UUID) (contract.Invoice, error) {
+	tx := s.db.WithContext(ctx)
+	invoice, err := database.FindByID[model.Invoice](tx, "invoice", actor.CompanyID, id)
 	if err != nil {
-		return outbox.Message{}, err
+		return contract.Invoice{}, err
 	}
-	if recipient.Email == nil {
-		return outbox.Message{}, apperror.Invalid("email", "recipient_email_required", "of the recipient is required to send an invoice")
-	}
-	pdf, err := findStoredPDF(tx, invoice.ID)
+	address, err := findRecipientAddress(tx, invoice)
 	if err != nil {
-		return outbox.Message{}, err
+		return contract.Invoice{}, err
 	}
-	subject, body := composeDefaultEmail(invoice)
-	return outbox.Message{
-		CompanyID: invoice.CompanyID,
-		// Each request is a deliberate send; the Idempotency-Key header deduplicates retries.
-		DeduplicationKey: "invoice:" + database.NewID().String(),
-		Channel:          contract.ChannelEmail,
-		Recipient:        *recipient.Email,
-		SenderName:       invoice.Parties.Seller.Name,
-		ReplyTo:          optional.TrimText(&invoice.Parties.Seller.Email),
-		Subject:          optional.GetOr(input.Subject, subject),
-		Body:             optional.GetOr(input.Message, body),
-		InvoiceID:        &invoice.ID,
-		Attachments:      []mail.Attachment{{FileName: *invoice.Number + ".pdf", ContentType: "application/pdf", Content: pdf}},
-	}, nil
+	if err := outbox.RequeueInvoiceMessage(tx, id, address); err != nil {
+		return contract.Invoice{}, err
+	}
+	return s.GetInvoice(ctx, actor, id)
 }
 
-func composeDefaultEmail(invoice model.Invoice) (subject, body string) {
-	parties := invoice.Parties
-	total := money.FormatCents(invoice.TotalCents, string(parties.Language))
-	if parties.Language == contract.LanguageEN {
-		return fmt.Sprintf("Invoice %s from %s", *invoice.Number, parties.Seller.Name),
-			fmt.Sprintf("Dear %s,\n\nPlease find attached invoice %s for %s.\n\nKind regards,\n%s",
-				parties.Buyer.Name, *invoice.Number, total, parties.Seller.Name)
+func findRecipientAddress(tx *gorm.DB, invoice model.Invoice) (string, error) {
+	recipient, err := database.FindByID[model.Relation](tx, "relation", invoice.CompanyID, invoice.RelationID)
+	if err != nil {
+		return "", err
 	}
-	return fmt.Sprintf("Factuur %s van %s", *invoice.Number, parties.Seller.Name),
-		fmt.Sprintf("Beste %s,\n\nIn de bijlage vindt u factuur %s van %s.\n\nMet vriendelijke groet,\n%s",
-			parties.Buyer.Name, *invoice.Number, total, parties.Seller.Name)
+	if recipient.Email == nil {
+		return "", apperror.Invalid("email", "recipient_email_required", "of the recipient is required to send an invoice")
+	}
+	return *recipient.Email, nil
+}
+
+func queueInvoiceEmail(tx *gorm.DB, invoice model.Invoice, address string, input contract.SendInvoiceInput) error {
+	message, err := buildInvoiceMessage(tx, invoice, address)
+	if err != nil {
+		return err
+	}
+	defaultEmail := composeDefaultEmail(invoice, *invoice.Parties)
+	// Each request is a deliberate send; the Idempotency-Key header deduplicates retries.
+	message.DeduplicationKey = "invoice:" + database.NewID().String()
+	message.Subject = strings.ReplaceAll(optional.GetOr(input.Subject, defaultEmail.Subject), numberPlaceholder, *invoice.Number)
+	message.Body = optional.GetOr(input.Message, defaultEmail.Message)
+	if _, err := outbox.Enqueue(tx, message); err != nil {
+		return err
+	}
+	return tx.Model(&invoice).Update("sent_at", tx.NowFunc()).Error
+}
+
+// buildInvoiceMessage returns an e-mail with an issued invoice attached, without its text.
+func buildInvoiceMessage(tx *gorm.DB, invoice model.Invoice, address string) (outbox.Message, error) {
+	pdf, err := findStoredPDF(tx, invoice.ID)
+	return outbox.Message{
+		CompanyID:   invoice.CompanyID,
+		Channel:     contract.ChannelEmail,
+		Recipient:   address,
+		SenderName:  invoice.Parties.Seller.Name,
+		ReplyTo:     optional.TrimText(&invoice.Parties.Seller.Email),
+		InvoiceID:   &invoice.ID,
+		Attachments: []mail.Attachment{{FileName: *invoice.Number + ".pdf", ContentType: "application/pdf", Content: pdf}},
+	}, err
 }

@@ -1,24 +1,40 @@
 package billing
 
 import (
+	"cmp"
+
 	"github.com/google/uuid"
 
 	"zeemplan/server/internal/apperror"
 	"zeemplan/server/internal/contract"
+	"zeemplan/server/internal/invoicepdf"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/money"
 	"zeemplan/server/internal/optional"
 )
 
-// chooseRecipient sets the recipient, which defaults to the one who pays for all of the work.
-func chooseRecipient(invoice *model.Invoice, input contract.InvoiceInput, work []workLine) error {
-	payerID, hasOnePayer := getCommonValue(work, getPayerID)
-	if input.RelationID == nil && !hasOnePayer {
-		return apperror.Invalid("relationId", "mixed_recipients", "is required when the assignments have different payers")
+// chooseRecipientID returns the recipient, which defaults to the one who pays for all of the work.
+func chooseRecipientID(input contract.InvoiceInput, work []workLine) (uuid.UUID, error) {
+	if input.RelationID != nil {
+		return *input.RelationID, nil
 	}
-	invoice.RelationID = optional.GetOr(input.RelationID, payerID)
+	if len(work) == 0 {
+		return uuid.Nil, apperror.Invalid("relationId", "required", "is required when there are only manualLines")
+	}
+	payerID, hasOnePayer := getCommonValue(work, getPayerID)
+	if !hasOnePayer {
+		return uuid.Nil, apperror.Invalid("relationId", "mixed_recipients", "is required when the assignments have different payers")
+	}
+	return payerID, nil
+}
+
+// chooseCustomerID returns the one customer of the work, the recipient when there is no work, or nil.
+func chooseCustomerID(recipientID uuid.UUID, work []workLine) *uuid.UUID {
+	if len(work) == 0 {
+		return &recipientID
+	}
 	if customerID, hasOneCustomer := getCommonValue(work, func(line workLine) uuid.UUID { return line.CustomerRelationID }); hasOneCustomer {
-		invoice.CustomerRelationID = &customerID
+		return &customerID
 	}
 	return nil
 }
@@ -30,7 +46,7 @@ func chooseVATMode(invoice *model.Invoice, input contract.InvoiceInput, work []w
 	if input.VATMode == nil && (!hasOneMode || (!hasOnePercent && input.GAccountPercent == nil)) {
 		return apperror.Invalid("vatMode", "mixed_vat_modes", "is required when the orders have different VAT modes or G-account shares")
 	}
-	invoice.VATMode = optional.GetOr(input.VATMode, orderMode)
+	invoice.VATMode = optional.GetOr(input.VATMode, cmp.Or(orderMode, contract.VATModeNormal))
 	usesOrderPercent := input.VATMode == nil || invoice.VATMode == contract.VATModeGAccount
 	switch {
 	case invoice.VATMode == contract.VATModeNormal:
@@ -44,8 +60,9 @@ func chooseVATMode(invoice *model.Invoice, input contract.InvoiceInput, work []w
 	return nil
 }
 
-// applyTotals calculates the amounts of invoice and lines, and returns the sums per VAT rate.
-func applyTotals(invoice *model.Invoice, lines []model.InvoiceLine, parties model.InvoiceParties) []money.RateAmounts {
+// applyTotals calculates the amounts of the invoice and its lines, and returns the sums per VAT rate.
+func applyTotals(document *invoicepdf.Document) []money.RateAmounts {
+	invoice, lines := &document.Invoice, document.Lines
 	pricedLines := make([]money.Line, len(lines))
 	for index, line := range lines {
 		pricedLines[index] = money.Line{Quantity: line.Qty, UnitCents: line.UnitCents, PriceIncludesVAT: line.PriceIncludesVAT, VATRate: line.VATRate}
@@ -53,7 +70,7 @@ func applyTotals(invoice *model.Invoice, lines []model.InvoiceLine, parties mode
 	totals := money.CalculateTotals(pricedLines, money.Rules{
 		ReverseCharge:   invoice.VATMode == contract.VATModeReverseCharge,
 		GAccountPercent: optional.GetOr(invoice.GAccountPercent, 0),
-		RoundVATPerRate: parties.RequiresEInvoice(),
+		RoundVATPerRate: document.Parties.RequiresEInvoice(),
 	})
 	for index, amounts := range totals.Lines {
 		lines[index].VATMode, lines[index].NetCents, lines[index].VATCents = invoice.VATMode, amounts.NetCents, amounts.VATCents

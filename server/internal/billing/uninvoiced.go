@@ -11,33 +11,45 @@ import (
 	"zeemplan/server/internal/model"
 )
 
-// ListUninvoicedRelations returns the customers that have billable finished work.
+// ListUninvoicedRelations returns the customers that have billable finished work, and the clients
+// that receive one invoice for their customers.
 func (s *Service) ListUninvoicedRelations(ctx context.Context, actor model.Actor) (contract.UninvoicedRelationList, error) {
-	relations, err := database.FindAll[contract.UninvoicedRelation](s.selectUninvoicedLines(ctx, actor).
-		Select(`relations.id AS relation_id, relations.name AS relation_name,
-			count(DISTINCT assignments.id) AS assignment_count, sum(assignment_lines.net_cents) AS net_cents`).
-		Group("relations.id").Order("relations.search_text"))
+	relations, err := database.FindAll[contract.UninvoicedRelation](selectUninvoicedLines(s.db.WithContext(ctx), actor.CompanyID).
+		Select(`listed.id AS relation_id, listed.name AS relation_name, listed.kind, clients.name AS parent_client_name,
+			count(DISTINCT relations.id) AS customer_count, count(DISTINCT assignments.id) AS assignment_count,
+			sum(assignment_lines.net_cents) AS net_cents`).
+		Joins("CROSS JOIN LATERAL (VALUES (relations.id), (relations.parent_client_id)) candidates (id)").
+		Joins("JOIN relations listed ON listed.id = candidates.id AND (listed.id = relations.id OR NOT listed.invoice_per_customer)").
+		Joins("LEFT JOIN relations clients ON clients.id = listed.parent_client_id").
+		Where("billable").Group("listed.id, clients.id").Order("listed.search_text"))
 	return contract.UninvoicedRelationList{Items: relations}, err
 }
 
 // ListUninvoicedWork returns the billable finished work of a relation and of the customers it pays for.
 func (s *Service) ListUninvoicedWork(ctx context.Context, actor model.Actor, relationID uuid.UUID) (contract.UninvoicedWorkList, error) {
-	work, err := database.FindAll[contract.UninvoicedWork](s.selectUninvoicedLines(ctx, actor).
-		Select(`assignments.id AS assignment_id, assignments.date, relations.name AS relation_name,
+	work, err := database.FindAll[contract.UninvoicedWork](selectUninvoicedLines(s.db.WithContext(ctx), actor.CompanyID).
+		Select(`assignments.id AS assignment_id, assignments.date, completion_note, on_site_payment_method IS NOT NULL AS is_paid_on_site,
+			relations.id AS relation_id, relations.name AS relation_name,
 			objects.id AS object_id, objects.label AS object_label, users.name AS employee_name,
-			string_agg(assignment_lines.description, ', ' ORDER BY assignment_lines.position) AS description,
-			sum(assignment_lines.net_cents) AS net_cents`).
+			string_agg(description, ', ' ORDER BY position) FILTER (WHERE billable) AS description,
+			string_agg(description, ', ' ORDER BY position) FILTER (WHERE NOT billable) AS omitted_description,
+			jsonb_agg(DISTINCT vat_mode) FILTER (WHERE billable) AS vat_modes,
+			sum(net_cents) FILTER (WHERE billable) AS net_cents`).
 		Joins("JOIN objects ON objects.id = assignments.object_id").
 		Joins("JOIN users ON users.id = assignments.employee_id").
-		Where("? IN (relations.id, relations.parent_client_id)", relationID).
-		Group("assignments.id, relations.id, objects.id, users.id").
-		Order("relations.search_text, objects.id, assignments.date"))
+		Where(workRelationCondition, relationID).
+		Group("assignments.id, relations.id, objects.id, users.id").Having("bool_or(billable)").
+		Order("relations.search_text, objects.id, assignments.date, assignments.id"))
 	return contract.UninvoicedWorkList{Items: work}, err
 }
 
-func (s *Service) selectUninvoicedLines(ctx context.Context, actor model.Actor) *gorm.DB {
-	return s.db.WithContext(ctx).Table("assignments").
-		Joins("JOIN assignment_lines ON assignment_lines.assignment_id = assignments.id AND assignment_lines.billable").
+// workRelationCondition takes the id of the customer or its paying client as its parameter.
+const workRelationCondition = "? IN (relations.id, relations.parent_client_id)"
+
+// selectUninvoicedLines selects all lines of the done assignments, billable or not.
+func selectUninvoicedLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {
+	return tx.Table("assignments").
+		Joins("JOIN assignment_lines ON assignment_lines.assignment_id = assignments.id").
 		Joins("JOIN relations ON relations.id = assignments.relation_id").
-		Where("assignments.company_id = ? AND assignments.status = 'done'", actor.CompanyID)
+		Where("assignments.company_id = ? AND assignments.status = 'done'", companyID)
 }

@@ -5,31 +5,28 @@ import (
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/apperror"
+	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/optional"
 )
 
-const maxLineCount = 5000
-
 // workLine is a billable line of a finished assignment, with what the invoice defaults from.
 type workLine struct {
 	model.InvoiceLine
 	GAccountPercent *int
 	ParentClientID  *uuid.UUID
+	// InvoicePerCustomer is the setting of the paying client.
+	InvoicePerCustomer bool
 }
 
 // checkAssignmentsDone verifies that every assignment is done and not invoiced. Pass a query with
 // database.ForUpdate to keep it so; rows are locked in id order, which prevents deadlocks.
 func checkAssignmentsDone(query *gorm.DB, actor model.Actor, ids []uuid.UUID) error {
-	assignments, err := database.FindAll[model.Assignment](query.Select("id", "status").
-		Where("company_id = ? AND id = ANY(?)", actor.CompanyID, database.UUIDArray(ids)).Order("id"))
+	assignments, err := findAssignmentStatuses(query, actor, ids)
 	if err != nil {
 		return err
-	}
-	if len(assignments) != len(ids) {
-		return apperror.NotFound("assignment")
 	}
 	for _, assignment := range assignments {
 		if assignment.Status == contract.AssignmentStatusInvoiced {
@@ -42,39 +39,63 @@ func checkAssignmentsDone(query *gorm.DB, actor model.Actor, ids []uuid.UUID) er
 	return nil
 }
 
-// findWorkLines returns the billable lines of the assignments by customer, object and date.
-func findWorkLines(tx *gorm.DB, assignmentIDs []uuid.UUID) ([]workLine, error) {
-	lines, err := database.FindAll[workLine](tx.Table("assignment_lines").
+func findAssignmentStatuses(query *gorm.DB, actor model.Actor, ids []uuid.UUID) ([]model.Assignment, error) {
+	assignments, err := database.FindAll[model.Assignment](query.Select("id", "status").
+		Where("company_id = ? AND id = ANY(?)", actor.CompanyID, database.UUIDArray(ids)).Order("id"))
+	if err == nil && len(assignments) != len(ids) {
+		return nil, apperror.NotFound("assignment")
+	}
+	return assignments, err
+}
+
+// selectWorkLines selects the billable lines of a company's done assignments by customer, object and date.
+func selectWorkLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {
+	return selectUninvoicedLines(tx, companyID).
 		Select(`assignment_id, category_id, description, 1 AS qty, amount_cents AS unit_cents, price_includes_vat,
 			vat_rate, vat_mode, g_account_percent, assignments.date AS work_date, relations.id AS customer_relation_id,
 			relations.name AS customer_name, relations.parent_client_id, objects.label AS object_label,
-			objects.address AS object_address`).
-		Joins("JOIN assignments ON assignments.id = assignment_id").
-		Joins("JOIN relations ON relations.id = assignments.relation_id").
+			objects.address AS object_address, coalesce(clients.invoice_per_customer, false) AS invoice_per_customer`).
 		Joins("JOIN objects ON objects.id = assignments.object_id").
-		Where("assignment_id = ANY(?) AND billable", database.UUIDArray(assignmentIDs)).
-		Order("relations.search_text, relations.id, objects.id, assignments.date, assignment_id, position"))
-	switch {
-	case err != nil:
-		return nil, err
-	case len(lines) == 0:
-		return nil, apperror.Invalid("assignmentIds", "nothing_to_invoice", "must have at least one billable line")
-	case len(lines) > maxLineCount:
-		return nil, apperror.Invalid("assignmentIds", "too_many_lines", "must give at most %d lines, got %d", maxLineCount, len(lines))
-	}
-	return lines, nil
+		Joins("LEFT JOIN relations clients ON clients.id = relations.parent_client_id").
+		Where("billable").
+		Order("relations.search_text, relations.id, objects.id, assignments.date, assignment_id, position")
 }
 
-// getCommonValue returns the value that all lines share, and false when they disagree.
+func findWorkLines(tx *gorm.DB, companyID uuid.UUID, assignmentIDs []uuid.UUID) ([]workLine, error) {
+	return database.FindAll[workLine](selectWorkLines(tx, companyID).Where("assignments.id = ANY(?)", database.UUIDArray(assignmentIDs)))
+}
+
+// groupWorkLines groups lines by key. The groups and their lines keep the order of lines.
+func groupWorkLines[Key comparable](lines []workLine, getKey func(workLine) Key) [][]workLine {
+	var groups [][]workLine
+	indexByKey := map[Key]int{}
+	for _, line := range lines {
+		key := getKey(line)
+		if _, exists := indexByKey[key]; !exists {
+			indexByKey[key] = len(groups)
+			groups = append(groups, nil)
+		}
+		groups[indexByKey[key]] = append(groups[indexByKey[key]], line)
+	}
+	return groups
+}
+
+// getCommonValue returns the value that all lines share, and false when they disagree. Without
+// lines it returns the zero value and true.
 func getCommonValue[T comparable](lines []workLine, getValue func(workLine) T) (T, bool) {
-	value := getValue(lines[0])
-	for _, line := range lines[1:] {
-		if getValue(line) != value {
+	var value T
+	for index, line := range lines {
+		if index > 0 && getValue(line) != value {
 			return value, false
 		}
+		value = getValue(line)
 	}
 	return value, true
 }
+
+func getAssignmentID(line workLine) uuid.UUID { return *line.AssignmentID }
+
+func getWorkMonth(line workLine) calendar.Date { return line.WorkDate.StartOfMonth() }
 
 func getPayerID(line workLine) uuid.UUID {
 	return optional.GetOr(line.ParentClientID, line.CustomerRelationID)
