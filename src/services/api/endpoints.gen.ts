@@ -4,9 +4,11 @@ export const addTagTypes = [
   "sessions",
   "users",
   "company",
+  "logo",
+  "assignments",
+  "series",
   "categories",
   "relations",
-  "assignments",
   "invoices",
   "absences",
   "invoiceTotals",
@@ -48,6 +50,28 @@ const injectedRtkApi = api
         query: () => ({ url: `/me` }),
         providesTags: ["users", "company"],
       }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.profilePatch,
+        }),
+        invalidatesTags: ["users"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "POST",
+          body: queryArg.passwordChangeInput,
+        }),
+        invalidatesTags: ["sessions"],
+      }),
       getCompany: build.query<GetCompanyApiResponse, GetCompanyApiArg>({
         query: () => ({ url: `/company` }),
         providesTags: ["company"],
@@ -63,9 +87,80 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["company"],
       }),
+      getLogo: build.query<GetLogoApiResponse, GetLogoApiArg>({
+        query: () => ({ url: `/company/logo` }),
+        providesTags: ["logo"],
+      }),
+      uploadLogo: build.mutation<UploadLogoApiResponse, UploadLogoApiArg>({
+        query: (queryArg) => ({
+          url: `/company/logo`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["logo"],
+      }),
+      deleteLogo: build.mutation<DeleteLogoApiResponse, DeleteLogoApiArg>({
+        query: () => ({ url: `/company/logo`, method: "DELETE" }),
+        invalidatesTags: ["logo"],
+      }),
       listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
         query: () => ({ url: `/users` }),
         providesTags: ["users"],
+      }),
+      inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users`,
+          method: "POST",
+          body: queryArg.userInput,
+        }),
+        invalidatesTags: ["users", "assignments"],
+      }),
+      getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+        query: (queryArg) => ({ url: `/users/${queryArg.userId}` }),
+        providesTags: ["users"],
+      }),
+      updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}`,
+          method: "PATCH",
+          body: queryArg.userPatch,
+        }),
+        invalidatesTags: ["users", "assignments"],
+      }),
+      getOpenWork: build.query<GetOpenWorkApiResponse, GetOpenWorkApiArg>({
+        query: (queryArg) => ({ url: `/users/${queryArg.userId}/open-work` }),
+        providesTags: ["users", "assignments", "series"],
+      }),
+      resendInvitation: build.mutation<
+        ResendInvitationApiResponse,
+        ResendInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/invitation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["users"],
+      }),
+      deactivateUser: build.mutation<
+        DeactivateUserApiResponse,
+        DeactivateUserApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/deactivate`,
+          method: "POST",
+          body: queryArg.deactivationInput,
+        }),
+        invalidatesTags: ["users", "assignments", "series"],
+      }),
+      reactivateUser: build.mutation<
+        ReactivateUserApiResponse,
+        ReactivateUserApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/reactivate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["users", "assignments"],
       }),
       listCategories: build.query<
         ListCategoriesApiResponse,
@@ -74,6 +169,38 @@ const injectedRtkApi = api
         query: () => ({ url: `/categories` }),
         providesTags: ["categories"],
       }),
+      createCategory: build.mutation<
+        CreateCategoryApiResponse,
+        CreateCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories`,
+          method: "POST",
+          body: queryArg.categoryInput,
+        }),
+        invalidatesTags: ["categories"],
+      }),
+      renameCategory: build.mutation<
+        RenameCategoryApiResponse,
+        RenameCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories/${queryArg.categoryId}`,
+          method: "PATCH",
+          body: queryArg.categoryInput,
+        }),
+        invalidatesTags: ["categories", "relations", "invoices"],
+      }),
+      deleteCategory: build.mutation<
+        DeleteCategoryApiResponse,
+        DeleteCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories/${queryArg.categoryId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["categories", "relations", "assignments"],
+      }),
       listRelations: build.query<ListRelationsApiResponse, ListRelationsApiArg>(
         {
           query: (queryArg) => ({
@@ -81,6 +208,8 @@ const injectedRtkApi = api
             params: {
               search: queryArg.search,
               kind: queryArg.kind,
+              status: queryArg.status,
+              parentClientId: queryArg.parentClientId,
               cursor: queryArg.cursor,
               limit: queryArg.limit,
             },
@@ -99,6 +228,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["relations"],
       }),
+      countRelations: build.query<
+        CountRelationsApiResponse,
+        CountRelationsApiArg
+      >({
+        query: () => ({ url: `/relations/counts` }),
+        providesTags: ["relations"],
+      }),
       getRelation: build.query<GetRelationApiResponse, GetRelationApiArg>({
         query: (queryArg) => ({ url: `/relations/${queryArg.relationId}` }),
         providesTags: ["relations"],
@@ -113,6 +249,25 @@ const injectedRtkApi = api
           body: queryArg.relationPatch,
         }),
         invalidatesTags: ["relations", "assignments", "invoices"],
+      }),
+      deleteRelation: build.mutation<
+        DeleteRelationApiResponse,
+        DeleteRelationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/relations/${queryArg.relationId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["relations", "assignments", "invoices"],
+      }),
+      getRelationSummary: build.query<
+        GetRelationSummaryApiResponse,
+        GetRelationSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/relations/${queryArg.relationId}/summary`,
+        }),
+        providesTags: ["relations"],
       }),
       listObjects: build.query<ListObjectsApiResponse, ListObjectsApiArg>({
         query: (queryArg) => ({
@@ -147,6 +302,28 @@ const injectedRtkApi = api
           invalidatesTags: ["relations", "assignments"],
         },
       ),
+      deleteObject: build.mutation<DeleteObjectApiResponse, DeleteObjectApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/objects/${queryArg.objectId}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["relations", "assignments"],
+        },
+      ),
+      listObjectVisits: build.query<
+        ListObjectVisitsApiResponse,
+        ListObjectVisitsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objects/${queryArg.objectId}/visits`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["assignments"],
+      }),
       createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
         query: (queryArg) => ({
           url: `/orders`,
@@ -164,6 +341,13 @@ const injectedRtkApi = api
           url: `/orders/${queryArg.orderId}`,
           method: "PATCH",
           body: queryArg.orderPatch,
+        }),
+        invalidatesTags: ["relations", "assignments"],
+      }),
+      deleteOrder: build.mutation<DeleteOrderApiResponse, DeleteOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${queryArg.orderId}`,
+          method: "DELETE",
         }),
         invalidatesTags: ["relations", "assignments"],
       }),
@@ -561,20 +745,83 @@ export type LogoutApiResponse = unknown;
 export type LogoutApiArg = void;
 export type GetProfileApiResponse = /** status 200 OK */ Profile;
 export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 OK */ Profile;
+export type UpdateProfileApiArg = {
+  profilePatch: ProfilePatch;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChangeInput: PasswordChangeInput;
+};
 export type GetCompanyApiResponse = /** status 200 OK */ Company;
 export type GetCompanyApiArg = void;
 export type UpdateCompanyApiResponse = /** status 200 OK */ Company;
 export type UpdateCompanyApiArg = {
   companyPatch: CompanyPatch;
 };
+export type GetLogoApiResponse = /** status 200 OK */ Logo;
+export type GetLogoApiArg = void;
+export type UploadLogoApiResponse = /** status 200 OK */ Logo;
+export type UploadLogoApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type DeleteLogoApiResponse = unknown;
+export type DeleteLogoApiArg = void;
 export type ListUsersApiResponse = /** status 200 OK */ UserList;
 export type ListUsersApiArg = void;
+export type InviteUserApiResponse = /** status 201 Created */ User;
+export type InviteUserApiArg = {
+  userInput: UserInput;
+};
+export type GetUserApiResponse = /** status 200 OK */ User;
+export type GetUserApiArg = {
+  userId: string;
+};
+export type UpdateUserApiResponse = /** status 200 OK */ User;
+export type UpdateUserApiArg = {
+  userId: string;
+  userPatch: UserPatch;
+};
+export type GetOpenWorkApiResponse = /** status 200 OK */ OpenWork;
+export type GetOpenWorkApiArg = {
+  userId: string;
+};
+export type ResendInvitationApiResponse = unknown;
+export type ResendInvitationApiArg = {
+  userId: string;
+};
+export type DeactivateUserApiResponse = /** status 200 OK */ User;
+export type DeactivateUserApiArg = {
+  userId: string;
+  deactivationInput: DeactivationInput;
+};
+export type ReactivateUserApiResponse = /** status 200 OK */ User;
+export type ReactivateUserApiArg = {
+  userId: string;
+};
 export type ListCategoriesApiResponse = /** status 200 OK */ CategoryList;
 export type ListCategoriesApiArg = void;
+export type CreateCategoryApiResponse = /** status 201 Created */ Category;
+export type CreateCategoryApiArg = {
+  categoryInput: CategoryInput;
+};
+export type RenameCategoryApiResponse = /** status 200 OK */ Category;
+export type RenameCategoryApiArg = {
+  categoryId: string;
+  categoryInput: CategoryInput;
+};
+export type DeleteCategoryApiResponse = unknown;
+export type DeleteCategoryApiArg = {
+  categoryId: string;
+};
 export type ListRelationsApiResponse = /** status 200 OK */ RelationList;
 export type ListRelationsApiArg = {
   search?: string;
   kind?: RelationKind;
+  status?: RelationStatus;
+  parentClientId?: string;
   /** The nextCursor of the previous page. */
   cursor?: string;
   /** The maximum item count of a page. */
@@ -584,6 +831,8 @@ export type CreateRelationApiResponse = /** status 201 Created */ Relation;
 export type CreateRelationApiArg = {
   relationInput: RelationInput;
 };
+export type CountRelationsApiResponse = /** status 200 OK */ RelationCounts;
+export type CountRelationsApiArg = void;
 export type GetRelationApiResponse = /** status 200 OK */ Relation;
 export type GetRelationApiArg = {
   relationId: string;
@@ -592,6 +841,15 @@ export type UpdateRelationApiResponse = /** status 200 OK */ Relation;
 export type UpdateRelationApiArg = {
   relationId: string;
   relationPatch: RelationPatch;
+};
+export type DeleteRelationApiResponse = /** status 200 OK */ Relation;
+export type DeleteRelationApiArg = {
+  relationId: string;
+};
+export type GetRelationSummaryApiResponse =
+  /** status 200 OK */ RelationSummary;
+export type GetRelationSummaryApiArg = {
+  relationId: string;
 };
 export type ListObjectsApiResponse = /** status 200 OK */ ObjectList;
 export type ListObjectsApiArg = {
@@ -610,6 +868,18 @@ export type UpdateObjectApiArg = {
   objectId: string;
   objectPatch: ObjectPatch;
 };
+export type DeleteObjectApiResponse = /** status 200 OK */ WorkObject;
+export type DeleteObjectApiArg = {
+  objectId: string;
+};
+export type ListObjectVisitsApiResponse = /** status 200 OK */ ObjectVisitList;
+export type ListObjectVisitsApiArg = {
+  objectId: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
 export type CreateOrderApiResponse = /** status 201 Created */ Order;
 export type CreateOrderApiArg = {
   orderInput: OrderInput;
@@ -622,6 +892,10 @@ export type UpdateOrderApiResponse = /** status 200 OK */ Order;
 export type UpdateOrderApiArg = {
   orderId: string;
   orderPatch: OrderPatch;
+};
+export type DeleteOrderApiResponse = /** status 200 OK */ Order;
+export type DeleteOrderApiArg = {
+  orderId: string;
 };
 export type ListSeriesApiResponse = /** status 200 OK */ SeriesList;
 export type ListSeriesApiArg = {
@@ -840,8 +1114,17 @@ export type Profile = {
   name: string;
   email: string;
   language: Language;
+  overdueEmail: boolean;
   companyName: string;
   country: Country;
+};
+export type ProfilePatch = {
+  language?: Language;
+  overdueEmail?: boolean;
+};
+export type PasswordChangeInput = {
+  currentPassword: string;
+  password: string;
 };
 export type InvoiceLayout = "windowCleaning" | "cleaningCompany";
 export type Company = {
@@ -860,6 +1143,8 @@ export type Company = {
   iban: string;
   gAccountIban: string | null;
   invoicePrefix: string;
+  /** An issued invoice has this prefix; nextInvoiceNo then changes only with the prefix. */
+  invoicePrefixInUse: boolean;
   nextInvoiceNo: number;
   paymentTermDays: number;
   layout: InvoiceLayout;
@@ -885,6 +1170,11 @@ export type CompanyPatch = {
   announceEmail?: boolean;
   announceSms?: boolean;
   paymentTermDays?: number;
+  invoicePrefix?: string;
+  nextInvoiceNo?: number;
+};
+export type Logo = {
+  jpeg: string | null;
 };
 export type User = {
   id: string;
@@ -892,18 +1182,48 @@ export type User = {
   name: string;
   email: string;
   active: boolean;
+  invitationPending: boolean;
+  /** Monday to Sunday. */
+  capacityMinutes: number[];
 };
 export type UserList = {
   items: User[];
   nextCursor: string | null;
 };
+export type UserInput = {
+  name: string;
+  email: string;
+  role: Role;
+  /** Monday to Sunday. */
+  capacityMinutes?: number[];
+};
+export type UserPatch = {
+  name?: string;
+  /** Changes only while the invitation is pending; the new address is invited. */
+  email?: string;
+  role?: Role;
+  /** Monday to Sunday. */
+  capacityMinutes?: number[];
+};
+export type OpenWork = {
+  assignmentCount: number;
+  seriesCount: number;
+};
+export type DeactivationInput = {
+  /** Required when the user has open work. */
+  successorId?: string;
+};
 export type Category = {
   id: string;
   name: string;
+  orderCount: number;
 };
 export type CategoryList = {
   items: Category[];
   nextCursor: string | null;
+};
+export type CategoryInput = {
+  name: string;
 };
 export type RelationKind = "client" | "customer";
 export type Relation = {
@@ -928,11 +1248,19 @@ export type Relation = {
   invoicePerCustomer: boolean;
   active: boolean;
   createdAt: string;
+  nextVisitDate: string | null;
+  /** The relation is active and has orders but no future work. */
+  nothingPlanned: boolean;
+  overdueCents: number;
+  /** The number of active customers that this client pays for. */
+  customerCount: number;
 };
 export type RelationList = {
   items: Relation[];
   nextCursor: string | null;
 };
+export type RelationStatus =
+  "active" | "inactive" | "nothingPlanned" | "paymentOverdue";
 export type RelationInput = {
   kind?: RelationKind;
   name: string;
@@ -951,8 +1279,21 @@ export type RelationInput = {
   paysOnSite?: boolean;
   invoicePerCustomer?: boolean;
   leadDays?: number | null;
+  /** Also creates an object at the relation's address. */
+  withObject?: boolean;
+  /** Also creates that object with one order at this price. */
+  amountCents?: number | null;
+  priceIncludesVat?: boolean;
+};
+export type RelationCounts = {
+  customerCount: number;
+  clientCount: number;
+  inactiveCount: number;
+  nothingPlannedCount: number;
+  paymentOverdueCount: number;
 };
 export type RelationPatch = {
+  active?: boolean;
   kind?: RelationKind;
   name?: string;
   contactPerson?: string | null;
@@ -970,6 +1311,15 @@ export type RelationPatch = {
   paysOnSite?: boolean;
   invoicePerCustomer?: boolean;
   leadDays?: number | null;
+};
+export type RelationSummary = {
+  /** Net amount of finished work; a client's includes that of its customers. */
+  toInvoiceCents: number;
+  outstandingCents: number;
+  hasInvoices: boolean;
+  objectCount: number;
+  unfinishedCount: number;
+  uninvoicedCount: number;
 };
 export type VatMode = "normal" | "reverseCharge" | "gAccount";
 export type Order = {
@@ -1000,11 +1350,29 @@ export type ObjectInput = {
   label: string;
   address?: string;
   notes?: string | null;
+  /** Also creates one order at this price. */
+  amountCents?: number | null;
+  priceIncludesVat?: boolean;
 };
 export type ObjectPatch = {
   label?: string;
   address?: string;
   notes?: string | null;
+};
+export type AssignmentStatus =
+  "planned" | "announced" | "done" | "skipped" | "invoiced";
+export type ObjectVisit = {
+  assignmentId: string;
+  date: string;
+  status: AssignmentStatus;
+  employeeName: string;
+  netCents: number;
+  /** The skip reason or the completion note. */
+  remark: string | null;
+};
+export type ObjectVisitList = {
+  items: ObjectVisit[];
+  nextCursor: string | null;
 };
 export type OrderInput = {
   objectId: string;
@@ -1097,8 +1465,6 @@ export type SeriesPatch = {
   weekNumbers?: number[] | null;
   excludedWeekdays?: number[] | null;
 };
-export type AssignmentStatus =
-  "planned" | "announced" | "done" | "skipped" | "invoiced";
 export type AssignmentLine = {
   orderId: string;
   description: string;
@@ -1368,21 +1734,42 @@ export const {
   useRefreshSessionMutation,
   useLogoutMutation,
   useGetProfileQuery,
+  useUpdateProfileMutation,
+  useChangePasswordMutation,
   useGetCompanyQuery,
   useUpdateCompanyMutation,
+  useGetLogoQuery,
+  useUploadLogoMutation,
+  useDeleteLogoMutation,
   useListUsersQuery,
+  useInviteUserMutation,
+  useGetUserQuery,
+  useUpdateUserMutation,
+  useGetOpenWorkQuery,
+  useResendInvitationMutation,
+  useDeactivateUserMutation,
+  useReactivateUserMutation,
   useListCategoriesQuery,
+  useCreateCategoryMutation,
+  useRenameCategoryMutation,
+  useDeleteCategoryMutation,
   useListRelationsQuery,
   useCreateRelationMutation,
+  useCountRelationsQuery,
   useGetRelationQuery,
   useUpdateRelationMutation,
+  useDeleteRelationMutation,
+  useGetRelationSummaryQuery,
   useListObjectsQuery,
   useCreateObjectMutation,
   useGetObjectQuery,
   useUpdateObjectMutation,
+  useDeleteObjectMutation,
+  useListObjectVisitsQuery,
   useCreateOrderMutation,
   useGetOrderQuery,
   useUpdateOrderMutation,
+  useDeleteOrderMutation,
   useListSeriesQuery,
   useCreateSeriesMutation,
   usePreviewSeriesQuery,
