@@ -710,8 +710,8 @@ paths:
   /uninvoiced-relations:
     get:
       operationId: listUninvoicedRelations
-      summary: Customers with finished work that is not on an invoice
-      tags: [invoices]
+      summary: Customers with finished, uninvoiced work, and the clients that pay for them
+      tags: [invoices, assignments]
       x-access: admin
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/UninvoicedRelationList'}}}}
@@ -720,7 +720,7 @@ paths:
     get:
       operationId: listUninvoicedWork
       summary: Finished, uninvoiced work of a relation and of the customers it pays for
-      tags: [invoices]
+      tags: [invoices, assignments]
       x-access: admin
       parameters:
         - {name: relationId, in: query, required: true, schema: {type: string, format: uuid}}
@@ -735,6 +735,8 @@ paths:
       x-access: admin
       parameters:
         - {name: status, in: query, schema: {$ref: '#/components/schemas/InvoiceStatus'}}
+        - {name: search, in: query, description: Matches the number and reference and both relations., schema: {type: string, maxLength: 200}}
+        - {name: unpaid, in: query, description: Only invoices with an amount left to pay., schema: {type: boolean}}
         - {name: relationId, in: query, schema: {type: string, format: uuid}}
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -754,7 +756,7 @@ paths:
     post:
       operationId: previewInvoice
       summary: The totals that a draft would have
-      tags: [invoiceTotals]
+      tags: [invoiceTotals, assignments, relations, company]
       x-access: admin
       requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceInput'}}}}
       responses:
@@ -820,6 +822,79 @@ paths:
       responses:
         '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Invoice'}}}}
         default: {$ref: '#/components/responses/Error'}
+  /invoices/{invoiceId}/email:
+    parameters: [{name: invoiceId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getInvoiceEmail
+      summary: The default subject and message for sending an invoice
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceEmail'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoices/{invoiceId}/retry-delivery:
+    parameters: [{name: invoiceId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: retryInvoiceDelivery
+      summary: Queues the invoice's failing e-mail again, to the recipient's current address
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Invoice'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoice-summary:
+    get:
+      operationId: getInvoiceSummary
+      summary: Balances and uninvoiced work of the company or of one relation
+      tags: [invoices, assignments]
+      x-access: admin
+      parameters:
+        - {name: relationId, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceSummary'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoice-proposals:
+    get:
+      operationId: listInvoiceProposals
+      summary: The invoices that a batch would create from the finished work in a period
+      tags: [invoices, assignments, relations, company]
+      x-access: admin
+      parameters:
+        - {name: from, in: query, schema: {type: string, format: date}}
+        - {name: to, in: query, schema: {type: string, format: date}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceProposalList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoice-batches:
+    post:
+      operationId: createInvoiceBatch
+      summary: Starts issuing and sending the proposals for the assignments in the background
+      tags: [invoices]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceBatchInput'}}}}
+      responses:
+        '202': {description: Accepted, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceBatch'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoice-batches/{batchId}:
+    parameters: [{name: batchId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getInvoiceBatch
+      summary: The progress of a batch and its result per recipient
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceBatch'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoice-batches/{batchId}/pdf:
+    parameters: [{name: batchId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: downloadInvoiceBatchPdf
+      summary: One PDF with the batch's invoices to recipients without an e-mail address
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/pdf: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Statistics
 
@@ -837,6 +912,19 @@ paths:
 
   # Payments
   /payments:
+    get:
+      operationId: listPayments
+      summary: Payments and refunds, newest first
+      tags: [invoices]
+      x-access: admin
+      parameters:
+        - {name: relationId, in: query, schema: {type: string, format: uuid}}
+        - {name: invoiceId, in: query, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentList'}}}}
+        default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createPayment
       summary: Records a payment on an issued invoice
@@ -845,6 +933,84 @@ paths:
       requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentInput'}}}}
       responses:
         '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /payments/{paymentId}:
+    parameters: [{name: paymentId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getPayment
+      summary: One payment
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deletePayment
+      summary: Deletes a payment, or both sides of a balance transfer
+      tags: [invoices, relations]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /invoices/mark-paid:
+    post:
+      operationId: markInvoicesPaid
+      summary: Records a payment of the remaining balance of each invoice that has one
+      tags: [invoices, relations]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/MarkPaidInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoices/{invoiceId}/refund:
+    parameters: [{name: invoiceId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: refundInvoice
+      summary: Records that an invoice's credit balance was paid back
+      tags: [invoices, relations]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefundInput'}}}}
+      responses:
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoices/{invoiceId}/transfer-balance:
+    parameters: [{name: invoiceId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: transferInvoiceBalance
+      summary: Moves an invoice's credit balance to an unpaid invoice of the same relation
+      tags: [invoices, relations]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/BalanceTransferInput'}}}}
+      responses:
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /payment-reminders:
+    post:
+      operationId: sendPaymentReminders
+      summary: E-mails a reminder for each overdue invoice, at most once a day
+      tags: [invoices]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentReminderInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentReminderResult'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /payment-reminder-template:
+    get:
+      operationId: getPaymentReminderTemplate
+      summary: The company's reminder text, or the default
+      tags: [paymentReminderTemplate, company]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentReminderTemplate'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: savePaymentReminderTemplate
+      summary: Stores the reminder text
+      tags: [paymentReminderTemplate]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentReminderTemplateInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentReminderTemplate'}}}}
         default: {$ref: '#/components/responses/Error'}
 
 components:
@@ -1522,12 +1688,15 @@ components:
     InvoiceStatus: {type: string, enum: [draft, sent, paid, overdue, credited]}
     UninvoicedRelation:
       type: object
-      required: [relationId, relationName, assignmentCount, netCents]
+      required: [relationId, relationName, assignmentCount, netCents, kind, parentClientName, customerCount]
       properties:
         relationId: {type: string, format: uuid}
         relationName: {type: string}
         assignmentCount: {type: integer}
         netCents: {type: integer, format: int64}
+        kind: {$ref: '#/components/schemas/RelationKind'}
+        parentClientName: {type: string, nullable: true}
+        customerCount: {type: integer}
     UninvoicedRelationList:
       type: object
       required: [items, nextCursor]
@@ -1536,7 +1705,7 @@ components:
         nextCursor: {type: string, nullable: true}
     UninvoicedWork:
       type: object
-      required: [assignmentId, date, relationName, objectId, objectLabel, employeeName, description, netCents]
+      required: [assignmentId, date, relationName, objectId, objectLabel, employeeName, description, netCents, relationId, completionNote, omittedDescription, vatModes, isPaidOnSite]
       properties:
         assignmentId: {type: string, format: uuid}
         date: {type: string, format: date}
@@ -1546,6 +1715,11 @@ components:
         employeeName: {type: string}
         description: {type: string}
         netCents: {type: integer, format: int64}
+        relationId: {type: string, format: uuid}
+        completionNote: {type: string, nullable: true}
+        omittedDescription: {type: string, nullable: true, description: The lines that were unticked or waived.}
+        vatModes: {type: array, items: {$ref: '#/components/schemas/VatMode'}}
+        isPaidOnSite: {type: boolean}
     UninvoicedWorkList:
       type: object
       required: [items, nextCursor]
@@ -1555,16 +1729,16 @@ components:
     InvoiceInput:
       type: object
       description: relationId defaults to the paying client or the customer; vatMode and gAccountPercent default from the orders.
-      required: [assignmentIds]
       properties:
         relationId: {type: string, format: uuid}
         vatMode: {$ref: '#/components/schemas/VatMode'}
         reference: {type: string, maxLength: 100, nullable: true}
-        assignmentIds: {type: array, minItems: 1, maxItems: 5000, uniqueItems: true, items: {type: string, format: uuid}}
+        assignmentIds: {type: array, maxItems: 5000, uniqueItems: true, items: {type: string, format: uuid}}
+        manualLines: {type: array, maxItems: 200, items: {$ref: '#/components/schemas/ManualLineInput'}}
         gAccountPercent: {type: integer, minimum: 1, maximum: 100, nullable: true}
     InvoiceTotals:
       type: object
-      required: [relationId, netCents, vatCents, gAccountCents, totalCents, rates]
+      required: [relationId, netCents, vatCents, gAccountCents, totalCents, rates, vatMode, gAccountPercent, spansMultipleMonths, missingFields]
       properties:
         relationId: {type: string, format: uuid}
         netCents: {type: integer, format: int64}
@@ -1572,6 +1746,10 @@ components:
         gAccountCents: {type: integer, format: int64}
         totalCents: {type: integer, format: int64}
         rates: {type: array, items: {$ref: '#/components/schemas/VatRateTotal'}}
+        vatMode: {$ref: '#/components/schemas/VatMode'}
+        gAccountPercent: {type: integer, nullable: true}
+        spansMultipleMonths: {type: boolean}
+        missingFields: {type: array, description: What must be filled in before issuing., items: {$ref: '#/components/schemas/FieldError'}}
     VatRateTotal:
       type: object
       required: [vatRate, netCents, vatCents]
@@ -1582,7 +1760,7 @@ components:
     Invoice:
       type: object
       description: lines is absent in lists. deliveryStatus is that of the latest e-mail.
-      required: [id, number, relationId, relationName, relationEmail, customerRelationId, date, dueDate, status, vatMode, gAccountPercent, reference, netCents, vatCents, gAccountCents, totalCents, paidCents, outstandingCents, creditedInvoiceId, pdfKey, sentAt, deliveryStatus]
+      required: [id, number, relationId, relationName, relationEmail, customerRelationId, date, dueDate, status, vatMode, gAccountPercent, reference, netCents, vatCents, gAccountCents, totalCents, paidCents, outstandingCents, creditedInvoiceId, pdfKey, sentAt, deliveryStatus, creditedInvoiceNumber, creditInvoiceId, creditInvoiceNumber, lastPaymentDate, lastReminderDate, deliveryError]
       properties:
         id: {type: string, format: uuid}
         number: {type: string, nullable: true}
@@ -1607,6 +1785,12 @@ components:
         sentAt: {type: string, format: date-time, nullable: true}
         deliveryStatus: {allOf: [{$ref: '#/components/schemas/DeliveryStatus'}], nullable: true}
         lines: {type: array, items: {$ref: '#/components/schemas/InvoiceLine'}}
+        creditedInvoiceNumber: {type: string, nullable: true}
+        creditInvoiceId: {type: string, format: uuid, nullable: true}
+        creditInvoiceNumber: {type: string, nullable: true}
+        lastPaymentDate: {type: string, format: date, nullable: true}
+        lastReminderDate: {type: string, format: date, nullable: true}
+        deliveryError: {type: string, nullable: true, description: Set while the latest e-mail is failing.}
     InvoiceList:
       type: object
       required: [items, nextCursor]
@@ -1631,7 +1815,7 @@ components:
         qty: {type: number, format: double}
     SendInvoiceInput:
       type: object
-      description: Both default to a text in the company's language.
+      description: Both default to a text in the company's language. In subject, {number} becomes the invoice number.
       properties:
         subject: {type: string, minLength: 1, maxLength: 200}
         message: {type: string, minLength: 1, maxLength: 5000}
@@ -1640,6 +1824,88 @@ components:
       description: rebill returns the work to done; otherwise it is waived.
       properties:
         rebill: {type: boolean}
+    ManualLineInput:
+      type: object
+      description: qty has at most three decimals. A negative unitCents is a discount.
+      required: [description, qty, unitCents, vatRate]
+      properties:
+        description: {type: string, minLength: 1, maxLength: 200}
+        qty: {type: number, format: double, minimum: 0, maximum: 100000}
+        unitCents: {type: integer, format: int64, minimum: -100000000, maximum: 100000000}
+        vatRate: {type: integer, example: 21}
+        priceIncludesVat: {type: boolean}
+        categoryId: {type: string, format: uuid, nullable: true}
+    InvoiceEmail:
+      type: object
+      required: [subject, message]
+      properties:
+        subject: {type: string}
+        message: {type: string}
+    InvoiceSummary:
+      type: object
+      description: outstandingCents is signed. uninvoicedMonths starts with the oldest.
+      required: [outstandingCents, overdueCents, overdueCount, uninvoicedMonths, latestBatchId]
+      properties:
+        outstandingCents: {type: integer, format: int64}
+        overdueCents: {type: integer, format: int64}
+        overdueCount: {type: integer}
+        uninvoicedMonths: {type: array, items: {$ref: '#/components/schemas/UninvoicedMonth'}}
+        latestBatchId: {type: string, format: uuid, nullable: true}
+    UninvoicedMonth:
+      type: object
+      required: [firstDate, customerCount, netCents]
+      properties:
+        firstDate: {type: string, format: date}
+        customerCount: {type: integer}
+        netCents: {type: integer, format: int64}
+    InvoiceProposal:
+      type: object
+      description: customerName is set when the work is that of one customer other than the recipient.
+      required: [relationId, relationName, customerName, hasEmail, firstDate, vatMode, gAccountPercent, totalCents, assignmentIds, blockingFields]
+      properties:
+        relationId: {type: string, format: uuid}
+        relationName: {type: string}
+        customerName: {type: string, nullable: true}
+        hasEmail: {type: boolean}
+        firstDate: {type: string, format: date}
+        vatMode: {$ref: '#/components/schemas/VatMode'}
+        gAccountPercent: {type: integer, nullable: true}
+        totalCents: {type: integer, format: int64}
+        assignmentIds: {type: array, items: {type: string, format: uuid}}
+        blockingFields: {type: array, items: {$ref: '#/components/schemas/FieldError'}}
+    InvoiceProposalList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/InvoiceProposal'}}
+        nextCursor: {type: string, nullable: true}
+    InvoiceBatchInput:
+      type: object
+      description: Assignments that are no longer done are passed over.
+      required: [assignmentIds]
+      properties:
+        assignmentIds: {type: array, minItems: 1, maxItems: 20000, uniqueItems: true, items: {type: string, format: uuid}}
+    InvoiceBatch:
+      type: object
+      required: [id, createdAt, items]
+      properties:
+        id: {type: string, format: uuid}
+        createdAt: {type: string, format: date-time}
+        items: {type: array, items: {$ref: '#/components/schemas/InvoiceBatchItem'}}
+    BatchItemStatus: {type: string, enum: [pending, emailed, printable, rejected]}
+    InvoiceBatchItem:
+      type: object
+      description: reason is the error code or field reason of a rejected item.
+      required: [id, relationName, status, reason, invoiceId, number, totalCents, deliveryError]
+      properties:
+        id: {type: string, format: uuid}
+        relationName: {type: string}
+        status: {$ref: '#/components/schemas/BatchItemStatus'}
+        reason: {type: string, nullable: true}
+        invoiceId: {type: string, format: uuid, nullable: true}
+        number: {type: string, nullable: true}
+        totalCents: {type: integer, format: int64, nullable: true}
+        deliveryError: {type: string, nullable: true}
 
     # Statistics
 
@@ -1648,7 +1914,7 @@ components:
     # Payments
     Payment:
       type: object
-      required: [id, invoiceId, relationId, date, amountCents, method]
+      required: [id, invoiceId, relationId, date, amountCents, method, invoiceNumber]
       properties:
         id: {type: string, format: uuid}
         invoiceId: {type: string, format: uuid}
@@ -1656,6 +1922,7 @@ components:
         date: {type: string, format: date}
         amountCents: {type: integer, format: int64}
         method: {type: string}
+        invoiceNumber: {type: string}
     PaymentInput:
       type: object
       description: date defaults to today and method to bankTransfer.
@@ -1665,3 +1932,64 @@ components:
         date: {type: string, format: date}
         method: {type: string, minLength: 1, maxLength: 40}
         amountCents: {type: integer, format: int64, minimum: 1, maximum: 100000000000}
+    PaymentList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Payment'}}
+        nextCursor: {type: string, nullable: true}
+    MarkPaidInput:
+      type: object
+      required: [invoiceIds]
+      properties:
+        invoiceIds: {type: array, minItems: 1, maxItems: 1000, uniqueItems: true, items: {type: string, format: uuid}}
+        date: {type: string, format: date}
+        method: {type: string, minLength: 1, maxLength: 40}
+    RefundInput:
+      type: object
+      description: amountCents defaults to the whole credit balance.
+      properties:
+        amountCents: {type: integer, format: int64, minimum: 1, maximum: 100000000000}
+        date: {type: string, format: date}
+        method: {type: string, minLength: 1, maxLength: 40}
+    BalanceTransferInput:
+      type: object
+      required: [targetInvoiceId]
+      properties:
+        targetInvoiceId: {type: string, format: uuid}
+    PaymentReminderInput:
+      type: object
+      required: [invoiceIds]
+      properties:
+        invoiceIds: {type: array, minItems: 1, maxItems: 1000, uniqueItems: true, items: {type: string, format: uuid}}
+    PaymentReminderResult:
+      type: object
+      required: [queuedCount, skipped]
+      properties:
+        queuedCount: {type: integer}
+        skipped: {type: array, items: {$ref: '#/components/schemas/SkippedReminder'}}
+    ReminderSkipReason: {type: string, enum: [notOverdue, noEmailAddress, remindedToday]}
+    SkippedReminder:
+      type: object
+      required: [invoiceId, relationName, reason]
+      properties:
+        invoiceId: {type: string, format: uuid}
+        relationName: {type: string}
+        reason: {$ref: '#/components/schemas/ReminderSkipReason'}
+    PaymentReminderTemplateInput:
+      type: object
+      required: [subject, body]
+      properties:
+        subject: {type: string, minLength: 1, maxLength: 200}
+        body: {type: string, minLength: 1, maxLength: 5000}
+    PaymentReminderTemplate:
+      type: object
+      description: statutoryText follows the body of every reminder and cannot be edited.
+      required: [subject, body, defaultSubject, defaultBody, statutoryText, placeholders]
+      properties:
+        subject: {type: string}
+        body: {type: string}
+        defaultSubject: {type: string}
+        defaultBody: {type: string}
+        statutoryText: {type: string}
+        placeholders: {type: array, items: {type: string}}

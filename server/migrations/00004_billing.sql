@@ -26,6 +26,7 @@ CREATE TABLE invoices (
     -- Both parties as they were at issue.
     parties              jsonb,
     sent_at              timestamptz,
+    last_reminder_date   date,
     created_at           timestamptz NOT NULL,
     UNIQUE (company_id, id),
     UNIQUE (company_id, number),
@@ -87,13 +88,41 @@ CREATE TABLE payments (
     -- Negative for a refund.
     amount_cents bigint NOT NULL CHECK (amount_cents <> 0),
     method       text NOT NULL,
+    -- Set on a payment made on site. Unique, so work that is billed again is not paid twice.
+    assignment_id uuid UNIQUE,
+    -- Shared by the two payments that move a credit balance between invoices.
+    transfer_id  uuid,
     created_at   timestamptz NOT NULL,
     FOREIGN KEY (company_id, invoice_id) REFERENCES invoices (company_id, id),
+    FOREIGN KEY (company_id, assignment_id) REFERENCES assignments (company_id, id) ON DELETE SET NULL (assignment_id),
     FOREIGN KEY (company_id, relation_id) REFERENCES relations (company_id, id)
 );
 CREATE INDEX payments_invoice ON payments (invoice_id);
 CREATE INDEX payments_relation ON payments (relation_id, date);
 CREATE INDEX payments_date ON payments (company_id, date);
+
+CREATE TABLE invoice_batches (
+    id         uuid PRIMARY KEY,
+    company_id uuid NOT NULL REFERENCES companies,
+    created_at timestamptz NOT NULL,
+    UNIQUE (company_id, id)
+);
+
+-- One row per invoice to create. It leaves 'pending' in the transaction that issues the invoice.
+CREATE TABLE invoice_batch_items (
+    id             uuid PRIMARY KEY,
+    company_id     uuid NOT NULL,
+    batch_id       uuid NOT NULL,
+    relation_name  text NOT NULL,
+    assignment_ids jsonb NOT NULL,
+    status         text NOT NULL CHECK (status IN ('pending', 'emailed', 'printable', 'rejected')),
+    reason         text,
+    invoice_id     uuid,
+    FOREIGN KEY (company_id, batch_id) REFERENCES invoice_batches (company_id, id),
+    FOREIGN KEY (company_id, invoice_id) REFERENCES invoices (company_id, id)
+);
+CREATE INDEX invoice_batch_items_batch ON invoice_batch_items (batch_id, id);
+CREATE INDEX invoice_batch_items_pending ON invoice_batch_items (id) WHERE status = 'pending';
 
 -- Overrides of the default ledger codes of the accounting journal.
 CREATE TABLE ledger_codes (

@@ -23,7 +23,13 @@ func createResources(_ *testserver.Server, company testserver.Company) resourceI
 	customer := company.CreateCustomer(nil, nil)
 	assignment := company.CreateAssignment(customer, nil)
 	absence := testserver.JSON{"startDate": "2027-06-01", "endDate": "2027-06-01"}
+	invoice := company.CreateIssuedInvoice(customer, 1)
 	return resourceIDs{
+		"batchId":         company.CreateInvoiceBatch(company.CreateDoneAssignments(customer, 1)).ID,
+		"invoiceIds":      invoice.ID,
+		"paymentId":       company.CreatePayment(invoice, 100).ID,
+		"targetInvoiceId": invoice.ID,
+
 		"absenceId":      testserver.Decode[contract.Absence](company.Admin.Post("/absences", absence)).ID,
 		"assignmentId":   assignment.ID,
 		"assignmentIds":  company.CreateDoneAssignments(customer, 1)[0],

@@ -99,6 +99,10 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		a.Outbox.Run(ctx)
 		return nil
 	})
+	group.Go(func() error {
+		a.Billing.RunBatchWorker(ctx)
+		return nil
+	})
 	return group.Wait()
 }
 

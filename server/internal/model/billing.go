@@ -91,14 +91,16 @@ type InvoiceDocument struct {
 
 // Payment is an amount received on an invoice, or refunded when negative.
 type Payment struct {
-	ID          uuid.UUID
-	CompanyID   uuid.UUID
-	InvoiceID   uuid.UUID
-	RelationID  uuid.UUID
-	Date        calendar.Date
-	AmountCents int64
-	Method      string
-	CreatedAt   time.Time
+	ID           uuid.UUID
+	CompanyID    uuid.UUID
+	InvoiceID    uuid.UUID
+	RelationID   uuid.UUID
+	Date         calendar.Date
+	AmountCents  int64
+	Method       string
+	AssignmentID *uuid.UUID
+	TransferID   *uuid.UUID
+	CreatedAt    time.Time
 }
 
 // RequiresEInvoice reports whether a Belgian company invoices a Belgian VAT-registered buyer.
