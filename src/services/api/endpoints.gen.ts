@@ -12,6 +12,7 @@ export const addTagTypes = [
   "invoices",
   "absences",
   "invoiceTotals",
+  "paymentReminderTemplate",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -626,7 +627,7 @@ const injectedRtkApi = api
         ListUninvoicedRelationsApiArg
       >({
         query: () => ({ url: `/uninvoiced-relations` }),
-        providesTags: ["invoices"],
+        providesTags: ["invoices", "assignments"],
       }),
       listUninvoicedWork: build.query<
         ListUninvoicedWorkApiResponse,
@@ -638,13 +639,15 @@ const injectedRtkApi = api
             relationId: queryArg.relationId,
           },
         }),
-        providesTags: ["invoices"],
+        providesTags: ["invoices", "assignments"],
       }),
       listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
         query: (queryArg) => ({
           url: `/invoices`,
           params: {
             status: queryArg.status,
+            search: queryArg.search,
+            unpaid: queryArg.unpaid,
             relationId: queryArg.relationId,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
@@ -672,7 +675,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.invoiceInput,
         }),
-        providesTags: ["invoiceTotals"],
+        providesTags: ["invoiceTotals", "assignments", "relations", "company"],
       }),
       getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
         query: (queryArg) => ({ url: `/invoices/${queryArg.invoiceId}` }),
@@ -716,6 +719,78 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["invoices", "assignments", "relations", "company"],
       }),
+      getInvoiceEmail: build.query<
+        GetInvoiceEmailApiResponse,
+        GetInvoiceEmailApiArg
+      >({
+        query: (queryArg) => ({ url: `/invoices/${queryArg.invoiceId}/email` }),
+        providesTags: ["invoices"],
+      }),
+      retryInvoiceDelivery: build.mutation<
+        RetryInvoiceDeliveryApiResponse,
+        RetryInvoiceDeliveryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.invoiceId}/retry-delivery`,
+          method: "POST",
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      getInvoiceSummary: build.query<
+        GetInvoiceSummaryApiResponse,
+        GetInvoiceSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoice-summary`,
+          params: {
+            relationId: queryArg.relationId,
+          },
+        }),
+        providesTags: ["invoices", "assignments"],
+      }),
+      listInvoiceProposals: build.query<
+        ListInvoiceProposalsApiResponse,
+        ListInvoiceProposalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoice-proposals`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["invoices", "assignments", "relations", "company"],
+      }),
+      createInvoiceBatch: build.mutation<
+        CreateInvoiceBatchApiResponse,
+        CreateInvoiceBatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoice-batches`,
+          method: "POST",
+          body: queryArg.invoiceBatchInput,
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      getInvoiceBatch: build.query<
+        GetInvoiceBatchApiResponse,
+        GetInvoiceBatchApiArg
+      >({
+        query: (queryArg) => ({ url: `/invoice-batches/${queryArg.batchId}` }),
+        providesTags: ["invoices"],
+      }),
+      listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
+        query: (queryArg) => ({
+          url: `/payments`,
+          params: {
+            relationId: queryArg.relationId,
+            invoiceId: queryArg.invoiceId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["invoices"],
+      }),
       createPayment: build.mutation<
         CreatePaymentApiResponse,
         CreatePaymentApiArg
@@ -726,6 +801,82 @@ const injectedRtkApi = api
           body: queryArg.paymentInput,
         }),
         invalidatesTags: ["invoices", "relations"],
+      }),
+      getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+        query: (queryArg) => ({ url: `/payments/${queryArg.paymentId}` }),
+        providesTags: ["invoices"],
+      }),
+      deletePayment: build.mutation<
+        DeletePaymentApiResponse,
+        DeletePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg.paymentId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["invoices", "relations"],
+      }),
+      markInvoicesPaid: build.mutation<
+        MarkInvoicesPaidApiResponse,
+        MarkInvoicesPaidApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/mark-paid`,
+          method: "POST",
+          body: queryArg.markPaidInput,
+        }),
+        invalidatesTags: ["invoices", "relations"],
+      }),
+      refundInvoice: build.mutation<
+        RefundInvoiceApiResponse,
+        RefundInvoiceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.invoiceId}/refund`,
+          method: "POST",
+          body: queryArg.refundInput,
+        }),
+        invalidatesTags: ["invoices", "relations"],
+      }),
+      transferInvoiceBalance: build.mutation<
+        TransferInvoiceBalanceApiResponse,
+        TransferInvoiceBalanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.invoiceId}/transfer-balance`,
+          method: "POST",
+          body: queryArg.balanceTransferInput,
+        }),
+        invalidatesTags: ["invoices", "relations"],
+      }),
+      sendPaymentReminders: build.mutation<
+        SendPaymentRemindersApiResponse,
+        SendPaymentRemindersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-reminders`,
+          method: "POST",
+          body: queryArg.paymentReminderInput,
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      getPaymentReminderTemplate: build.query<
+        GetPaymentReminderTemplateApiResponse,
+        GetPaymentReminderTemplateApiArg
+      >({
+        query: () => ({ url: `/payment-reminder-template` }),
+        providesTags: ["paymentReminderTemplate", "company"],
+      }),
+      savePaymentReminderTemplate: build.mutation<
+        SavePaymentReminderTemplateApiResponse,
+        SavePaymentReminderTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-reminder-template`,
+          method: "PUT",
+          body: queryArg.paymentReminderTemplateInput,
+        }),
+        invalidatesTags: ["paymentReminderTemplate"],
       }),
     }),
     overrideExisting: false,
@@ -1041,6 +1192,10 @@ export type ListUninvoicedWorkApiArg = {
 export type ListInvoicesApiResponse = /** status 200 OK */ InvoiceList;
 export type ListInvoicesApiArg = {
   status?: InvoiceStatus;
+  /** Matches the number and reference and both relations. */
+  search?: string;
+  /** Only invoices with an amount left to pay. */
+  unpaid?: boolean;
   relationId?: string;
   /** The nextCursor of the previous page. */
   cursor?: string;
@@ -1077,9 +1232,81 @@ export type CreditInvoiceApiArg = {
   invoiceId: string;
   creditInvoiceInput: CreditInvoiceInput;
 };
+export type GetInvoiceEmailApiResponse = /** status 200 OK */ InvoiceEmail;
+export type GetInvoiceEmailApiArg = {
+  invoiceId: string;
+};
+export type RetryInvoiceDeliveryApiResponse = /** status 200 OK */ Invoice;
+export type RetryInvoiceDeliveryApiArg = {
+  invoiceId: string;
+};
+export type GetInvoiceSummaryApiResponse = /** status 200 OK */ InvoiceSummary;
+export type GetInvoiceSummaryApiArg = {
+  relationId?: string;
+};
+export type ListInvoiceProposalsApiResponse =
+  /** status 200 OK */ InvoiceProposalList;
+export type ListInvoiceProposalsApiArg = {
+  from?: string;
+  to?: string;
+};
+export type CreateInvoiceBatchApiResponse =
+  /** status 202 Accepted */ InvoiceBatch;
+export type CreateInvoiceBatchApiArg = {
+  invoiceBatchInput: InvoiceBatchInput;
+};
+export type GetInvoiceBatchApiResponse = /** status 200 OK */ InvoiceBatch;
+export type GetInvoiceBatchApiArg = {
+  batchId: string;
+};
+export type ListPaymentsApiResponse = /** status 200 OK */ PaymentList;
+export type ListPaymentsApiArg = {
+  relationId?: string;
+  invoiceId?: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
 export type CreatePaymentApiResponse = /** status 201 Created */ Payment;
 export type CreatePaymentApiArg = {
   paymentInput: PaymentInput;
+};
+export type GetPaymentApiResponse = /** status 200 OK */ Payment;
+export type GetPaymentApiArg = {
+  paymentId: string;
+};
+export type DeletePaymentApiResponse = unknown;
+export type DeletePaymentApiArg = {
+  paymentId: string;
+};
+export type MarkInvoicesPaidApiResponse = /** status 200 OK */ PaymentList;
+export type MarkInvoicesPaidApiArg = {
+  markPaidInput: MarkPaidInput;
+};
+export type RefundInvoiceApiResponse = /** status 201 Created */ Payment;
+export type RefundInvoiceApiArg = {
+  invoiceId: string;
+  refundInput: RefundInput;
+};
+export type TransferInvoiceBalanceApiResponse =
+  /** status 201 Created */ Payment;
+export type TransferInvoiceBalanceApiArg = {
+  invoiceId: string;
+  balanceTransferInput: BalanceTransferInput;
+};
+export type SendPaymentRemindersApiResponse =
+  /** status 200 OK */ PaymentReminderResult;
+export type SendPaymentRemindersApiArg = {
+  paymentReminderInput: PaymentReminderInput;
+};
+export type GetPaymentReminderTemplateApiResponse =
+  /** status 200 OK */ PaymentReminderTemplate;
+export type GetPaymentReminderTemplateApiArg = void;
+export type SavePaymentReminderTemplateApiResponse =
+  /** status 200 OK */ PaymentReminderTemplate;
+export type SavePaymentReminderTemplateApiArg = {
+  paymentReminderTemplateInput: PaymentReminderTemplateInput;
 };
 export type Health = {
   status: string;
@@ -1623,6 +1850,9 @@ export type UninvoicedRelation = {
   relationName: string;
   assignmentCount: number;
   netCents: number;
+  kind: RelationKind;
+  parentClientName: string | null;
+  customerCount: number;
 };
 export type UninvoicedRelationList = {
   items: UninvoicedRelation[];
@@ -1637,6 +1867,12 @@ export type UninvoicedWork = {
   employeeName: string;
   description: string;
   netCents: number;
+  relationId: string;
+  completionNote: string | null;
+  /** The lines that were unticked or waived. */
+  omittedDescription: string | null;
+  vatModes: VatMode[];
+  isPaidOnSite: boolean;
 };
 export type UninvoicedWorkList = {
   items: UninvoicedWork[];
@@ -1682,16 +1918,32 @@ export type Invoice = {
   sentAt: string | null;
   deliveryStatus: DeliveryStatus | null;
   lines?: InvoiceLine[];
+  creditedInvoiceNumber: string | null;
+  creditInvoiceId: string | null;
+  creditInvoiceNumber: string | null;
+  lastPaymentDate: string | null;
+  lastReminderDate: string | null;
+  /** Set while the latest e-mail is failing. */
+  deliveryError: string | null;
 };
 export type InvoiceList = {
   items: Invoice[];
   nextCursor: string | null;
 };
+export type ManualLineInput = {
+  description: string;
+  qty: number;
+  unitCents: number;
+  vatRate: number;
+  priceIncludesVat?: boolean;
+  categoryId?: string | null;
+};
 export type InvoiceInput = {
   relationId?: string;
   vatMode?: VatMode;
   reference?: string | null;
-  assignmentIds: string[];
+  assignmentIds?: string[];
+  manualLines?: ManualLineInput[];
   gAccountPercent?: number | null;
 };
 export type VatRateTotal = {
@@ -1706,6 +1958,11 @@ export type InvoiceTotals = {
   gAccountCents: number;
   totalCents: number;
   rates: VatRateTotal[];
+  vatMode: VatMode;
+  gAccountPercent: number | null;
+  spansMultipleMonths: boolean;
+  /** What must be filled in before issuing. */
+  missingFields: FieldError[];
 };
 export type SendInvoiceInput = {
   subject?: string;
@@ -1714,6 +1971,57 @@ export type SendInvoiceInput = {
 export type CreditInvoiceInput = {
   rebill?: boolean;
 };
+export type InvoiceEmail = {
+  subject: string;
+  message: string;
+};
+export type UninvoicedMonth = {
+  firstDate: string;
+  customerCount: number;
+  netCents: number;
+};
+export type InvoiceSummary = {
+  outstandingCents: number;
+  overdueCents: number;
+  overdueCount: number;
+  uninvoicedMonths: UninvoicedMonth[];
+  latestBatchId: string | null;
+};
+export type InvoiceProposal = {
+  relationId: string;
+  relationName: string;
+  customerName: string | null;
+  hasEmail: boolean;
+  firstDate: string;
+  vatMode: VatMode;
+  gAccountPercent: number | null;
+  totalCents: number;
+  assignmentIds: string[];
+  blockingFields: FieldError[];
+};
+export type InvoiceProposalList = {
+  items: InvoiceProposal[];
+  nextCursor: string | null;
+};
+export type BatchItemStatus = "pending" | "emailed" | "printable" | "rejected";
+export type InvoiceBatchItem = {
+  id: string;
+  relationName: string;
+  status: BatchItemStatus;
+  reason: string | null;
+  invoiceId: string | null;
+  number: string | null;
+  totalCents: number | null;
+  deliveryError: string | null;
+};
+export type InvoiceBatch = {
+  id: string;
+  createdAt: string;
+  items: InvoiceBatchItem[];
+};
+export type InvoiceBatchInput = {
+  assignmentIds: string[];
+};
 export type Payment = {
   id: string;
   invoiceId: string;
@@ -1721,12 +2029,56 @@ export type Payment = {
   date: string;
   amountCents: number;
   method: string;
+  invoiceNumber: string;
+};
+export type PaymentList = {
+  items: Payment[];
+  nextCursor: string | null;
 };
 export type PaymentInput = {
   invoiceId: string;
   date?: string;
   method?: string;
   amountCents: number;
+};
+export type MarkPaidInput = {
+  invoiceIds: string[];
+  date?: string;
+  method?: string;
+};
+export type RefundInput = {
+  amountCents?: number;
+  date?: string;
+  method?: string;
+};
+export type BalanceTransferInput = {
+  targetInvoiceId: string;
+};
+export type ReminderSkipReason =
+  "notOverdue" | "noEmailAddress" | "remindedToday";
+export type SkippedReminder = {
+  invoiceId: string;
+  relationName: string;
+  reason: ReminderSkipReason;
+};
+export type PaymentReminderResult = {
+  queuedCount: number;
+  skipped: SkippedReminder[];
+};
+export type PaymentReminderInput = {
+  invoiceIds: string[];
+};
+export type PaymentReminderTemplate = {
+  subject: string;
+  body: string;
+  defaultSubject: string;
+  defaultBody: string;
+  statutoryText: string;
+  placeholders: string[];
+};
+export type PaymentReminderTemplateInput = {
+  subject: string;
+  body: string;
 };
 export const {
   useGetHealthQuery,
@@ -1806,5 +2158,20 @@ export const {
   useIssueInvoiceMutation,
   useSendInvoiceMutation,
   useCreditInvoiceMutation,
+  useGetInvoiceEmailQuery,
+  useRetryInvoiceDeliveryMutation,
+  useGetInvoiceSummaryQuery,
+  useListInvoiceProposalsQuery,
+  useCreateInvoiceBatchMutation,
+  useGetInvoiceBatchQuery,
+  useListPaymentsQuery,
   useCreatePaymentMutation,
+  useGetPaymentQuery,
+  useDeletePaymentMutation,
+  useMarkInvoicesPaidMutation,
+  useRefundInvoiceMutation,
+  useTransferInvoiceBalanceMutation,
+  useSendPaymentRemindersMutation,
+  useGetPaymentReminderTemplateQuery,
+  useSavePaymentReminderTemplateMutation,
 } = injectedRtkApi;
