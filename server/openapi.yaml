@@ -705,6 +705,69 @@ paths:
   # Work list and live updates
 
   # Announcements
+  /message-settings:
+    get:
+      operationId: getMessageSettings
+      summary: Channels, lead days and templates
+      tags: [company]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/MessageSettings'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateMessageSettings
+      summary: Replaces the channels, lead days and templates
+      tags: [company]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/MessageSettingsInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/MessageSettings'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /message-settings/preview:
+    post:
+      operationId: previewMessage
+      summary: Fills templates with example values and counts the SMS parts
+      tags: [messagePreview]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/MessageTexts'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/MessagePreview'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /message-settings/test:
+    post:
+      operationId: sendTestMessage
+      summary: Sends the preview to the caller's e-mail address, or to phone
+      tags: [announcements]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/TestMessageInput'}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /announcements:
+    get:
+      operationId: listAnnouncements
+      summary: The message log, newest first
+      tags: [announcements, assignments]
+      x-access: admin
+      parameters:
+        - {name: assignmentId, in: query, schema: {type: string, format: uuid}}
+        - {name: relationId, in: query, schema: {type: string, format: uuid}}
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/AnnouncementStatus'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/AnnouncementList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /announcements/{announcementId}/retry:
+    parameters: [{name: announcementId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: retryAnnouncement
+      summary: Queues a failed message again, with the current template and contact details
+      tags: [announcements, assignments]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
 
   # Invoices
   /uninvoiced-relations:
@@ -897,6 +960,21 @@ paths:
         default: {$ref: '#/components/responses/Error'}
 
   # Statistics
+  /stats:
+    get:
+      operationId: getStatistics
+      summary: Realized and expected turnover, excluding VAT, of the period that holds date
+      tags: [assignments, invoices, categories]
+      x-access: admin
+      parameters:
+        - {name: period, in: query, required: true, schema: {$ref: '#/components/schemas/StatisticsPeriod'}}
+        - {name: date, in: query, required: true, schema: {type: string, format: date}}
+        - {name: basis, in: query, description: Dates realized turnover; defaults to invoiceDate., schema: {$ref: '#/components/schemas/TurnoverBasis'}}
+        - {name: relationId, in: query, schema: {type: string, format: uuid}}
+        - {name: relationLimit, in: query, description: The number of relations to name; defaults to 20., schema: {type: integer, minimum: 1, maximum: 20000}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Statistics'}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Accounting and e-invoices
   /company/sample-invoice:
@@ -1506,6 +1584,7 @@ components:
         skipReason: {type: string, nullable: true}
         doneAt: {type: string, format: date-time, nullable: true}
         updatedAt: {type: string, format: date-time}
+        failedChannels: {type: array, description: Present for admins when a message about the assignment can be retried., items: {$ref: '#/components/schemas/Channel'}}
         lines: {type: array, items: {$ref: '#/components/schemas/AssignmentLine'}}
         invoiceId: {type: string, format: uuid}
     AssignmentList:
@@ -1683,6 +1762,86 @@ components:
     # Work list and live updates
 
     # Announcements
+    AnnouncementKind: {type: string, enum: [announcement, moved, cancelled]}
+    AnnouncementStatus: {type: string, enum: [queued, sent, failed, skipped, cancelled]}
+    MessageTexts:
+      type: object
+      description: The placeholders are {relation}, {date}, {week} and {object}.
+      required: [emailSubject, emailBody, smsBody]
+      properties:
+        emailSubject: {type: string, maxLength: 300}
+        emailBody: {type: string, maxLength: 5000}
+        smsBody: {type: string, maxLength: 600}
+    MessageTemplates:
+      type: object
+      required: [announcement, moved, cancelled]
+      properties:
+        announcement: {$ref: '#/components/schemas/MessageTexts'}
+        moved: {$ref: '#/components/schemas/MessageTexts'}
+        cancelled: {$ref: '#/components/schemas/MessageTexts'}
+    MessageSettings:
+      type: object
+      required: [announceEmail, announceSms, leadDays, templates, defaultTemplates, smsConfigured]
+      properties:
+        announceEmail: {type: boolean}
+        announceSms: {type: boolean}
+        leadDays: {type: integer}
+        templates: {$ref: '#/components/schemas/MessageTemplates'}
+        defaultTemplates: {$ref: '#/components/schemas/MessageTemplates'}
+        smsConfigured: {type: boolean}
+    MessageSettingsInput:
+      type: object
+      required: [announceEmail, announceSms, leadDays, templates]
+      properties:
+        announceEmail: {type: boolean}
+        announceSms: {type: boolean}
+        leadDays: {type: integer, minimum: 1, maximum: 14}
+        templates: {$ref: '#/components/schemas/MessageTemplates'}
+    MessagePreview:
+      type: object
+      description: smsUnicodeCharacters are the characters outside GSM-7, which shorten each part.
+      required: [texts, unknownPlaceholders, smsLength, smsPartCount, smsUnicodeCharacters]
+      properties:
+        texts: {$ref: '#/components/schemas/MessageTexts'}
+        unknownPlaceholders: {type: array, items: {type: string}}
+        smsLength: {type: integer}
+        smsPartCount: {type: integer}
+        smsUnicodeCharacters: {type: array, items: {type: string}}
+    TestMessageInput:
+      type: object
+      required: [channel, texts]
+      properties:
+        channel: {$ref: '#/components/schemas/Channel'}
+        texts: {$ref: '#/components/schemas/MessageTexts'}
+        phone: {type: string, maxLength: 40}
+    Announcement:
+      type: object
+      description: date is the date that the message names. error is a reason code or the text of a failed attempt.
+      required: [id, assignmentId, relationId, relationName, objectLabel, date, kind, channel, to, subject, body, status, error, attemptCount, retryable, sentAt, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        assignmentId: {type: string, format: uuid, nullable: true}
+        relationId: {type: string, format: uuid}
+        relationName: {type: string}
+        objectLabel: {type: string}
+        date: {type: string, format: date}
+        kind: {$ref: '#/components/schemas/AnnouncementKind'}
+        channel: {$ref: '#/components/schemas/Channel'}
+        to: {type: string, nullable: true}
+        subject: {type: string, nullable: true}
+        body: {type: string, nullable: true}
+        status: {$ref: '#/components/schemas/AnnouncementStatus'}
+        error: {type: string, nullable: true}
+        attemptCount: {type: integer}
+        retryable: {type: boolean}
+        sentAt: {type: string, format: date-time, nullable: true}
+        createdAt: {type: string, format: date-time}
+    AnnouncementList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Announcement'}}
+        nextCursor: {type: string, nullable: true}
 
     # Invoices
     InvoiceStatus: {type: string, enum: [draft, sent, paid, overdue, credited]}
@@ -1908,6 +2067,40 @@ components:
         deliveryError: {type: string, nullable: true}
 
     # Statistics
+    StatisticsPeriod: {type: string, enum: [year, month, week, day]}
+    TurnoverBasis: {type: string, enum: [invoiceDate, workDate]}
+    Statistics:
+      type: object
+      description: intervals, relations and categories each sum to the totals. relationCount counts the relations with turnover.
+      required: [from, to, realizedCents, expectedCents, lastYearRealizedCents, intervals, relations, relationCount, categories]
+      properties:
+        from: {type: string, format: date}
+        to: {type: string, format: date}
+        realizedCents: {type: integer, format: int64}
+        expectedCents: {type: integer, format: int64}
+        lastYearRealizedCents: {type: integer, format: int64}
+        intervals: {type: array, items: {$ref: '#/components/schemas/TurnoverInterval'}}
+        relations: {type: array, items: {$ref: '#/components/schemas/TurnoverGroup'}}
+        relationCount: {type: integer}
+        categories: {type: array, items: {$ref: '#/components/schemas/TurnoverGroup'}}
+    TurnoverInterval:
+      type: object
+      description: A month of a year, or else a day.
+      required: [from, realizedCents, expectedCents, lastYearRealizedCents]
+      properties:
+        from: {type: string, format: date}
+        realizedCents: {type: integer, format: int64}
+        expectedCents: {type: integer, format: int64}
+        lastYearRealizedCents: {type: integer, format: int64}
+    TurnoverGroup:
+      type: object
+      description: id and name are null for the relations beyond relationLimit, and for lines without a category.
+      required: [id, name, realizedCents, expectedCents]
+      properties:
+        id: {type: string, format: uuid, nullable: true}
+        name: {type: string, nullable: true}
+        realizedCents: {type: integer, format: int64}
+        expectedCents: {type: integer, format: int64}
 
     # Accounting and e-invoices
 

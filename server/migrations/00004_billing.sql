@@ -68,6 +68,7 @@ CREATE TABLE invoice_lines (
     FOREIGN KEY (company_id, category_id) REFERENCES categories (company_id, id)
 );
 CREATE INDEX invoice_lines_assignment ON invoice_lines (assignment_id);
+CREATE INDEX invoice_lines_work_date ON invoice_lines (company_id, work_date);
 CREATE INDEX invoice_lines_customer ON invoice_lines (customer_relation_id);
 
 CREATE TABLE invoice_documents (

@@ -36,6 +36,15 @@ CREATE TABLE outbox_attachments (
 );
 ALTER TABLE outbox_attachments ALTER content SET STORAGE EXTERNAL;
 
+-- The messages attempted per day, for the sending limits.
+CREATE TABLE daily_message_counts (
+    company_id    uuid NOT NULL REFERENCES companies,
+    date          date NOT NULL,
+    channel       text NOT NULL,
+    message_count integer NOT NULL,
+    PRIMARY KEY (company_id, date, channel)
+);
+
 CREATE TABLE message_templates (
     id         uuid PRIMARY KEY,
     company_id uuid NOT NULL REFERENCES companies,
@@ -57,12 +66,77 @@ CREATE TABLE announcements (
     kind           text NOT NULL CHECK (kind IN ('announcement', 'moved', 'cancelled')),
     channel        text NOT NULL CHECK (channel IN ('email', 'sms')),
     announced_date date NOT NULL,
+    object_label   text NOT NULL,
     message_id     uuid,
     skip_reason    text,
+    -- Set when the announced assignment is deleted, until the "cancelled" message is queued.
+    cancellation_due boolean NOT NULL DEFAULT false,
     created_at     timestamptz NOT NULL,
     FOREIGN KEY (company_id, assignment_id) REFERENCES assignments (company_id, id) ON DELETE SET NULL (assignment_id),
     FOREIGN KEY (company_id, relation_id) REFERENCES relations (company_id, id) ON DELETE CASCADE,
     FOREIGN KEY (company_id, message_id) REFERENCES outbox (company_id, id)
 );
 CREATE INDEX announcements_assignment ON announcements (assignment_id);
-CREATE INDEX announcements_relation ON announcements (relation_id, created_at);
+CREATE INDEX announcements_relation ON announcements (relation_id, id);
+CREATE INDEX announcements_company ON announcements (company_id, id);
+CREATE INDEX announcements_message ON announcements (message_id);
+CREATE INDEX announcements_cancellation ON announcements (company_id) WHERE cancellation_due;
+CREATE INDEX assignments_announced ON assignments (company_id, date) WHERE status = 'announced';
+
+CREATE VIEW sent_announcements AS
+SELECT announcements.* FROM announcements JOIN outbox ON outbox.id = message_id WHERE outbox.status = 'sent';
+
+-- Failed messages whose content is still true and that no later message replaces. Ids are time-ordered.
+CREATE VIEW failed_announcements AS
+SELECT failed.* FROM announcements failed
+JOIN outbox ON outbox.id = failed.message_id AND outbox.status = 'failed'
+LEFT JOIN assignments ON assignments.id = failed.assignment_id
+WHERE failed.kind = 'cancelled' OR (
+    assignments.status IN ('planned', 'announced') AND assignments.date = failed.announced_date
+    AND NOT EXISTS (
+        SELECT FROM announcements later
+        WHERE later.assignment_id = failed.assignment_id AND later.channel = failed.channel AND later.id > failed.id));
+
+-- The triggers below keep messages true to their assignment on every write path, cascades included.
+
+-- +goose StatementBegin
+CREATE FUNCTION cancel_assignment_messages() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE outbox SET status = 'cancelled'
+    WHERE status = 'queued' AND id IN (SELECT message_id FROM announcements WHERE assignment_id = OLD.id);
+    RETURN coalesce(NEW, OLD);
+END $$;
+
+CREATE FUNCTION cancel_announcement_message() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE outbox SET status = 'cancelled' WHERE status = 'queued' AND id = OLD.message_id;
+    RETURN OLD;
+END $$;
+
+CREATE FUNCTION mark_cancellation_due() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE announcements SET cancellation_due = true WHERE id IN (
+        SELECT DISTINCT ON (channel) id FROM sent_announcements WHERE assignment_id = OLD.id ORDER BY channel, id DESC);
+    RETURN OLD;
+END $$;
+
+CREATE FUNCTION restore_announced_status() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF EXISTS (SELECT FROM sent_announcements WHERE assignment_id = NEW.id) THEN
+        NEW.status := 'announced';
+    END IF;
+    RETURN NEW;
+END $$;
+-- +goose StatementEnd
+
+CREATE TRIGGER cancel_messages_on_change BEFORE UPDATE ON assignments FOR EACH ROW
+    WHEN (OLD.status IN ('planned', 'announced') AND (NEW.date <> OLD.date OR NEW.status NOT IN ('planned', 'announced')))
+    EXECUTE FUNCTION cancel_assignment_messages();
+CREATE TRIGGER cancel_messages_on_delete BEFORE DELETE ON assignments FOR EACH ROW
+    EXECUTE FUNCTION cancel_assignment_messages();
+CREATE TRIGGER cancel_message_on_delete BEFORE DELETE ON announcements FOR EACH ROW
+    EXECUTE FUNCTION cancel_announcement_message();
+CREATE TRIGGER mark_cancellation_due BEFORE DELETE ON assignments FOR EACH ROW
+    WHEN (OLD.status = 'announced' AND OLD.notify_on_change) EXECUTE FUNCTION mark_cancellation_due();
+CREATE TRIGGER restore_announced_status BEFORE UPDATE ON assignments FOR EACH ROW
+    WHEN (NEW.status = 'planned' AND OLD.status <> 'planned') EXECUTE FUNCTION restore_announced_status();

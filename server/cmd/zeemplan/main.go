@@ -14,6 +14,7 @@ import (
 	"zeemplan/server/internal/app"
 	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/config"
+	"zeemplan/server/internal/sms"
 )
 
 const usage = "usage: zeemplan serve | migrate"
@@ -47,7 +48,11 @@ func buildApp(ctx context.Context) (*app.App, config.Config, error) {
 	if err != nil {
 		return nil, settings, err
 	}
-	application, err := app.New(ctx, settings, app.Dependencies{Clock: calendar.SystemClock{}, Logger: slog.Default()})
+	smsSender, err := sms.NewSender(settings.Messages)
+	if err != nil {
+		return nil, settings, err
+	}
+	application, err := app.New(ctx, settings, app.Dependencies{Clock: calendar.SystemClock{}, Logger: slog.Default(), SmsSender: smsSender})
 	return application, settings, err
 }
 

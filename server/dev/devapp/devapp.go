@@ -44,6 +44,7 @@ func New(ctx context.Context, options Options) (*App, error) {
 	}
 	settings := config.Config{
 		DatabaseURL: options.DatabaseURL,
+		Messages:    config.Messages{DailyEmailLimit: 5000, DailySMSLimit: 1000},
 		PublicURL:   options.PublicURL,
 		TokenSecret: tokenSecret,
 		SMTP:        smtpSettings,

@@ -18,6 +18,9 @@ func (h handlers) GetAssignment(ctx context.Context, request contract.GetAssignm
 
 func (h handlers) UpdateAssignment(ctx context.Context, request contract.UpdateAssignmentRequestObject) (contract.UpdateAssignmentResponseObject, error) {
 	assignment, err := h.Planning.UpdateAssignment(ctx, getActor(ctx), request.AssignmentID, *request.Body)
+	if err == nil {
+		h.Announcements.QueueAfterSave(ctx, getActor(ctx), assignment.SeriesID)
+	}
 	return contract.UpdateAssignment200JSONResponse(assignment), err
 }
 

@@ -25,6 +25,7 @@ func createResources(_ *testserver.Server, company testserver.Company) resourceI
 	absence := testserver.JSON{"startDate": "2027-06-01", "endDate": "2027-06-01"}
 	invoice := company.CreateIssuedInvoice(customer, 1)
 	return resourceIDs{
+		"announcementId":  company.CreateAnnouncement().ID,
 		"batchId":         company.CreateInvoiceBatch(company.CreateDoneAssignments(customer, 1)).ID,
 		"invoiceIds":      invoice.ID,
 		"paymentId":       company.CreatePayment(invoice, 100).ID,

@@ -10,18 +10,23 @@ import (
 	"github.com/labstack/echo/v5/middleware"
 
 	"zeemplan/server/internal/account"
+	"zeemplan/server/internal/announcement"
 	"zeemplan/server/internal/billing"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/planning"
 	"zeemplan/server/internal/ratelimit"
 	"zeemplan/server/internal/relation"
+	"zeemplan/server/internal/statistics"
 )
 
 const minGzipByteCount = 1024
 
 // Services are the services behind the handlers.
 type Services struct {
+	Announcements *announcement.Service
+	Statistics    *statistics.Service
+
 	Database  *database.Database
 	Accounts  *account.Service
 	Limiter   *ratelimit.Limiter

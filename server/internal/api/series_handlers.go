@@ -8,6 +8,9 @@ import (
 
 func (h handlers) CreateSeries(ctx context.Context, request contract.CreateSeriesRequestObject) (contract.CreateSeriesResponseObject, error) {
 	series, err := h.Planning.CreateSeries(ctx, getActor(ctx), *request.Body)
+	if err == nil {
+		h.Announcements.QueueAfterSave(ctx, getActor(ctx), series.ID)
+	}
 	return contract.CreateSeries201JSONResponse(series), err
 }
 
@@ -28,6 +31,9 @@ func (h handlers) ListSeries(ctx context.Context, request contract.ListSeriesReq
 
 func (h handlers) UpdateSeries(ctx context.Context, request contract.UpdateSeriesRequestObject) (contract.UpdateSeriesResponseObject, error) {
 	series, err := h.Planning.UpdateSeries(ctx, getActor(ctx), request.SeriesID, *request.Body)
+	if err == nil {
+		h.Announcements.QueueAfterSave(ctx, getActor(ctx), request.SeriesID)
+	}
 	return contract.UpdateSeries200JSONResponse(series), err
 }
 

@@ -14,6 +14,7 @@ import (
 
 	"zeemplan/server/internal/account"
 	"zeemplan/server/internal/accountpages"
+	"zeemplan/server/internal/announcement"
 	"zeemplan/server/internal/api"
 	"zeemplan/server/internal/billing"
 	"zeemplan/server/internal/calendar"
@@ -27,6 +28,7 @@ import (
 	"zeemplan/server/internal/relation"
 	"zeemplan/server/internal/scheduler"
 	"zeemplan/server/internal/sms"
+	"zeemplan/server/internal/statistics"
 )
 
 const (
@@ -64,7 +66,13 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err := db.Migrate(ctx); err != nil {
 		return nil, err
 	}
+	dispatcher := outbox.NewDispatcher(db, clock, outbox.Options{
+		MailSender: mailSender, SmsSender: dependencies.SmsSender, Settings: settings.Messages, OnSent: announcement.MarkAnnounced,
+	})
 	services := api.Services{
+		Announcements: announcement.NewService(db, clock, dispatcher),
+		Statistics:    statistics.NewService(db),
+
 		Database:  db,
 		Accounts:  account.NewService(db, clock, settings.TokenSecret, settings.PublicURL),
 		Limiter:   ratelimit.NewLimiter(db, clock, settings.RateLimit),
@@ -80,7 +88,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	return &App{
 		Services: services,
 		Router:   router,
-		Outbox:   outbox.NewDispatcher(db, clock, mailSender, dependencies.SmsSender),
+		Outbox:   dispatcher,
 		Jobs:     listJobs(services),
 	}, nil
 }

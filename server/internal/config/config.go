@@ -20,7 +20,8 @@ const (
 
 // Config holds every setting. No secret has a default.
 type Config struct {
-	Port        int    `env:"PORT" envDefault:"8080"`
+	Port        int `env:"PORT" envDefault:"8080"`
+	Messages    Messages
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
 	// PublicURL is the address at which users reach the server, without a trailing slash.
 	PublicURL   string `env:"PUBLIC_URL,notEmpty"`
@@ -37,6 +38,15 @@ type RateLimit struct {
 	PerAddress int `env:"RATE_LIMIT_PER_ADDRESS" envDefault:"60"`
 	// TrustedProxies are the CIDR ranges whose X-Forwarded-For header names the client address.
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+}
+
+// Messages holds the settings of the SMS gateway and the sending limits per company.
+type Messages struct {
+	// SMSGatewayURL is empty when SMS is not set up.
+	SMSGatewayURL   string `env:"SMS_GATEWAY_URL"`
+	SMSGatewayToken string `env:"SMS_GATEWAY_TOKEN"`
+	DailyEmailLimit int    `env:"DAILY_EMAIL_LIMIT" envDefault:"5000"`
+	DailySMSLimit   int    `env:"DAILY_SMS_LIMIT" envDefault:"1000"`
 }
 
 // SMTP holds the settings of the outgoing mail server.

@@ -90,6 +90,8 @@ func (s *Service) selectAssignments(ctx context.Context, actor model.Actor) *gor
 	lineFields := "'orderId', order_id, 'description', description, 'performed', performed"
 	if actor.IsAdmin() {
 		statusColumns = "assignments.status, assignments.invoice_id"
+		statusColumns += `, (SELECT json_agg(channel ORDER BY channel) FROM failed_announcements
+			WHERE assignment_id = assignments.id AND announced_date >= '` + calendar.GetToday(s.clock).String() + `') AS failed_channels`
 		lineFields += ", 'waived', waived, 'amountCents', amount_cents, 'netCents', net_cents"
 	}
 	return filterVisibleAssignments(s.db.WithContext(ctx).Table("assignments"), actor).
