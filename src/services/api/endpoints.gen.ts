@@ -11,6 +11,8 @@ export const addTagTypes = [
   "relations",
   "invoices",
   "absences",
+  "messagePreview",
+  "announcements",
   "invoiceTotals",
   "paymentReminderTemplate",
 ] as const;
@@ -622,6 +624,72 @@ const injectedRtkApi = api
         query: () => ({ url: `/setup-progress` }),
         providesTags: ["company", "relations", "assignments"],
       }),
+      getMessageSettings: build.query<
+        GetMessageSettingsApiResponse,
+        GetMessageSettingsApiArg
+      >({
+        query: () => ({ url: `/message-settings` }),
+        providesTags: ["company"],
+      }),
+      updateMessageSettings: build.mutation<
+        UpdateMessageSettingsApiResponse,
+        UpdateMessageSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/message-settings`,
+          method: "PUT",
+          body: queryArg.messageSettingsInput,
+        }),
+        invalidatesTags: ["company"],
+      }),
+      previewMessage: build.query<
+        PreviewMessageApiResponse,
+        PreviewMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/message-settings/preview`,
+          method: "POST",
+          body: queryArg.messageTexts,
+        }),
+        providesTags: ["messagePreview"],
+      }),
+      sendTestMessage: build.mutation<
+        SendTestMessageApiResponse,
+        SendTestMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/message-settings/test`,
+          method: "POST",
+          body: queryArg.testMessageInput,
+        }),
+        invalidatesTags: ["announcements"],
+      }),
+      listAnnouncements: build.query<
+        ListAnnouncementsApiResponse,
+        ListAnnouncementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements`,
+          params: {
+            assignmentId: queryArg.assignmentId,
+            relationId: queryArg.relationId,
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["announcements", "assignments"],
+      }),
+      retryAnnouncement: build.mutation<
+        RetryAnnouncementApiResponse,
+        RetryAnnouncementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements/${queryArg.announcementId}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["announcements", "assignments"],
+      }),
       listUninvoicedRelations: build.query<
         ListUninvoicedRelationsApiResponse,
         ListUninvoicedRelationsApiArg
@@ -779,6 +847,21 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/invoice-batches/${queryArg.batchId}` }),
         providesTags: ["invoices"],
       }),
+      getStatistics: build.query<GetStatisticsApiResponse, GetStatisticsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/stats`,
+            params: {
+              period: queryArg.period,
+              date: queryArg.date,
+              basis: queryArg.basis,
+              relationId: queryArg.relationId,
+              relationLimit: queryArg.relationLimit,
+            },
+          }),
+          providesTags: ["assignments", "invoices", "categories"],
+        },
+      ),
       listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
         query: (queryArg) => ({
           url: `/payments`,
@@ -1181,6 +1264,37 @@ export type DeleteAbsenceApiArg = {
 };
 export type GetSetupProgressApiResponse = /** status 200 OK */ SetupProgress;
 export type GetSetupProgressApiArg = void;
+export type GetMessageSettingsApiResponse =
+  /** status 200 OK */ MessageSettings;
+export type GetMessageSettingsApiArg = void;
+export type UpdateMessageSettingsApiResponse =
+  /** status 200 OK */ MessageSettings;
+export type UpdateMessageSettingsApiArg = {
+  messageSettingsInput: MessageSettingsInput;
+};
+export type PreviewMessageApiResponse = /** status 200 OK */ MessagePreview;
+export type PreviewMessageApiArg = {
+  messageTexts: MessageTexts;
+};
+export type SendTestMessageApiResponse = unknown;
+export type SendTestMessageApiArg = {
+  testMessageInput: TestMessageInput;
+};
+export type ListAnnouncementsApiResponse =
+  /** status 200 OK */ AnnouncementList;
+export type ListAnnouncementsApiArg = {
+  assignmentId?: string;
+  relationId?: string;
+  status?: AnnouncementStatus;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
+export type RetryAnnouncementApiResponse = unknown;
+export type RetryAnnouncementApiArg = {
+  announcementId: string;
+};
 export type ListUninvoicedRelationsApiResponse =
   /** status 200 OK */ UninvoicedRelationList;
 export type ListUninvoicedRelationsApiArg = void;
@@ -1258,6 +1372,16 @@ export type CreateInvoiceBatchApiArg = {
 export type GetInvoiceBatchApiResponse = /** status 200 OK */ InvoiceBatch;
 export type GetInvoiceBatchApiArg = {
   batchId: string;
+};
+export type GetStatisticsApiResponse = /** status 200 OK */ Statistics;
+export type GetStatisticsApiArg = {
+  period: StatisticsPeriod;
+  date: string;
+  /** Dates realized turnover; defaults to invoiceDate. */
+  basis?: TurnoverBasis;
+  relationId?: string;
+  /** The number of relations to name; defaults to 20. */
+  relationLimit?: number;
 };
 export type ListPaymentsApiResponse = /** status 200 OK */ PaymentList;
 export type ListPaymentsApiArg = {
@@ -1692,6 +1816,7 @@ export type SeriesPatch = {
   weekNumbers?: number[] | null;
   excludedWeekdays?: number[] | null;
 };
+export type Channel = "email" | "sms";
 export type AssignmentLine = {
   orderId: string;
   description: string;
@@ -1721,6 +1846,8 @@ export type Assignment = {
   skipReason: string | null;
   doneAt: string | null;
   updatedAt: string;
+  /** Present for admins when a message about the assignment can be retried. */
+  failedChannels?: Channel[];
   lines: AssignmentLine[];
   invoiceId?: string;
 };
@@ -1844,6 +1971,68 @@ export type SetupProgress = {
   hasCompanyDetails: boolean;
   hasRelations: boolean;
   hasAssignments: boolean;
+};
+export type MessageTexts = {
+  emailSubject: string;
+  emailBody: string;
+  smsBody: string;
+};
+export type MessageTemplates = {
+  announcement: MessageTexts;
+  moved: MessageTexts;
+  cancelled: MessageTexts;
+};
+export type MessageSettings = {
+  announceEmail: boolean;
+  announceSms: boolean;
+  leadDays: number;
+  templates: MessageTemplates;
+  defaultTemplates: MessageTemplates;
+  smsConfigured: boolean;
+};
+export type MessageSettingsInput = {
+  announceEmail: boolean;
+  announceSms: boolean;
+  leadDays: number;
+  templates: MessageTemplates;
+};
+export type MessagePreview = {
+  texts: MessageTexts;
+  unknownPlaceholders: string[];
+  smsLength: number;
+  smsPartCount: number;
+  smsUnicodeCharacters: string[];
+};
+export type TestMessageInput = {
+  channel: Channel;
+  texts: MessageTexts;
+  phone?: string;
+};
+export type AnnouncementKind = "announcement" | "moved" | "cancelled";
+export type AnnouncementStatus =
+  "queued" | "sent" | "failed" | "skipped" | "cancelled";
+export type Announcement = {
+  id: string;
+  assignmentId: string | null;
+  relationId: string;
+  relationName: string;
+  objectLabel: string;
+  date: string;
+  kind: AnnouncementKind;
+  channel: Channel;
+  to: string | null;
+  subject: string | null;
+  body: string | null;
+  status: AnnouncementStatus;
+  error: string | null;
+  attemptCount: number;
+  retryable: boolean;
+  sentAt: string | null;
+  createdAt: string;
+};
+export type AnnouncementList = {
+  items: Announcement[];
+  nextCursor: string | null;
 };
 export type UninvoicedRelation = {
   relationId: string;
@@ -2022,6 +2211,31 @@ export type InvoiceBatch = {
 export type InvoiceBatchInput = {
   assignmentIds: string[];
 };
+export type TurnoverInterval = {
+  from: string;
+  realizedCents: number;
+  expectedCents: number;
+  lastYearRealizedCents: number;
+};
+export type TurnoverGroup = {
+  id: string | null;
+  name: string | null;
+  realizedCents: number;
+  expectedCents: number;
+};
+export type Statistics = {
+  from: string;
+  to: string;
+  realizedCents: number;
+  expectedCents: number;
+  lastYearRealizedCents: number;
+  intervals: TurnoverInterval[];
+  relations: TurnoverGroup[];
+  relationCount: number;
+  categories: TurnoverGroup[];
+};
+export type StatisticsPeriod = "year" | "month" | "week" | "day";
+export type TurnoverBasis = "invoiceDate" | "workDate";
 export type Payment = {
   id: string;
   invoiceId: string;
@@ -2148,6 +2362,12 @@ export const {
   useUpdateAbsenceMutation,
   useDeleteAbsenceMutation,
   useGetSetupProgressQuery,
+  useGetMessageSettingsQuery,
+  useUpdateMessageSettingsMutation,
+  usePreviewMessageQuery,
+  useSendTestMessageMutation,
+  useListAnnouncementsQuery,
+  useRetryAnnouncementMutation,
   useListUninvoicedRelationsQuery,
   useListUninvoicedWorkQuery,
   useListInvoicesQuery,
@@ -2164,6 +2384,7 @@ export const {
   useListInvoiceProposalsQuery,
   useCreateInvoiceBatchMutation,
   useGetInvoiceBatchQuery,
+  useGetStatisticsQuery,
   useListPaymentsQuery,
   useCreatePaymentMutation,
   useGetPaymentQuery,
