@@ -13,6 +13,8 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"zeemplan/server/internal/account"
+	"zeemplan/server/internal/accountpages"
+	"zeemplan/server/internal/announcement"
 	"zeemplan/server/internal/api"
 	"zeemplan/server/internal/billing"
 	"zeemplan/server/internal/calendar"
@@ -22,9 +24,11 @@ import (
 	"zeemplan/server/internal/mail"
 	"zeemplan/server/internal/outbox"
 	"zeemplan/server/internal/planning"
+	"zeemplan/server/internal/ratelimit"
 	"zeemplan/server/internal/relation"
 	"zeemplan/server/internal/scheduler"
 	"zeemplan/server/internal/sms"
+	"zeemplan/server/internal/statistics"
 )
 
 const (
@@ -62,9 +66,16 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err := db.Migrate(ctx); err != nil {
 		return nil, err
 	}
+	dispatcher := outbox.NewDispatcher(db, clock, outbox.Options{
+		MailSender: mailSender, SmsSender: dependencies.SmsSender, Settings: settings.Messages, OnSent: announcement.MarkAnnounced,
+	})
 	services := api.Services{
+		Announcements: announcement.NewService(db, clock, dispatcher),
+		Statistics:    statistics.NewService(db),
+
 		Database:  db,
-		Accounts:  account.NewService(db, clock, settings.TokenSecret),
+		Accounts:  account.NewService(db, clock, settings.TokenSecret, settings.PublicURL),
+		Limiter:   ratelimit.NewLimiter(db, clock, settings.RateLimit),
 		Relations: relation.NewService(db, clock),
 		Planning:  planning.NewService(db, clock),
 		Billing:   billing.NewService(db, clock),
@@ -73,10 +84,11 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err := desktop.RegisterRoutes(router, settings.WebDirectory); err != nil {
 		return nil, err
 	}
+	accountpages.Register(router, services.Accounts, services.Limiter, settings.PublicURL)
 	return &App{
 		Services: services,
 		Router:   router,
-		Outbox:   outbox.NewDispatcher(db, clock, mailSender, dependencies.SmsSender),
+		Outbox:   dispatcher,
 		Jobs:     listJobs(services),
 	}, nil
 }
@@ -93,6 +105,10 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	group.Go(func() error { return scheduler.Run(ctx, a.Jobs) })
 	group.Go(func() error {
 		a.Outbox.Run(ctx)
+		return nil
+	})
+	group.Go(func() error {
+		a.Billing.RunBatchWorker(ctx)
 		return nil
 	})
 	return group.Wait()
