@@ -1,1 +1,9 @@
+export { CategoryEditorScreen } from './screens/CategoryEditorScreen';
+export { CategoryListScreen } from './screens/CategoryListScreen';
+export { CompanySettingsScreen } from './screens/CompanySettingsScreen';
+export { EmployeeEditorScreen } from './screens/EmployeeEditorScreen';
+export { EmployeeListScreen } from './screens/EmployeeListScreen';
 export { MoreScreen } from './screens/MoreScreen';
+export { PasswordScreen } from './screens/PasswordScreen';
+export { ProfileScreen } from './screens/ProfileScreen';
+export { SampleInvoiceScreen } from './screens/SampleInvoiceScreen';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createRuntime, fillFields, pressControl, renderApp } from '../../../../dev/jest/renderApp';
 import { PASSWORD } from '../../../../dev/memoryApi/builders/account';
 import { MemoryApi } from '../../../../dev/memoryApi/MemoryApi';
@@ -25,4 +26,16 @@ test.each([
   await signIn(server, server.fixtures.profile.email);
 
   expect(await screen.findByRole('tab', { name: expectedTab })).toBeSelected();
+});
+
+test.each([
+  ['Create account', 'http://api.test/signup?lang=en'],
+  ['Forgot password?', 'http://api.test/forgot-password?lang=en'],
+])('"%s" opens its page in the language of the app', async (label, expectedUrl) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  renderApp(await createRuntime(new MemoryApi()));
+
+  await pressControl('button', label);
+
+  expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
 });

@@ -10,15 +10,19 @@ import {
   FocusedStatusBar,
   LanguageSegments,
   Logo,
+  Row,
   Screen,
 } from '../../../shared/components';
 import { describeFailure, FormTextField } from '../../../shared/forms';
 import { colors, sizes, spacing } from '../../../theme';
+import { useOpenAccountPage } from '../hooks/useOpenAccountPage';
 import { useSignInForm } from '../hooks/useSignInForm';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { control, submit, setFocus, isSaving, failure } = useSignInForm();
+  const openAccountPage = useOpenAccountPage();
+  const isUnknownAccount = failure?.code === 'unknown_account';
   const canRetry = failure !== null && failure.kind !== 'refused';
 
   return (
@@ -53,13 +57,31 @@ export function SignInScreen(): ReactElement {
               onSubmitEditing={submit}
             />
             {failure && (
-              <Banner tone="danger" icon="alert-circle-outline" text={describeFailure(failure)} />
+              <Banner
+                tone="danger"
+                icon="alert-circle-outline"
+                text={describeFailure(failure)}
+                actionLabel={isUnknownAccount ? t('auth.createAccount') : undefined}
+                onPress={isUnknownAccount ? () => openAccountPage('/signup') : undefined}
+              />
             )}
             <Button
               label={t(canRetry ? 'common.retry' : 'auth.signIn')}
               isLoading={isSaving}
               onPress={submit}
             />
+            <Row gap="xs" style={styles.links}>
+              <Button
+                variant="link"
+                label={t('auth.forgotPassword')}
+                onPress={() => openAccountPage('/forgot-password')}
+              />
+              <Button
+                variant="link"
+                label={t('auth.createAccount')}
+                onPress={() => openAccountPage('/signup')}
+              />
+            </Row>
             <Column style={styles.languages}>
               <LanguageSegments />
             </Column>
@@ -75,5 +97,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   form: { width: '100%', maxWidth: sizes.dialogMaxWidth },
   name: { marginTop: spacing.sm },
+  links: { flexWrap: 'wrap', justifyContent: 'center' },
   languages: { alignSelf: 'center', width: '75%' },
 });

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUpdateProfileMutation } from '../../../services/api';
 import { useProfile } from '../../../services/session';
 import {
   Avatar,
@@ -10,12 +12,20 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
+  Tile,
 } from '../../../shared/components';
+import { useAction } from '../../../shared/hooks';
+import { AdminMenu } from '../components/AdminMenu';
 import { SignOutButton } from '../components/SignOutButton';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const profile = useProfile();
+  const runAction = useAction();
+  const [updateProfile] = useUpdateProfileMutation();
+  const isAdmin = profile?.role === 'admin';
+
   return (
     <Screen>
       <ScreenHeader title={t('settings.more')} />
@@ -30,7 +40,23 @@ export function MoreScreen(): ReactElement {
             />
           </Card>
         )}
-        <LanguageSegments />
+        {isAdmin && <AdminMenu />}
+        <Card>
+          <ListItem
+            leading={<Tile icon="shield-account-outline" tone="neutral" />}
+            title={t('settings.profile.title')}
+            subtitle={t(
+              isAdmin ? 'settings.profile.adminDescription' : 'settings.profile.description',
+            )}
+            detailKey="Profile"
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </Card>
+        <LanguageSegments
+          onChosen={language =>
+            runAction(() => updateProfile({ profilePatch: { language } }).unwrap())
+          }
+        />
         <SignOutButton />
       </ScrollContent>
     </Screen>

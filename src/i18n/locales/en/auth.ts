@@ -3,4 +3,6 @@ export const auth = {
   email: 'E-mail',
   password: 'Password',
   signIn: 'Sign in',
+  createAccount: 'Create account',
+  forgotPassword: 'Forgot password?',
 };

@@ -5,4 +5,6 @@ export const auth: typeof english = {
   email: 'E-mail',
   password: 'Wachtwoord',
   signIn: 'Inloggen',
+  createAccount: 'Account aanmaken',
+  forgotPassword: 'Wachtwoord vergeten?',
 };

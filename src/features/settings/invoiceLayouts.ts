@@ -1,0 +1,3 @@
+import type { InvoiceLayout } from '../../services/api';
+
+export const INVOICE_LAYOUTS: InvoiceLayout[] = ['windowCleaning', 'cleaningCompany'];
