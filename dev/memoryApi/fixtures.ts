@@ -1,18 +1,20 @@
 import type {
   Assignment,
   Category,
+  Company,
   Invoice,
   Profile,
   Relation,
   User,
   WorkObject,
 } from '../../src/services/api';
-import { buildProfile } from './builders/account';
+import { buildCompany, buildProfile } from './builders/account';
 
 /** The data that the routes serve. A test arranges it before it renders. */
 export interface Fixtures {
   accessToken: string;
   profile: Profile;
+  company: Company;
   users: User[];
   categories: Category[];
   relations: Relation[];
@@ -25,6 +27,7 @@ export function createFixtures(): Fixtures {
   return {
     accessToken: 'access-1',
     profile: buildProfile(),
+    company: buildCompany(),
     users: [],
     categories: [],
     relations: [],

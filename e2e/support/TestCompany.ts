@@ -9,6 +9,7 @@ import type {
   Series,
   SeriesInput,
   TokenPair,
+  UserList,
   WorkObject,
 } from '../../src/services/api';
 import { requestJson, type Login } from './devServer';
@@ -34,6 +35,19 @@ export class TestCompany {
     });
     const company = new TestCompany(admin, employee);
     await company.renewToken();
+    return company;
+  }
+
+  /** For a company that a test has created through the sign-up page. */
+  static async connect(admin: Login, employee: Login): Promise<TestCompany> {
+    const { accessToken } = await requestJson<TokenPair>('POST', '/auth/login', admin);
+    const { items } = await requestJson<UserList>('GET', '/users', undefined, accessToken);
+    const addId = (login: Login) => ({
+      ...login,
+      id: String(items.find(({ email }) => email === login.email)?.id),
+    });
+    const company = new TestCompany(addId(admin), addId(employee));
+    company.accessToken = accessToken;
     return company;
   }
 

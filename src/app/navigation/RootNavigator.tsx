@@ -11,6 +11,16 @@ import {
   OrderEditorScreen,
   RelationEditorScreen,
 } from '../../features/relations';
+import {
+  CategoryEditorScreen,
+  CategoryListScreen,
+  CompanySettingsScreen,
+  EmployeeEditorScreen,
+  EmployeeListScreen,
+  PasswordScreen,
+  ProfileScreen,
+  SampleInvoiceScreen,
+} from '../../features/settings';
 import { useProfile } from '../../services/session';
 import type { RootStackParamList } from '../../shared/navigation/routes';
 import { colors } from '../../theme';
@@ -63,8 +73,20 @@ export function RootNavigator(): ReactElement {
             {/* Accounting */}
 
             {/* Settings */}
+            <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
+            <Stack.Screen name="SampleInvoice" component={SampleInvoiceScreen} />
+            <Stack.Screen name="Employees" component={EmployeeListScreen} />
+            <Stack.Screen name="EmployeeEditor" component={EmployeeEditorScreen} />
+            <Stack.Screen name="Categories" component={CategoryListScreen} />
+            <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
 
             {/* Messages */}
+          </Stack.Group>
+        )}
+        {role !== undefined && (
+          <Stack.Group navigationKey={role}>
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Password" component={PasswordScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -61,8 +61,13 @@ export type RootStackParamList = {
 
   // Settings
   CompanySettings: undefined;
+  SampleInvoice: { layout: 'windowCleaning' | 'cleaningCompany' };
   Employees: undefined;
+  EmployeeEditor: { userId?: string };
   Categories: undefined;
+  CategoryEditor: { categoryId?: string };
+  Profile: undefined;
+  Password: undefined;
 
   // Messages
   MessageSettings: undefined;

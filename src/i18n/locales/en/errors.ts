@@ -50,6 +50,7 @@ export const errors = {
     wrong_password: 'This password is not correct.',
     name_in_use: 'This name already exists.',
     invalid_successor: 'Choose another active colleague.',
+    invalid_hours: '0 to 24 hours.',
     invalid_prefix: 'Use only letters, digits, full stops and dashes.',
     prefix_in_use: 'Earlier invoices have this prefix. Choose a new one.',
     number_locked: 'Choose a new prefix to change the number.',

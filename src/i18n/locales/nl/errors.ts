@@ -52,6 +52,7 @@ export const errors: typeof english = {
     wrong_password: 'Dit wachtwoord klopt niet.',
     name_in_use: 'Deze naam bestaat al.',
     invalid_successor: 'Kies een andere actieve collega.',
+    invalid_hours: '0 tot 24 uur.',
     invalid_prefix: 'Gebruik alleen letters, cijfers, punten en streepjes.',
     prefix_in_use: 'Eerdere facturen hebben dit voorvoegsel. Kies een nieuw.',
     number_locked: 'Kies een nieuw voorvoegsel om het nummer te wijzigen.',

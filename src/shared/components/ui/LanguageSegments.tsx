@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { getLanguage } from '../../../i18n';
+import { getLanguage, type Language } from '../../../i18n';
 import { languageChosen } from '../../../services/session';
 import { Segments } from './Segments';
 
@@ -11,7 +11,11 @@ export const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
 ] as const;
 
-export function LanguageSegments(): ReactElement {
+export function LanguageSegments({
+  onChosen,
+}: {
+  onChosen?(language: Language): void;
+}): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   return (
@@ -19,7 +23,10 @@ export function LanguageSegments(): ReactElement {
       label={t('common.language')}
       options={LANGUAGE_OPTIONS}
       value={getLanguage()}
-      onChange={language => dispatch(languageChosen(language))}
+      onChange={language => {
+        dispatch(languageChosen(language));
+        onChosen?.(language);
+      }}
     />
   );
 }
