@@ -7,6 +7,7 @@ import (
 	"unicode"
 
 	"codeberg.org/go-pdf/fpdf"
+	"golang.org/x/text/unicode/norm"
 )
 
 var (
@@ -16,39 +17,21 @@ var (
 	boldFont []byte
 )
 
-// Page geometry in millimetres.
-const (
-	fontFamily   = "Inter"
-	margin       = 20.0
-	contentWidth = 170.0
-	footerTop    = 277.0
-	lineHeight   = 5.0
-)
+const fontFamily = "Inter"
 
-type color struct{ red, green, blue int }
-
-var (
-	brandColor     = color{3, 105, 161}
-	primaryColor   = color{31, 41, 55}
-	secondaryColor = color{107, 114, 128}
-	borderColor    = color{229, 231, 235}
-)
-
-type textStyle struct {
-	weight string
-	size   float64
-	color  color
+// column is a horizontal range of the page. align is "L", "C" or "R".
+type column struct {
+	x, width float64
+	align    string
 }
 
-var (
-	titleStyle   = textStyle{"B", 22, brandColor}
-	headingStyle = textStyle{"B", 12, primaryColor}
-	boldStyle    = textStyle{"B", 9.5, primaryColor}
-	bodyStyle    = textStyle{"", 9.5, primaryColor}
-	captionStyle = textStyle{"", 8.5, secondaryColor}
-)
+// paragraph is text in one style. An empty paragraph takes no space.
+type paragraph struct {
+	style textStyle
+	text  string
+}
 
-// canvas is an A4 document with the invoice's fonts and text styles.
+// canvas is an A4 document with the invoice's fonts.
 type canvas struct{ *fpdf.Fpdf }
 
 func newCanvas() canvas {
@@ -56,10 +39,63 @@ func newCanvas() canvas {
 	// fpdf may write into the font bytes, and documents render concurrently.
 	pdf.AddUTF8FontFromBytes(fontFamily, "", slices.Clone(regularFont))
 	pdf.AddUTF8FontFromBytes(fontFamily, "B", slices.Clone(boldFont))
-	pdf.SetMargins(margin, margin, margin)
 	pdf.SetCellMargin(0)
 	pdf.SetAutoPageBreak(false, 0)
 	return canvas{pdf}
+}
+
+// drawParagraphs draws wrapped paragraphs from y down and returns the y below them.
+func (c canvas) drawParagraphs(area column, y float64, paragraphs ...paragraph) float64 {
+	for _, paragraph := range paragraphs {
+		for _, line := range c.wrapParagraph(area, paragraph) {
+			c.drawCell(area, y, paragraph.style, line)
+			y += paragraph.style.lineHeight
+		}
+	}
+	return y
+}
+
+// measureParagraphs returns the height that drawParagraphs needs.
+func (c canvas) measureParagraphs(area column, paragraphs ...paragraph) float64 {
+	height := 0.0
+	for _, paragraph := range paragraphs {
+		height += paragraph.style.lineHeight * float64(len(c.wrapParagraph(area, paragraph)))
+	}
+	return height
+}
+
+// drawSingleLine draws text without wrapping, in a smaller font when it is wider than area.
+func (c canvas) drawSingleLine(area column, y float64, style textStyle, text string) {
+	text = normalizeText(text)
+	c.setStyle(style)
+	if width := c.GetStringWidth(text); width > area.width {
+		c.SetFontSize(style.size * area.width / width)
+	}
+	c.drawCell(area, y, style, text)
+}
+
+func (c canvas) drawRule(area column, y, thickness float64, fill color) {
+	c.SetFillColor(fill.red, fill.green, fill.blue)
+	c.Rect(area.x, y, area.width, thickness, "F")
+}
+
+func (c canvas) drawPanel(area column, y, height float64, fill color) {
+	c.SetFillColor(fill.red, fill.green, fill.blue)
+	c.RoundedRect(area.x, y, area.width, height, cornerRadius, "1234", "F")
+}
+
+func (c canvas) wrapParagraph(area column, paragraph paragraph) []string {
+	text := normalizeText(paragraph.text)
+	if text == "" {
+		return nil
+	}
+	c.setStyle(paragraph.style)
+	return c.SplitText(text, area.width)
+}
+
+func (c canvas) drawCell(area column, y float64, style textStyle, text string) {
+	c.SetXY(area.x, y)
+	c.CellFormat(area.width, style.lineHeight, text, "", 0, area.align, false, 0, "")
 }
 
 func (c canvas) setStyle(style textStyle) {
@@ -67,31 +103,14 @@ func (c canvas) setStyle(style textStyle) {
 	c.SetTextColor(style.color.red, style.color.green, style.color.blue)
 }
 
-// drawText draws wrapped text at (x, y) and returns the y below it. align is "L", "C" or "R".
-func (c canvas) drawText(x, y, width float64, align string, style textStyle, text string) float64 {
-	c.setStyle(style)
-	c.SetXY(x, y)
-	c.MultiCell(width, lineHeight, removeUnsupportedCharacters(text), "", align, false)
-	return c.GetY()
-}
-
-func (c canvas) measureText(width float64, style textStyle, text string) float64 {
-	c.setStyle(style)
-	return lineHeight * float64(max(1, len(c.SplitText(removeUnsupportedCharacters(text), width))))
-}
-
-func (c canvas) drawRule(x, y, width float64) {
-	c.SetDrawColor(borderColor.red, borderColor.green, borderColor.blue)
-	c.Line(x, y, x+width, y)
-}
-
-// removeUnsupportedCharacters drops code points above U+FFFF, which fail the whole document in
-// fpdf, and the invisible characters that accompany emoji.
-func removeUnsupportedCharacters(text string) string {
-	return strings.Map(func(character rune) rune {
+// normalizeText collapses white space and drops code points above U+FFFF, which fail the whole
+// document in fpdf, along with the invisible characters that accompany emoji.
+func normalizeText(text string) string {
+	supported := strings.Map(func(character rune) rune {
 		if character > 0xFFFF || unicode.In(character, unicode.Variation_Selector, unicode.Cf) {
 			return -1
 		}
 		return character
-	}, text)
+	}, norm.NFC.String(text))
+	return strings.Join(strings.Fields(supported), " ")
 }

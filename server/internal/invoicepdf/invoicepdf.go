@@ -4,16 +4,14 @@ package invoicepdf
 import (
 	"bytes"
 	"fmt"
-	"slices"
-	"strings"
 
-	"zeemplan/server/internal/businessid"
+	"zeemplan/server/internal/calendar"
+	"zeemplan/server/internal/invoiceterms"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/money"
-	"zeemplan/server/internal/optional"
 )
 
-// Document is everything that is printed on an invoice.
+// Document is everything that is printed on an invoice. An invoice without a number is a draft.
 type Document struct {
 	Invoice model.Invoice
 	Parties model.InvoiceParties
@@ -24,10 +22,14 @@ type Document struct {
 	Logo []byte
 }
 
+// renderer draws one document from top to bottom.
 type renderer struct {
 	canvas
 	Document
 	labels labels
+	// y is the top of the free space on the current page.
+	y         float64
+	footerTop float64
 }
 
 // RenderInvoice returns the PDF of document.
@@ -38,13 +40,10 @@ func RenderInvoices(documents []Document) ([]byte, error) {
 	canvas := newCanvas()
 	for _, document := range documents {
 		r := renderer{canvas: canvas, Document: document, labels: labelsByLanguage[document.Parties.Language]}
-		r.AddPage()
-		firstPage := r.PageNo()
-		r.drawSummary(r.drawLines(r.drawHeader()))
-		for page := firstPage; page <= r.PageCount(); page++ {
-			r.SetPage(page)
-			r.drawFooter(page-firstPage+1, r.PageCount()-firstPage+1)
+		if len(documents) == 1 {
+			canvas.SetTitle(normalizeText(r.getDocumentName()), true)
 		}
+		r.drawDocument()
 	}
 	var output bytes.Buffer
 	if err := canvas.Output(&output); err != nil {
@@ -53,56 +52,56 @@ func RenderInvoices(documents []Document) ([]byte, error) {
 	return output.Bytes(), nil
 }
 
-// drawHeader draws the title, both parties and the invoice's details, and returns the y below them.
-func (r renderer) drawHeader() float64 {
-	const columnWidth, rightColumn = 80.0, 110.0
-	seller, buyer, language := r.Parties.Seller, r.Parties.Buyer, string(r.Parties.Language)
-	title := r.labels.invoice
-	details := [][2]string{
-		{r.labels.number, optional.GetOr(r.Invoice.Number, r.labels.draft)},
-		{r.labels.date, r.Invoice.Date.FormatLong(language)},
-	}
-	if original := r.CreditedInvoice; original != nil {
-		title = r.labels.creditInvoice
-		details = append(details, [2]string{r.labels.creditFor, *original.Number + ", " + original.Date.FormatLong(language)})
-	} else {
-		details = append(details, [2]string{r.labels.dueDate, r.Invoice.DueDate.FormatLong(language)})
-	}
-	if r.Invoice.Reference != nil {
-		details = append(details, [2]string{r.labels.reference, *r.Invoice.Reference})
-	}
-	if buyer.VATNumber != "" {
-		details = append(details, [2]string{r.labels.vatNumber, buyer.VATNumber})
-	}
-
-	r.drawText(margin, margin, columnWidth, "L", titleStyle, title)
-	y := r.drawText(rightColumn, margin, columnWidth, "R", headingStyle, seller.Name)
-	y = r.drawText(rightColumn, y+1, columnWidth, "R", captionStyle,
-		joinNonEmpty("\n", seller.Street, seller.Postcode+" "+seller.City, seller.Phone, seller.Email)) + 12
-
-	buyerBottom := r.drawText(margin, r.drawText(margin, y, columnWidth, "L", boldStyle, buyer.Name), columnWidth, "L", bodyStyle,
-		joinNonEmpty("\n", buyer.ContactPerson, buyer.Street, buyer.Postcode+" "+buyer.City))
-	for _, detail := range details {
-		r.drawText(rightColumn, y, 30, "L", captionStyle, detail[0])
-		y = r.drawText(rightColumn+30, y, columnWidth-30, "R", bodyStyle, detail[1])
-	}
-	return max(y, buyerBottom) + 12
+func (r *renderer) drawDocument() {
+	r.AddPage()
+	firstPage := r.PageNo()
+	r.footerTop = footerBottom - r.measureParagraphs(footerColumn, r.listFooterParagraphs()...)
+	r.drawHeader()
+	r.drawTable()
+	r.drawTotals()
+	r.drawPayment()
+	r.drawPageOverlays(firstPage)
 }
 
-func (r renderer) drawFooter(pageNumber, pageCount int) {
-	seller := r.Parties.Seller
-	r.drawRule(margin, footerTop, contentWidth)
-	r.drawText(margin, footerTop+2, contentWidth-28, "L", captionStyle, joinNonEmpty("\n",
-		fmt.Sprintf("%s %s · %s %s · IBAN %s", r.labels.chamberNumber, seller.CocNumber, r.labels.vat, seller.VATNumber,
-			businessid.FormatIBAN(r.Parties.IBAN)),
-		r.Parties.LegalFooter))
-	r.drawText(margin+contentWidth-26, footerTop+2, 26, "R", captionStyle, fmt.Sprintf(r.labels.page, pageNumber, pageCount))
+func (r *renderer) getTitle() string {
+	if r.CreditedInvoice != nil {
+		return r.labels.creditInvoice
+	}
+	return r.labels.invoice
 }
 
-func (r renderer) formatCents(cents int64) string {
+func (r *renderer) getNumber() string {
+	if r.Invoice.Number == nil {
+		return r.labels.draft
+	}
+	return *r.Invoice.Number
+}
+
+func (r *renderer) getDocumentName() string { return r.getTitle() + " " + r.getNumber() }
+
+func (r *renderer) formatCents(cents int64) string {
 	return money.FormatCents(cents, string(r.Parties.Language))
 }
 
-func joinNonEmpty(separator string, parts ...string) string {
-	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return strings.TrimSpace(part) == "" }), separator)
+func (r *renderer) formatDate(date calendar.Date) string {
+	return date.FormatLong(string(r.Parties.Language))
+}
+
+func formatPeriod(period invoiceterms.Period) string {
+	switch {
+	case period.IsZero():
+		return ""
+	case period.Start == period.End:
+		return period.Start.FormatNumeric()
+	default:
+		return period.Start.FormatNumeric() + " – " + period.End.FormatNumeric()
+	}
+}
+
+// formatLabelled returns "label value", or "" for an empty value.
+func formatLabelled(label, value string) string {
+	if value == "" {
+		return ""
+	}
+	return label + " " + value
 }
