@@ -977,6 +977,70 @@ paths:
         default: {$ref: '#/components/responses/Error'}
 
   # Accounting and e-invoices
+  /invoices/{invoiceId}/ubl:
+    parameters: [{name: invoiceId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: downloadInvoiceUbl
+      summary: An issued invoice as Peppol BIS Billing 3, or as SI-UBL with a G-account
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/xml: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /accounting/summary:
+    get:
+      operationId: getAccountingSummary
+      summary: What the exports of a period hold
+      tags: [invoices]
+      x-access: admin
+      parameters:
+        - {name: from, in: query, required: true, schema: {type: string, format: date}}
+        - {name: to, in: query, required: true, schema: {type: string, format: date}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/AccountingSummary'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /accounting/journal:
+    get:
+      operationId: downloadJournal
+      summary: Invoices, credits and payments as balanced entries; refused while accountingLink is off
+      tags: [invoices]
+      x-access: admin
+      parameters:
+        - {name: from, in: query, required: true, schema: {type: string, format: date}}
+        - {name: to, in: query, required: true, schema: {type: string, format: date}}
+      responses:
+        '200': {description: OK, content: {text/csv: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /accounting/archive:
+    get:
+      operationId: downloadInvoiceArchive
+      summary: The PDF and UBL files of the invoices dated in a period
+      tags: [invoices]
+      x-access: admin
+      parameters:
+        - {name: from, in: query, required: true, schema: {type: string, format: date}}
+        - {name: to, in: query, required: true, schema: {type: string, format: date}}
+      responses:
+        '200': {description: OK, content: {application/zip: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /accounting/ledger-codes:
+    get:
+      operationId: getLedgerCodes
+      summary: The journal's code for each account
+      tags: [ledgerCodes, company]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/LedgerCodes'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: saveLedgerCodes
+      summary: Stores the ledger codes
+      tags: [ledgerCodes]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/LedgerCodes'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/LedgerCodes'}}}}
+        default: {$ref: '#/components/responses/Error'}
   /company/sample-invoice:
     get:
       operationId: downloadSampleInvoice
@@ -1996,10 +2060,11 @@ components:
         categoryId: {type: string, format: uuid, nullable: true}
     InvoiceEmail:
       type: object
-      required: [subject, message]
+      required: [subject, message, requiresEInvoice]
       properties:
         subject: {type: string}
         message: {type: string}
+        requiresEInvoice: {type: boolean, description: Belgian law requires delivery of the UBL file over Peppol.}
     InvoiceSummary:
       type: object
       description: outstandingCents is signed. uninvoicedMonths starts with the oldest.
@@ -2103,6 +2168,30 @@ components:
         expectedCents: {type: integer, format: int64}
 
     # Accounting and e-invoices
+    AccountingSummary:
+      type: object
+      description: Credit invoices and refunds count as negative amounts.
+      required: [invoiceCount, paymentCount, netCents, vatCents, paidCents]
+      properties:
+        invoiceCount: {type: integer}
+        paymentCount: {type: integer}
+        netCents: {type: integer, format: int64}
+        vatCents: {type: integer, format: int64}
+        paidCents: {type: integer, format: int64}
+    LedgerCodes:
+      type: object
+      required: [receivables, revenue, revenueReverseCharge, vatPayable, bank, cash, card, gAccount, withholding, creditBalance]
+      properties:
+        receivables: {type: string, minLength: 1, maxLength: 20}
+        revenue: {type: string, minLength: 1, maxLength: 20}
+        revenueReverseCharge: {type: string, minLength: 1, maxLength: 20}
+        vatPayable: {type: string, minLength: 1, maxLength: 20}
+        bank: {type: string, minLength: 1, maxLength: 20}
+        cash: {type: string, minLength: 1, maxLength: 20}
+        card: {type: string, minLength: 1, maxLength: 20}
+        gAccount: {type: string, minLength: 1, maxLength: 20}
+        withholding: {type: string, minLength: 1, maxLength: 20}
+        creditBalance: {type: string, minLength: 1, maxLength: 20}
 
     # Payments
     Payment:

@@ -14,6 +14,7 @@ import (
 	"zeemplan/server/internal/billing"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/journal"
 	"zeemplan/server/internal/planning"
 	"zeemplan/server/internal/ratelimit"
 	"zeemplan/server/internal/relation"
@@ -33,6 +34,7 @@ type Services struct {
 	Relations *relation.Service
 	Planning  *planning.Service
 	Billing   *billing.Service
+	Journal   *journal.Service
 }
 
 type handlers struct{ Services }

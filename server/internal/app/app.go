@@ -21,6 +21,7 @@ import (
 	"zeemplan/server/internal/config"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/desktop"
+	"zeemplan/server/internal/journal"
 	"zeemplan/server/internal/mail"
 	"zeemplan/server/internal/outbox"
 	"zeemplan/server/internal/planning"
@@ -79,6 +80,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		Relations: relation.NewService(db, clock),
 		Planning:  planning.NewService(db, clock),
 		Billing:   billing.NewService(db, clock),
+		Journal:   journal.NewService(db),
 	}
 	router := api.NewRouter(services, dependencies.Logger)
 	if err := desktop.RegisterRoutes(router, settings.WebDirectory); err != nil {

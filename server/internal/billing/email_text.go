@@ -57,5 +57,7 @@ func composeDefaultEmail(invoice model.Invoice, parties model.InvoiceParties) co
 	return contract.InvoiceEmail{
 		Subject: fmt.Sprintf(subjectFormat, optional.GetOr(invoice.Number, numberPlaceholder), parties.Seller.Name),
 		Message: fmt.Sprintf(formats.letter, cmp.Or(parties.Buyer.ContactPerson, parties.Buyer.Name), paragraph, parties.Seller.Name),
+
+		RequiresEInvoice: parties.RequiresEInvoice(),
 	}
 }

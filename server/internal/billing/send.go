@@ -85,6 +85,9 @@ func queueInvoiceEmail(tx *gorm.DB, invoice model.Invoice, address string, input
 	if err != nil {
 		return err
 	}
+	if err := attachUBL(tx, &message, invoice); err != nil {
+		return err
+	}
 	defaultEmail := composeDefaultEmail(invoice, *invoice.Parties)
 	// Each request is a deliberate send; the Idempotency-Key header deduplicates retries.
 	message.DeduplicationKey = "invoice:" + database.NewID().String()

@@ -89,7 +89,7 @@ func applyAbsenceFields(tx *gorm.DB, actor model.Actor, row *absence, body any) 
 			return err
 		}
 	}
-	return checkDateRange("endDate", row.StartDate, row.EndDate)
+	return CheckDateRange("endDate", row.StartDate, row.EndDate)
 }
 
 func (s *Service) selectAbsences(ctx context.Context) *gorm.DB {

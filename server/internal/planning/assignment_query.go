@@ -42,7 +42,7 @@ func (s *Service) GetAssignment(ctx context.Context, actor model.Actor, id uuid.
 
 // ListAssignments returns one page of the assignments that the actor may see, in route order.
 func (s *Service) ListAssignments(ctx context.Context, actor model.Actor, params contract.ListAssignmentsParams) (contract.AssignmentList, error) {
-	if err := checkDateRange("to", params.From, params.To); err != nil {
+	if err := CheckDateRange("to", params.From, params.To); err != nil {
 		return contract.AssignmentList{}, err
 	}
 	query := s.selectAssignments(ctx, actor).Where("assignments.date BETWEEN ? AND ?", params.From, params.To)
@@ -52,8 +52,8 @@ func (s *Service) ListAssignments(ctx context.Context, actor model.Actor, params
 	return findAssignmentPage(query, params.Cursor, params.Limit)
 }
 
-// checkDateRange reports an invalid inclusive range as an error of endField.
-func checkDateRange(endField string, from, to calendar.Date) error {
+// CheckDateRange reports an invalid inclusive range as an error of endField.
+func CheckDateRange(endField string, from, to calendar.Date) error {
 	dayCount := to.DaysSince(from) + 1
 	if dayCount < 1 {
 		return apperror.Invalid(endField, "before_start", "must not precede the start date %s, got %s", from, to)

@@ -51,7 +51,7 @@ const employeesColumn = `coalesce(json_agg(json_build_object(
 
 // GetOccupancy returns the planned work and the capacity of each day in a range, in one statement.
 func (s *Service) GetOccupancy(ctx context.Context, actor model.Actor, params contract.GetOccupancyParams) (contract.Occupancy, error) {
-	if err := checkDateRange("to", params.From, params.To); err != nil {
+	if err := CheckDateRange("to", params.From, params.To); err != nil {
 		return contract.Occupancy{}, err
 	}
 	employees := "'[]'"

@@ -28,6 +28,9 @@ export const errors: typeof english = {
     no_credit_balance: 'Deze factuur heeft geen tegoed.',
     payment_refunded: 'Deze betaling is terugbetaald of verrekend. Verwijder eerst die boeking.',
     invoice_issued: 'Deze factuur is al definitief. Crediteer hem.',
+    accounting_link_off: 'Zet de boekhoudkoppeling aan om het journaal te exporteren.',
+    vat_tolerance_exceeded:
+      'De btw-afronding op deze factuur loopt op tot € 1 of meer, en dat staat UBL niet toe. Crediteer de factuur en factureer het werk in kleinere delen.',
     invoice_not_issued: 'Deze factuur is nog een concept.',
     not_creditable: 'Deze factuur kan niet worden gecrediteerd.',
   },
@@ -81,6 +84,10 @@ export const errors: typeof english = {
     mixed_vat_modes:
       'Deze orders hebben verschillende btw-regelingen. Kies er één of splits de factuur.',
     recipient_vat_number_required: 'Voor btw verlegd is het btw-nummer van de ontvanger nodig.',
+    invalid_ledger_code: 'Gebruik alleen letters, cijfers, punten en streepjes.',
+    recipient_coc_number_required: 'Vul voor UBL het KvK-nummer van deze relatie in.',
+    recipient_identifier_required:
+      'Vul voor UBL een btw-nummer uit de Benelux, Duitsland of Frankrijk in.',
     recipient_email_required: 'De ontvanger heeft geen e-mailadres.',
     company_detail_required: 'Vul eerst je bedrijfsgegevens aan.',
   },
