@@ -1,4 +1,4 @@
-import type { Assignment } from '../../services/api';
+import type { Assignment, AssignmentLine } from '../../services/api';
 
 export function isUnfinished({ status }: Pick<Assignment, 'status'>): boolean {
   return status === 'planned' || status === 'announced';
@@ -7,4 +7,12 @@ export function isUnfinished({ status }: Pick<Assignment, 'status'>): boolean {
 /** A skipped assignment is neither finished nor unfinished. */
 export function isFinished({ status }: Pick<Assignment, 'status'>): boolean {
   return status === 'done' || status === 'invoiced';
+}
+
+export function isBillable({ performed, waived }: AssignmentLine): boolean {
+  return performed && !waived;
+}
+
+export function isPriceIncludingVat({ amountCents, netCents }: AssignmentLine): boolean {
+  return amountCents !== netCents;
 }
