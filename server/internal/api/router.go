@@ -10,19 +10,26 @@ import (
 	"github.com/labstack/echo/v5/middleware"
 
 	"zeemplan/server/internal/account"
+	"zeemplan/server/internal/announcement"
 	"zeemplan/server/internal/billing"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/planning"
+	"zeemplan/server/internal/ratelimit"
 	"zeemplan/server/internal/relation"
+	"zeemplan/server/internal/statistics"
 )
 
 const minGzipByteCount = 1024
 
 // Services are the services behind the handlers.
 type Services struct {
+	Announcements *announcement.Service
+	Statistics    *statistics.Service
+
 	Database  *database.Database
 	Accounts  *account.Service
+	Limiter   *ratelimit.Limiter
 	Relations *relation.Service
 	Planning  *planning.Service
 	Billing   *billing.Service
@@ -40,6 +47,7 @@ func NewRouter(services Services, logger *slog.Logger) *echo.Echo {
 		logRequest,
 		middleware.Recover(),
 		middleware.GzipWithConfig(middleware.GzipConfig{Level: 1, MinLength: minGzipByteCount}),
+		newLoginLimitMiddleware(services.Limiter),
 		newAuthenticationMiddleware(services.Accounts),
 		authorizeRole,
 		newIdempotencyMiddleware(services.Database),

@@ -4,12 +4,17 @@ export const addTagTypes = [
   "sessions",
   "users",
   "company",
+  "logo",
+  "assignments",
+  "series",
   "categories",
   "relations",
-  "assignments",
   "invoices",
   "absences",
+  "messagePreview",
+  "announcements",
   "invoiceTotals",
+  "paymentReminderTemplate",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -48,6 +53,28 @@ const injectedRtkApi = api
         query: () => ({ url: `/me` }),
         providesTags: ["users", "company"],
       }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.profilePatch,
+        }),
+        invalidatesTags: ["users"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "POST",
+          body: queryArg.passwordChangeInput,
+        }),
+        invalidatesTags: ["sessions"],
+      }),
       getCompany: build.query<GetCompanyApiResponse, GetCompanyApiArg>({
         query: () => ({ url: `/company` }),
         providesTags: ["company"],
@@ -63,9 +90,80 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["company"],
       }),
+      getLogo: build.query<GetLogoApiResponse, GetLogoApiArg>({
+        query: () => ({ url: `/company/logo` }),
+        providesTags: ["logo"],
+      }),
+      uploadLogo: build.mutation<UploadLogoApiResponse, UploadLogoApiArg>({
+        query: (queryArg) => ({
+          url: `/company/logo`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["logo"],
+      }),
+      deleteLogo: build.mutation<DeleteLogoApiResponse, DeleteLogoApiArg>({
+        query: () => ({ url: `/company/logo`, method: "DELETE" }),
+        invalidatesTags: ["logo"],
+      }),
       listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
         query: () => ({ url: `/users` }),
         providesTags: ["users"],
+      }),
+      inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users`,
+          method: "POST",
+          body: queryArg.userInput,
+        }),
+        invalidatesTags: ["users", "assignments"],
+      }),
+      getUser: build.query<GetUserApiResponse, GetUserApiArg>({
+        query: (queryArg) => ({ url: `/users/${queryArg.userId}` }),
+        providesTags: ["users"],
+      }),
+      updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}`,
+          method: "PATCH",
+          body: queryArg.userPatch,
+        }),
+        invalidatesTags: ["users", "assignments"],
+      }),
+      getOpenWork: build.query<GetOpenWorkApiResponse, GetOpenWorkApiArg>({
+        query: (queryArg) => ({ url: `/users/${queryArg.userId}/open-work` }),
+        providesTags: ["users", "assignments", "series"],
+      }),
+      resendInvitation: build.mutation<
+        ResendInvitationApiResponse,
+        ResendInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/invitation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["users"],
+      }),
+      deactivateUser: build.mutation<
+        DeactivateUserApiResponse,
+        DeactivateUserApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/deactivate`,
+          method: "POST",
+          body: queryArg.deactivationInput,
+        }),
+        invalidatesTags: ["users", "assignments", "series"],
+      }),
+      reactivateUser: build.mutation<
+        ReactivateUserApiResponse,
+        ReactivateUserApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/reactivate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["users", "assignments"],
       }),
       listCategories: build.query<
         ListCategoriesApiResponse,
@@ -74,6 +172,38 @@ const injectedRtkApi = api
         query: () => ({ url: `/categories` }),
         providesTags: ["categories"],
       }),
+      createCategory: build.mutation<
+        CreateCategoryApiResponse,
+        CreateCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories`,
+          method: "POST",
+          body: queryArg.categoryInput,
+        }),
+        invalidatesTags: ["categories"],
+      }),
+      renameCategory: build.mutation<
+        RenameCategoryApiResponse,
+        RenameCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories/${queryArg.categoryId}`,
+          method: "PATCH",
+          body: queryArg.categoryInput,
+        }),
+        invalidatesTags: ["categories", "relations", "invoices"],
+      }),
+      deleteCategory: build.mutation<
+        DeleteCategoryApiResponse,
+        DeleteCategoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories/${queryArg.categoryId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["categories", "relations", "assignments"],
+      }),
       listRelations: build.query<ListRelationsApiResponse, ListRelationsApiArg>(
         {
           query: (queryArg) => ({
@@ -81,6 +211,8 @@ const injectedRtkApi = api
             params: {
               search: queryArg.search,
               kind: queryArg.kind,
+              status: queryArg.status,
+              parentClientId: queryArg.parentClientId,
               cursor: queryArg.cursor,
               limit: queryArg.limit,
             },
@@ -99,6 +231,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["relations"],
       }),
+      countRelations: build.query<
+        CountRelationsApiResponse,
+        CountRelationsApiArg
+      >({
+        query: () => ({ url: `/relations/counts` }),
+        providesTags: ["relations"],
+      }),
       getRelation: build.query<GetRelationApiResponse, GetRelationApiArg>({
         query: (queryArg) => ({ url: `/relations/${queryArg.relationId}` }),
         providesTags: ["relations"],
@@ -113,6 +252,25 @@ const injectedRtkApi = api
           body: queryArg.relationPatch,
         }),
         invalidatesTags: ["relations", "assignments", "invoices"],
+      }),
+      deleteRelation: build.mutation<
+        DeleteRelationApiResponse,
+        DeleteRelationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/relations/${queryArg.relationId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["relations", "assignments", "invoices"],
+      }),
+      getRelationSummary: build.query<
+        GetRelationSummaryApiResponse,
+        GetRelationSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/relations/${queryArg.relationId}/summary`,
+        }),
+        providesTags: ["relations"],
       }),
       listObjects: build.query<ListObjectsApiResponse, ListObjectsApiArg>({
         query: (queryArg) => ({
@@ -147,6 +305,28 @@ const injectedRtkApi = api
           invalidatesTags: ["relations", "assignments"],
         },
       ),
+      deleteObject: build.mutation<DeleteObjectApiResponse, DeleteObjectApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/objects/${queryArg.objectId}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["relations", "assignments"],
+        },
+      ),
+      listObjectVisits: build.query<
+        ListObjectVisitsApiResponse,
+        ListObjectVisitsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objects/${queryArg.objectId}/visits`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["assignments"],
+      }),
       createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
         query: (queryArg) => ({
           url: `/orders`,
@@ -164,6 +344,13 @@ const injectedRtkApi = api
           url: `/orders/${queryArg.orderId}`,
           method: "PATCH",
           body: queryArg.orderPatch,
+        }),
+        invalidatesTags: ["relations", "assignments"],
+      }),
+      deleteOrder: build.mutation<DeleteOrderApiResponse, DeleteOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${queryArg.orderId}`,
+          method: "DELETE",
         }),
         invalidatesTags: ["relations", "assignments"],
       }),
@@ -437,12 +624,78 @@ const injectedRtkApi = api
         query: () => ({ url: `/setup-progress` }),
         providesTags: ["company", "relations", "assignments"],
       }),
+      getMessageSettings: build.query<
+        GetMessageSettingsApiResponse,
+        GetMessageSettingsApiArg
+      >({
+        query: () => ({ url: `/message-settings` }),
+        providesTags: ["company"],
+      }),
+      updateMessageSettings: build.mutation<
+        UpdateMessageSettingsApiResponse,
+        UpdateMessageSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/message-settings`,
+          method: "PUT",
+          body: queryArg.messageSettingsInput,
+        }),
+        invalidatesTags: ["company"],
+      }),
+      previewMessage: build.query<
+        PreviewMessageApiResponse,
+        PreviewMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/message-settings/preview`,
+          method: "POST",
+          body: queryArg.messageTexts,
+        }),
+        providesTags: ["messagePreview"],
+      }),
+      sendTestMessage: build.mutation<
+        SendTestMessageApiResponse,
+        SendTestMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/message-settings/test`,
+          method: "POST",
+          body: queryArg.testMessageInput,
+        }),
+        invalidatesTags: ["announcements"],
+      }),
+      listAnnouncements: build.query<
+        ListAnnouncementsApiResponse,
+        ListAnnouncementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements`,
+          params: {
+            assignmentId: queryArg.assignmentId,
+            relationId: queryArg.relationId,
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["announcements", "assignments"],
+      }),
+      retryAnnouncement: build.mutation<
+        RetryAnnouncementApiResponse,
+        RetryAnnouncementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/announcements/${queryArg.announcementId}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["announcements", "assignments"],
+      }),
       listUninvoicedRelations: build.query<
         ListUninvoicedRelationsApiResponse,
         ListUninvoicedRelationsApiArg
       >({
         query: () => ({ url: `/uninvoiced-relations` }),
-        providesTags: ["invoices"],
+        providesTags: ["invoices", "assignments"],
       }),
       listUninvoicedWork: build.query<
         ListUninvoicedWorkApiResponse,
@@ -454,13 +707,15 @@ const injectedRtkApi = api
             relationId: queryArg.relationId,
           },
         }),
-        providesTags: ["invoices"],
+        providesTags: ["invoices", "assignments"],
       }),
       listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
         query: (queryArg) => ({
           url: `/invoices`,
           params: {
             status: queryArg.status,
+            search: queryArg.search,
+            unpaid: queryArg.unpaid,
             relationId: queryArg.relationId,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
@@ -488,7 +743,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.invoiceInput,
         }),
-        providesTags: ["invoiceTotals"],
+        providesTags: ["invoiceTotals", "assignments", "relations", "company"],
       }),
       getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
         query: (queryArg) => ({ url: `/invoices/${queryArg.invoiceId}` }),
@@ -532,6 +787,93 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["invoices", "assignments", "relations", "company"],
       }),
+      getInvoiceEmail: build.query<
+        GetInvoiceEmailApiResponse,
+        GetInvoiceEmailApiArg
+      >({
+        query: (queryArg) => ({ url: `/invoices/${queryArg.invoiceId}/email` }),
+        providesTags: ["invoices"],
+      }),
+      retryInvoiceDelivery: build.mutation<
+        RetryInvoiceDeliveryApiResponse,
+        RetryInvoiceDeliveryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.invoiceId}/retry-delivery`,
+          method: "POST",
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      getInvoiceSummary: build.query<
+        GetInvoiceSummaryApiResponse,
+        GetInvoiceSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoice-summary`,
+          params: {
+            relationId: queryArg.relationId,
+          },
+        }),
+        providesTags: ["invoices", "assignments"],
+      }),
+      listInvoiceProposals: build.query<
+        ListInvoiceProposalsApiResponse,
+        ListInvoiceProposalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoice-proposals`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["invoices", "assignments", "relations", "company"],
+      }),
+      createInvoiceBatch: build.mutation<
+        CreateInvoiceBatchApiResponse,
+        CreateInvoiceBatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoice-batches`,
+          method: "POST",
+          body: queryArg.invoiceBatchInput,
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      getInvoiceBatch: build.query<
+        GetInvoiceBatchApiResponse,
+        GetInvoiceBatchApiArg
+      >({
+        query: (queryArg) => ({ url: `/invoice-batches/${queryArg.batchId}` }),
+        providesTags: ["invoices"],
+      }),
+      getStatistics: build.query<GetStatisticsApiResponse, GetStatisticsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/stats`,
+            params: {
+              period: queryArg.period,
+              date: queryArg.date,
+              basis: queryArg.basis,
+              relationId: queryArg.relationId,
+              relationLimit: queryArg.relationLimit,
+            },
+          }),
+          providesTags: ["assignments", "invoices", "categories"],
+        },
+      ),
+      listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
+        query: (queryArg) => ({
+          url: `/payments`,
+          params: {
+            relationId: queryArg.relationId,
+            invoiceId: queryArg.invoiceId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["invoices"],
+      }),
       createPayment: build.mutation<
         CreatePaymentApiResponse,
         CreatePaymentApiArg
@@ -542,6 +884,82 @@ const injectedRtkApi = api
           body: queryArg.paymentInput,
         }),
         invalidatesTags: ["invoices", "relations"],
+      }),
+      getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+        query: (queryArg) => ({ url: `/payments/${queryArg.paymentId}` }),
+        providesTags: ["invoices"],
+      }),
+      deletePayment: build.mutation<
+        DeletePaymentApiResponse,
+        DeletePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg.paymentId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["invoices", "relations"],
+      }),
+      markInvoicesPaid: build.mutation<
+        MarkInvoicesPaidApiResponse,
+        MarkInvoicesPaidApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/mark-paid`,
+          method: "POST",
+          body: queryArg.markPaidInput,
+        }),
+        invalidatesTags: ["invoices", "relations"],
+      }),
+      refundInvoice: build.mutation<
+        RefundInvoiceApiResponse,
+        RefundInvoiceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.invoiceId}/refund`,
+          method: "POST",
+          body: queryArg.refundInput,
+        }),
+        invalidatesTags: ["invoices", "relations"],
+      }),
+      transferInvoiceBalance: build.mutation<
+        TransferInvoiceBalanceApiResponse,
+        TransferInvoiceBalanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.invoiceId}/transfer-balance`,
+          method: "POST",
+          body: queryArg.balanceTransferInput,
+        }),
+        invalidatesTags: ["invoices", "relations"],
+      }),
+      sendPaymentReminders: build.mutation<
+        SendPaymentRemindersApiResponse,
+        SendPaymentRemindersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-reminders`,
+          method: "POST",
+          body: queryArg.paymentReminderInput,
+        }),
+        invalidatesTags: ["invoices"],
+      }),
+      getPaymentReminderTemplate: build.query<
+        GetPaymentReminderTemplateApiResponse,
+        GetPaymentReminderTemplateApiArg
+      >({
+        query: () => ({ url: `/payment-reminder-template` }),
+        providesTags: ["paymentReminderTemplate", "company"],
+      }),
+      savePaymentReminderTemplate: build.mutation<
+        SavePaymentReminderTemplateApiResponse,
+        SavePaymentReminderTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-reminder-template`,
+          method: "PUT",
+          body: queryArg.paymentReminderTemplateInput,
+        }),
+        invalidatesTags: ["paymentReminderTemplate"],
       }),
     }),
     overrideExisting: false,
@@ -561,20 +979,83 @@ export type LogoutApiResponse = unknown;
 export type LogoutApiArg = void;
 export type GetProfileApiResponse = /** status 200 OK */ Profile;
 export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 OK */ Profile;
+export type UpdateProfileApiArg = {
+  profilePatch: ProfilePatch;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChangeInput: PasswordChangeInput;
+};
 export type GetCompanyApiResponse = /** status 200 OK */ Company;
 export type GetCompanyApiArg = void;
 export type UpdateCompanyApiResponse = /** status 200 OK */ Company;
 export type UpdateCompanyApiArg = {
   companyPatch: CompanyPatch;
 };
+export type GetLogoApiResponse = /** status 200 OK */ Logo;
+export type GetLogoApiArg = void;
+export type UploadLogoApiResponse = /** status 200 OK */ Logo;
+export type UploadLogoApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type DeleteLogoApiResponse = unknown;
+export type DeleteLogoApiArg = void;
 export type ListUsersApiResponse = /** status 200 OK */ UserList;
 export type ListUsersApiArg = void;
+export type InviteUserApiResponse = /** status 201 Created */ User;
+export type InviteUserApiArg = {
+  userInput: UserInput;
+};
+export type GetUserApiResponse = /** status 200 OK */ User;
+export type GetUserApiArg = {
+  userId: string;
+};
+export type UpdateUserApiResponse = /** status 200 OK */ User;
+export type UpdateUserApiArg = {
+  userId: string;
+  userPatch: UserPatch;
+};
+export type GetOpenWorkApiResponse = /** status 200 OK */ OpenWork;
+export type GetOpenWorkApiArg = {
+  userId: string;
+};
+export type ResendInvitationApiResponse = unknown;
+export type ResendInvitationApiArg = {
+  userId: string;
+};
+export type DeactivateUserApiResponse = /** status 200 OK */ User;
+export type DeactivateUserApiArg = {
+  userId: string;
+  deactivationInput: DeactivationInput;
+};
+export type ReactivateUserApiResponse = /** status 200 OK */ User;
+export type ReactivateUserApiArg = {
+  userId: string;
+};
 export type ListCategoriesApiResponse = /** status 200 OK */ CategoryList;
 export type ListCategoriesApiArg = void;
+export type CreateCategoryApiResponse = /** status 201 Created */ Category;
+export type CreateCategoryApiArg = {
+  categoryInput: CategoryInput;
+};
+export type RenameCategoryApiResponse = /** status 200 OK */ Category;
+export type RenameCategoryApiArg = {
+  categoryId: string;
+  categoryInput: CategoryInput;
+};
+export type DeleteCategoryApiResponse = unknown;
+export type DeleteCategoryApiArg = {
+  categoryId: string;
+};
 export type ListRelationsApiResponse = /** status 200 OK */ RelationList;
 export type ListRelationsApiArg = {
   search?: string;
   kind?: RelationKind;
+  status?: RelationStatus;
+  parentClientId?: string;
   /** The nextCursor of the previous page. */
   cursor?: string;
   /** The maximum item count of a page. */
@@ -584,6 +1065,8 @@ export type CreateRelationApiResponse = /** status 201 Created */ Relation;
 export type CreateRelationApiArg = {
   relationInput: RelationInput;
 };
+export type CountRelationsApiResponse = /** status 200 OK */ RelationCounts;
+export type CountRelationsApiArg = void;
 export type GetRelationApiResponse = /** status 200 OK */ Relation;
 export type GetRelationApiArg = {
   relationId: string;
@@ -592,6 +1075,15 @@ export type UpdateRelationApiResponse = /** status 200 OK */ Relation;
 export type UpdateRelationApiArg = {
   relationId: string;
   relationPatch: RelationPatch;
+};
+export type DeleteRelationApiResponse = /** status 200 OK */ Relation;
+export type DeleteRelationApiArg = {
+  relationId: string;
+};
+export type GetRelationSummaryApiResponse =
+  /** status 200 OK */ RelationSummary;
+export type GetRelationSummaryApiArg = {
+  relationId: string;
 };
 export type ListObjectsApiResponse = /** status 200 OK */ ObjectList;
 export type ListObjectsApiArg = {
@@ -610,6 +1102,18 @@ export type UpdateObjectApiArg = {
   objectId: string;
   objectPatch: ObjectPatch;
 };
+export type DeleteObjectApiResponse = /** status 200 OK */ WorkObject;
+export type DeleteObjectApiArg = {
+  objectId: string;
+};
+export type ListObjectVisitsApiResponse = /** status 200 OK */ ObjectVisitList;
+export type ListObjectVisitsApiArg = {
+  objectId: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
 export type CreateOrderApiResponse = /** status 201 Created */ Order;
 export type CreateOrderApiArg = {
   orderInput: OrderInput;
@@ -622,6 +1126,10 @@ export type UpdateOrderApiResponse = /** status 200 OK */ Order;
 export type UpdateOrderApiArg = {
   orderId: string;
   orderPatch: OrderPatch;
+};
+export type DeleteOrderApiResponse = /** status 200 OK */ Order;
+export type DeleteOrderApiArg = {
+  orderId: string;
 };
 export type ListSeriesApiResponse = /** status 200 OK */ SeriesList;
 export type ListSeriesApiArg = {
@@ -756,6 +1264,37 @@ export type DeleteAbsenceApiArg = {
 };
 export type GetSetupProgressApiResponse = /** status 200 OK */ SetupProgress;
 export type GetSetupProgressApiArg = void;
+export type GetMessageSettingsApiResponse =
+  /** status 200 OK */ MessageSettings;
+export type GetMessageSettingsApiArg = void;
+export type UpdateMessageSettingsApiResponse =
+  /** status 200 OK */ MessageSettings;
+export type UpdateMessageSettingsApiArg = {
+  messageSettingsInput: MessageSettingsInput;
+};
+export type PreviewMessageApiResponse = /** status 200 OK */ MessagePreview;
+export type PreviewMessageApiArg = {
+  messageTexts: MessageTexts;
+};
+export type SendTestMessageApiResponse = unknown;
+export type SendTestMessageApiArg = {
+  testMessageInput: TestMessageInput;
+};
+export type ListAnnouncementsApiResponse =
+  /** status 200 OK */ AnnouncementList;
+export type ListAnnouncementsApiArg = {
+  assignmentId?: string;
+  relationId?: string;
+  status?: AnnouncementStatus;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
+export type RetryAnnouncementApiResponse = unknown;
+export type RetryAnnouncementApiArg = {
+  announcementId: string;
+};
 export type ListUninvoicedRelationsApiResponse =
   /** status 200 OK */ UninvoicedRelationList;
 export type ListUninvoicedRelationsApiArg = void;
@@ -767,6 +1306,10 @@ export type ListUninvoicedWorkApiArg = {
 export type ListInvoicesApiResponse = /** status 200 OK */ InvoiceList;
 export type ListInvoicesApiArg = {
   status?: InvoiceStatus;
+  /** Matches the number and reference and both relations. */
+  search?: string;
+  /** Only invoices with an amount left to pay. */
+  unpaid?: boolean;
   relationId?: string;
   /** The nextCursor of the previous page. */
   cursor?: string;
@@ -803,9 +1346,91 @@ export type CreditInvoiceApiArg = {
   invoiceId: string;
   creditInvoiceInput: CreditInvoiceInput;
 };
+export type GetInvoiceEmailApiResponse = /** status 200 OK */ InvoiceEmail;
+export type GetInvoiceEmailApiArg = {
+  invoiceId: string;
+};
+export type RetryInvoiceDeliveryApiResponse = /** status 200 OK */ Invoice;
+export type RetryInvoiceDeliveryApiArg = {
+  invoiceId: string;
+};
+export type GetInvoiceSummaryApiResponse = /** status 200 OK */ InvoiceSummary;
+export type GetInvoiceSummaryApiArg = {
+  relationId?: string;
+};
+export type ListInvoiceProposalsApiResponse =
+  /** status 200 OK */ InvoiceProposalList;
+export type ListInvoiceProposalsApiArg = {
+  from?: string;
+  to?: string;
+};
+export type CreateInvoiceBatchApiResponse =
+  /** status 202 Accepted */ InvoiceBatch;
+export type CreateInvoiceBatchApiArg = {
+  invoiceBatchInput: InvoiceBatchInput;
+};
+export type GetInvoiceBatchApiResponse = /** status 200 OK */ InvoiceBatch;
+export type GetInvoiceBatchApiArg = {
+  batchId: string;
+};
+export type GetStatisticsApiResponse = /** status 200 OK */ Statistics;
+export type GetStatisticsApiArg = {
+  period: StatisticsPeriod;
+  date: string;
+  /** Dates realized turnover; defaults to invoiceDate. */
+  basis?: TurnoverBasis;
+  relationId?: string;
+  /** The number of relations to name; defaults to 20. */
+  relationLimit?: number;
+};
+export type ListPaymentsApiResponse = /** status 200 OK */ PaymentList;
+export type ListPaymentsApiArg = {
+  relationId?: string;
+  invoiceId?: string;
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
 export type CreatePaymentApiResponse = /** status 201 Created */ Payment;
 export type CreatePaymentApiArg = {
   paymentInput: PaymentInput;
+};
+export type GetPaymentApiResponse = /** status 200 OK */ Payment;
+export type GetPaymentApiArg = {
+  paymentId: string;
+};
+export type DeletePaymentApiResponse = unknown;
+export type DeletePaymentApiArg = {
+  paymentId: string;
+};
+export type MarkInvoicesPaidApiResponse = /** status 200 OK */ PaymentList;
+export type MarkInvoicesPaidApiArg = {
+  markPaidInput: MarkPaidInput;
+};
+export type RefundInvoiceApiResponse = /** status 201 Created */ Payment;
+export type RefundInvoiceApiArg = {
+  invoiceId: string;
+  refundInput: RefundInput;
+};
+export type TransferInvoiceBalanceApiResponse =
+  /** status 201 Created */ Payment;
+export type TransferInvoiceBalanceApiArg = {
+  invoiceId: string;
+  balanceTransferInput: BalanceTransferInput;
+};
+export type SendPaymentRemindersApiResponse =
+  /** status 200 OK */ PaymentReminderResult;
+export type SendPaymentRemindersApiArg = {
+  paymentReminderInput: PaymentReminderInput;
+};
+export type GetPaymentReminderTemplateApiResponse =
+  /** status 200 OK */ PaymentReminderTemplate;
+export type GetPaymentReminderTemplateApiArg = void;
+export type SavePaymentReminderTemplateApiResponse =
+  /** status 200 OK */ PaymentReminderTemplate;
+export type SavePaymentReminderTemplateApiArg = {
+  paymentReminderTemplateInput: PaymentReminderTemplateInput;
 };
 export type Health = {
   status: string;
@@ -840,8 +1465,17 @@ export type Profile = {
   name: string;
   email: string;
   language: Language;
+  overdueEmail: boolean;
   companyName: string;
   country: Country;
+};
+export type ProfilePatch = {
+  language?: Language;
+  overdueEmail?: boolean;
+};
+export type PasswordChangeInput = {
+  currentPassword: string;
+  password: string;
 };
 export type InvoiceLayout = "windowCleaning" | "cleaningCompany";
 export type Company = {
@@ -860,6 +1494,8 @@ export type Company = {
   iban: string;
   gAccountIban: string | null;
   invoicePrefix: string;
+  /** An issued invoice has this prefix; nextInvoiceNo then changes only with the prefix. */
+  invoicePrefixInUse: boolean;
   nextInvoiceNo: number;
   paymentTermDays: number;
   layout: InvoiceLayout;
@@ -885,6 +1521,11 @@ export type CompanyPatch = {
   announceEmail?: boolean;
   announceSms?: boolean;
   paymentTermDays?: number;
+  invoicePrefix?: string;
+  nextInvoiceNo?: number;
+};
+export type Logo = {
+  jpeg: string | null;
 };
 export type User = {
   id: string;
@@ -892,18 +1533,48 @@ export type User = {
   name: string;
   email: string;
   active: boolean;
+  invitationPending: boolean;
+  /** Monday to Sunday. */
+  capacityMinutes: number[];
 };
 export type UserList = {
   items: User[];
   nextCursor: string | null;
 };
+export type UserInput = {
+  name: string;
+  email: string;
+  role: Role;
+  /** Monday to Sunday. */
+  capacityMinutes?: number[];
+};
+export type UserPatch = {
+  name?: string;
+  /** Changes only while the invitation is pending; the new address is invited. */
+  email?: string;
+  role?: Role;
+  /** Monday to Sunday. */
+  capacityMinutes?: number[];
+};
+export type OpenWork = {
+  assignmentCount: number;
+  seriesCount: number;
+};
+export type DeactivationInput = {
+  /** Required when the user has open work. */
+  successorId?: string;
+};
 export type Category = {
   id: string;
   name: string;
+  orderCount: number;
 };
 export type CategoryList = {
   items: Category[];
   nextCursor: string | null;
+};
+export type CategoryInput = {
+  name: string;
 };
 export type RelationKind = "client" | "customer";
 export type Relation = {
@@ -928,11 +1599,19 @@ export type Relation = {
   invoicePerCustomer: boolean;
   active: boolean;
   createdAt: string;
+  nextVisitDate: string | null;
+  /** The relation is active and has orders but no future work. */
+  nothingPlanned: boolean;
+  overdueCents: number;
+  /** The number of active customers that this client pays for. */
+  customerCount: number;
 };
 export type RelationList = {
   items: Relation[];
   nextCursor: string | null;
 };
+export type RelationStatus =
+  "active" | "inactive" | "nothingPlanned" | "paymentOverdue";
 export type RelationInput = {
   kind?: RelationKind;
   name: string;
@@ -951,8 +1630,21 @@ export type RelationInput = {
   paysOnSite?: boolean;
   invoicePerCustomer?: boolean;
   leadDays?: number | null;
+  /** Also creates an object at the relation's address. */
+  withObject?: boolean;
+  /** Also creates that object with one order at this price. */
+  amountCents?: number | null;
+  priceIncludesVat?: boolean;
+};
+export type RelationCounts = {
+  customerCount: number;
+  clientCount: number;
+  inactiveCount: number;
+  nothingPlannedCount: number;
+  paymentOverdueCount: number;
 };
 export type RelationPatch = {
+  active?: boolean;
   kind?: RelationKind;
   name?: string;
   contactPerson?: string | null;
@@ -970,6 +1662,15 @@ export type RelationPatch = {
   paysOnSite?: boolean;
   invoicePerCustomer?: boolean;
   leadDays?: number | null;
+};
+export type RelationSummary = {
+  /** Net amount of finished work; a client's includes that of its customers. */
+  toInvoiceCents: number;
+  outstandingCents: number;
+  hasInvoices: boolean;
+  objectCount: number;
+  unfinishedCount: number;
+  uninvoicedCount: number;
 };
 export type VatMode = "normal" | "reverseCharge" | "gAccount";
 export type Order = {
@@ -1000,11 +1701,29 @@ export type ObjectInput = {
   label: string;
   address?: string;
   notes?: string | null;
+  /** Also creates one order at this price. */
+  amountCents?: number | null;
+  priceIncludesVat?: boolean;
 };
 export type ObjectPatch = {
   label?: string;
   address?: string;
   notes?: string | null;
+};
+export type AssignmentStatus =
+  "planned" | "announced" | "done" | "skipped" | "invoiced";
+export type ObjectVisit = {
+  assignmentId: string;
+  date: string;
+  status: AssignmentStatus;
+  employeeName: string;
+  netCents: number;
+  /** The skip reason or the completion note. */
+  remark: string | null;
+};
+export type ObjectVisitList = {
+  items: ObjectVisit[];
+  nextCursor: string | null;
 };
 export type OrderInput = {
   objectId: string;
@@ -1097,8 +1816,7 @@ export type SeriesPatch = {
   weekNumbers?: number[] | null;
   excludedWeekdays?: number[] | null;
 };
-export type AssignmentStatus =
-  "planned" | "announced" | "done" | "skipped" | "invoiced";
+export type Channel = "email" | "sms";
 export type AssignmentLine = {
   orderId: string;
   description: string;
@@ -1128,6 +1846,8 @@ export type Assignment = {
   skipReason: string | null;
   doneAt: string | null;
   updatedAt: string;
+  /** Present for admins when a message about the assignment can be retried. */
+  failedChannels?: Channel[];
   lines: AssignmentLine[];
   invoiceId?: string;
 };
@@ -1252,11 +1972,76 @@ export type SetupProgress = {
   hasRelations: boolean;
   hasAssignments: boolean;
 };
+export type MessageTexts = {
+  emailSubject: string;
+  emailBody: string;
+  smsBody: string;
+};
+export type MessageTemplates = {
+  announcement: MessageTexts;
+  moved: MessageTexts;
+  cancelled: MessageTexts;
+};
+export type MessageSettings = {
+  announceEmail: boolean;
+  announceSms: boolean;
+  leadDays: number;
+  templates: MessageTemplates;
+  defaultTemplates: MessageTemplates;
+  smsConfigured: boolean;
+};
+export type MessageSettingsInput = {
+  announceEmail: boolean;
+  announceSms: boolean;
+  leadDays: number;
+  templates: MessageTemplates;
+};
+export type MessagePreview = {
+  texts: MessageTexts;
+  unknownPlaceholders: string[];
+  smsLength: number;
+  smsPartCount: number;
+  smsUnicodeCharacters: string[];
+};
+export type TestMessageInput = {
+  channel: Channel;
+  texts: MessageTexts;
+  phone?: string;
+};
+export type AnnouncementKind = "announcement" | "moved" | "cancelled";
+export type AnnouncementStatus =
+  "queued" | "sent" | "failed" | "skipped" | "cancelled";
+export type Announcement = {
+  id: string;
+  assignmentId: string | null;
+  relationId: string;
+  relationName: string;
+  objectLabel: string;
+  date: string;
+  kind: AnnouncementKind;
+  channel: Channel;
+  to: string | null;
+  subject: string | null;
+  body: string | null;
+  status: AnnouncementStatus;
+  error: string | null;
+  attemptCount: number;
+  retryable: boolean;
+  sentAt: string | null;
+  createdAt: string;
+};
+export type AnnouncementList = {
+  items: Announcement[];
+  nextCursor: string | null;
+};
 export type UninvoicedRelation = {
   relationId: string;
   relationName: string;
   assignmentCount: number;
   netCents: number;
+  kind: RelationKind;
+  parentClientName: string | null;
+  customerCount: number;
 };
 export type UninvoicedRelationList = {
   items: UninvoicedRelation[];
@@ -1271,6 +2056,12 @@ export type UninvoicedWork = {
   employeeName: string;
   description: string;
   netCents: number;
+  relationId: string;
+  completionNote: string | null;
+  /** The lines that were unticked or waived. */
+  omittedDescription: string | null;
+  vatModes: VatMode[];
+  isPaidOnSite: boolean;
 };
 export type UninvoicedWorkList = {
   items: UninvoicedWork[];
@@ -1316,16 +2107,32 @@ export type Invoice = {
   sentAt: string | null;
   deliveryStatus: DeliveryStatus | null;
   lines?: InvoiceLine[];
+  creditedInvoiceNumber: string | null;
+  creditInvoiceId: string | null;
+  creditInvoiceNumber: string | null;
+  lastPaymentDate: string | null;
+  lastReminderDate: string | null;
+  /** Set while the latest e-mail is failing. */
+  deliveryError: string | null;
 };
 export type InvoiceList = {
   items: Invoice[];
   nextCursor: string | null;
 };
+export type ManualLineInput = {
+  description: string;
+  qty: number;
+  unitCents: number;
+  vatRate: number;
+  priceIncludesVat?: boolean;
+  categoryId?: string | null;
+};
 export type InvoiceInput = {
   relationId?: string;
   vatMode?: VatMode;
   reference?: string | null;
-  assignmentIds: string[];
+  assignmentIds?: string[];
+  manualLines?: ManualLineInput[];
   gAccountPercent?: number | null;
 };
 export type VatRateTotal = {
@@ -1340,6 +2147,11 @@ export type InvoiceTotals = {
   gAccountCents: number;
   totalCents: number;
   rates: VatRateTotal[];
+  vatMode: VatMode;
+  gAccountPercent: number | null;
+  spansMultipleMonths: boolean;
+  /** What must be filled in before issuing. */
+  missingFields: FieldError[];
 };
 export type SendInvoiceInput = {
   subject?: string;
@@ -1348,6 +2160,82 @@ export type SendInvoiceInput = {
 export type CreditInvoiceInput = {
   rebill?: boolean;
 };
+export type InvoiceEmail = {
+  subject: string;
+  message: string;
+};
+export type UninvoicedMonth = {
+  firstDate: string;
+  customerCount: number;
+  netCents: number;
+};
+export type InvoiceSummary = {
+  outstandingCents: number;
+  overdueCents: number;
+  overdueCount: number;
+  uninvoicedMonths: UninvoicedMonth[];
+  latestBatchId: string | null;
+};
+export type InvoiceProposal = {
+  relationId: string;
+  relationName: string;
+  customerName: string | null;
+  hasEmail: boolean;
+  firstDate: string;
+  vatMode: VatMode;
+  gAccountPercent: number | null;
+  totalCents: number;
+  assignmentIds: string[];
+  blockingFields: FieldError[];
+};
+export type InvoiceProposalList = {
+  items: InvoiceProposal[];
+  nextCursor: string | null;
+};
+export type BatchItemStatus = "pending" | "emailed" | "printable" | "rejected";
+export type InvoiceBatchItem = {
+  id: string;
+  relationName: string;
+  status: BatchItemStatus;
+  reason: string | null;
+  invoiceId: string | null;
+  number: string | null;
+  totalCents: number | null;
+  deliveryError: string | null;
+};
+export type InvoiceBatch = {
+  id: string;
+  createdAt: string;
+  items: InvoiceBatchItem[];
+};
+export type InvoiceBatchInput = {
+  assignmentIds: string[];
+};
+export type TurnoverInterval = {
+  from: string;
+  realizedCents: number;
+  expectedCents: number;
+  lastYearRealizedCents: number;
+};
+export type TurnoverGroup = {
+  id: string | null;
+  name: string | null;
+  realizedCents: number;
+  expectedCents: number;
+};
+export type Statistics = {
+  from: string;
+  to: string;
+  realizedCents: number;
+  expectedCents: number;
+  lastYearRealizedCents: number;
+  intervals: TurnoverInterval[];
+  relations: TurnoverGroup[];
+  relationCount: number;
+  categories: TurnoverGroup[];
+};
+export type StatisticsPeriod = "year" | "month" | "week" | "day";
+export type TurnoverBasis = "invoiceDate" | "workDate";
 export type Payment = {
   id: string;
   invoiceId: string;
@@ -1355,6 +2243,11 @@ export type Payment = {
   date: string;
   amountCents: number;
   method: string;
+  invoiceNumber: string;
+};
+export type PaymentList = {
+  items: Payment[];
+  nextCursor: string | null;
 };
 export type PaymentInput = {
   invoiceId: string;
@@ -1362,27 +2255,87 @@ export type PaymentInput = {
   method?: string;
   amountCents: number;
 };
+export type MarkPaidInput = {
+  invoiceIds: string[];
+  date?: string;
+  method?: string;
+};
+export type RefundInput = {
+  amountCents?: number;
+  date?: string;
+  method?: string;
+};
+export type BalanceTransferInput = {
+  targetInvoiceId: string;
+};
+export type ReminderSkipReason =
+  "notOverdue" | "noEmailAddress" | "remindedToday";
+export type SkippedReminder = {
+  invoiceId: string;
+  relationName: string;
+  reason: ReminderSkipReason;
+};
+export type PaymentReminderResult = {
+  queuedCount: number;
+  skipped: SkippedReminder[];
+};
+export type PaymentReminderInput = {
+  invoiceIds: string[];
+};
+export type PaymentReminderTemplate = {
+  subject: string;
+  body: string;
+  defaultSubject: string;
+  defaultBody: string;
+  statutoryText: string;
+  placeholders: string[];
+};
+export type PaymentReminderTemplateInput = {
+  subject: string;
+  body: string;
+};
 export const {
   useGetHealthQuery,
   useLoginMutation,
   useRefreshSessionMutation,
   useLogoutMutation,
   useGetProfileQuery,
+  useUpdateProfileMutation,
+  useChangePasswordMutation,
   useGetCompanyQuery,
   useUpdateCompanyMutation,
+  useGetLogoQuery,
+  useUploadLogoMutation,
+  useDeleteLogoMutation,
   useListUsersQuery,
+  useInviteUserMutation,
+  useGetUserQuery,
+  useUpdateUserMutation,
+  useGetOpenWorkQuery,
+  useResendInvitationMutation,
+  useDeactivateUserMutation,
+  useReactivateUserMutation,
   useListCategoriesQuery,
+  useCreateCategoryMutation,
+  useRenameCategoryMutation,
+  useDeleteCategoryMutation,
   useListRelationsQuery,
   useCreateRelationMutation,
+  useCountRelationsQuery,
   useGetRelationQuery,
   useUpdateRelationMutation,
+  useDeleteRelationMutation,
+  useGetRelationSummaryQuery,
   useListObjectsQuery,
   useCreateObjectMutation,
   useGetObjectQuery,
   useUpdateObjectMutation,
+  useDeleteObjectMutation,
+  useListObjectVisitsQuery,
   useCreateOrderMutation,
   useGetOrderQuery,
   useUpdateOrderMutation,
+  useDeleteOrderMutation,
   useListSeriesQuery,
   useCreateSeriesMutation,
   usePreviewSeriesQuery,
@@ -1409,6 +2362,12 @@ export const {
   useUpdateAbsenceMutation,
   useDeleteAbsenceMutation,
   useGetSetupProgressQuery,
+  useGetMessageSettingsQuery,
+  useUpdateMessageSettingsMutation,
+  usePreviewMessageQuery,
+  useSendTestMessageMutation,
+  useListAnnouncementsQuery,
+  useRetryAnnouncementMutation,
   useListUninvoicedRelationsQuery,
   useListUninvoicedWorkQuery,
   useListInvoicesQuery,
@@ -1419,5 +2378,21 @@ export const {
   useIssueInvoiceMutation,
   useSendInvoiceMutation,
   useCreditInvoiceMutation,
+  useGetInvoiceEmailQuery,
+  useRetryInvoiceDeliveryMutation,
+  useGetInvoiceSummaryQuery,
+  useListInvoiceProposalsQuery,
+  useCreateInvoiceBatchMutation,
+  useGetInvoiceBatchQuery,
+  useGetStatisticsQuery,
+  useListPaymentsQuery,
   useCreatePaymentMutation,
+  useGetPaymentQuery,
+  useDeletePaymentMutation,
+  useMarkInvoicesPaidMutation,
+  useRefundInvoiceMutation,
+  useTransferInvoiceBalanceMutation,
+  useSendPaymentRemindersMutation,
+  useGetPaymentReminderTemplateQuery,
+  useSavePaymentReminderTemplateMutation,
 } = injectedRtkApi;
