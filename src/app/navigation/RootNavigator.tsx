@@ -1,7 +1,11 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { AssignmentEditorScreen } from '../../features/assignments';
+import {
+  AssignmentDetailScreen,
+  AssignmentEditorScreen,
+  OccurrenceEditorScreen,
+} from '../../features/assignments';
 import { SignInScreen } from '../../features/auth';
 import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
 import {
@@ -54,6 +58,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AdminHome" component={AdminTabs} />
             {/* Assignments */}
             <Stack.Screen name="AssignmentEditor" component={AssignmentEditorScreen} />
+            <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
+            <Stack.Screen name="OccurrenceEditor" component={OccurrenceEditorScreen} />
             {/* Planning */}
 
             {/* Work list */}

@@ -28,6 +28,7 @@ export type RootStackParamList = {
   // Assignments
   AssignmentEditor: { relationId?: string; objectId?: string; date?: string; seriesId?: string };
   AssignmentDetail: { assignmentId: string };
+  OccurrenceEditor: { assignmentId: string };
 
   // Planning
   OverdueList: undefined;
