@@ -14,6 +14,7 @@ export const addTagTypes = [
   "messagePreview",
   "announcements",
   "invoiceTotals",
+  "ledgerCodes",
   "paymentReminderTemplate",
 ] as const;
 const injectedRtkApi = api
@@ -862,6 +863,37 @@ const injectedRtkApi = api
           providesTags: ["assignments", "invoices", "categories"],
         },
       ),
+      getAccountingSummary: build.query<
+        GetAccountingSummaryApiResponse,
+        GetAccountingSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounting/summary`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["invoices"],
+      }),
+      getLedgerCodes: build.query<
+        GetLedgerCodesApiResponse,
+        GetLedgerCodesApiArg
+      >({
+        query: () => ({ url: `/accounting/ledger-codes` }),
+        providesTags: ["ledgerCodes", "company"],
+      }),
+      saveLedgerCodes: build.mutation<
+        SaveLedgerCodesApiResponse,
+        SaveLedgerCodesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounting/ledger-codes`,
+          method: "PUT",
+          body: queryArg.ledgerCodes,
+        }),
+        invalidatesTags: ["ledgerCodes"],
+      }),
       listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
         query: (queryArg) => ({
           url: `/payments`,
@@ -1382,6 +1414,18 @@ export type GetStatisticsApiArg = {
   relationId?: string;
   /** The number of relations to name; defaults to 20. */
   relationLimit?: number;
+};
+export type GetAccountingSummaryApiResponse =
+  /** status 200 OK */ AccountingSummary;
+export type GetAccountingSummaryApiArg = {
+  from: string;
+  to: string;
+};
+export type GetLedgerCodesApiResponse = /** status 200 OK */ LedgerCodes;
+export type GetLedgerCodesApiArg = void;
+export type SaveLedgerCodesApiResponse = /** status 200 OK */ LedgerCodes;
+export type SaveLedgerCodesApiArg = {
+  ledgerCodes: LedgerCodes;
 };
 export type ListPaymentsApiResponse = /** status 200 OK */ PaymentList;
 export type ListPaymentsApiArg = {
@@ -2163,6 +2207,8 @@ export type CreditInvoiceInput = {
 export type InvoiceEmail = {
   subject: string;
   message: string;
+  /** Belgian law requires delivery of the UBL file over Peppol. */
+  requiresEInvoice: boolean;
 };
 export type UninvoicedMonth = {
   firstDate: string;
@@ -2236,6 +2282,25 @@ export type Statistics = {
 };
 export type StatisticsPeriod = "year" | "month" | "week" | "day";
 export type TurnoverBasis = "invoiceDate" | "workDate";
+export type AccountingSummary = {
+  invoiceCount: number;
+  paymentCount: number;
+  netCents: number;
+  vatCents: number;
+  paidCents: number;
+};
+export type LedgerCodes = {
+  receivables: string;
+  revenue: string;
+  revenueReverseCharge: string;
+  vatPayable: string;
+  bank: string;
+  cash: string;
+  card: string;
+  gAccount: string;
+  withholding: string;
+  creditBalance: string;
+};
 export type Payment = {
   id: string;
   invoiceId: string;
@@ -2385,6 +2450,9 @@ export const {
   useCreateInvoiceBatchMutation,
   useGetInvoiceBatchQuery,
   useGetStatisticsQuery,
+  useGetAccountingSummaryQuery,
+  useGetLedgerCodesQuery,
+  useSaveLedgerCodesMutation,
   useListPaymentsQuery,
   useCreatePaymentMutation,
   useGetPaymentQuery,
