@@ -4,25 +4,26 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
-const API_PORT = Number(process.env.E2E_PORT ?? 8180);
+export const API_PORT = Number(process.env.E2E_PORT ?? 8180);
 const PREVIEW_PORT = API_PORT + 1;
 const STARTUP_TIMEOUT_MS = 300_000;
 
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 
+export const SERVER_OPTIONS = {
+  cwd: ROOT_DIRECTORY,
+  env: { PORT: String(API_PORT), PREVIEW_PORT: String(PREVIEW_PORT) },
+  timeout: STARTUP_TIMEOUT_MS,
+  reuseExistingServer: !process.env.CI,
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
+} as const;
+
 function findChromium(): string {
   return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
 }
 
-/** Starts the dev server on a temporary database, and the preview. */
+/** Starts two instances of the dev server on one temporary database, and the preview. */
 export function buildBaseConfig({ isSeeded }: { isSeeded: boolean }): PlaywrightTestConfig {
-  const server = {
-    cwd: ROOT_DIRECTORY,
-    env: { PORT: String(API_PORT), PREVIEW_PORT: String(PREVIEW_PORT) },
-    timeout: STARTUP_TIMEOUT_MS,
-    reuseExistingServer: !process.env.CI,
-    gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
-  } as const;
   return {
     outputDir: path.join(ROOT_DIRECTORY, 'test-results'),
     // The server's fake clock is shared by all tests.
@@ -42,12 +43,12 @@ export function buildBaseConfig({ isSeeded }: { isSeeded: boolean }): Playwright
     },
     webServer: [
       {
-        ...server,
-        command: `go -C server run ./dev -temporary -seed=${isSeeded}`,
+        ...SERVER_OPTIONS,
+        command: `go -C server run ./dev -temporary -instances=2 -seed=${isSeeded}`,
         url: `${API_URL}/healthz`,
       },
       {
-        ...server,
+        ...SERVER_OPTIONS,
         command: 'npm run preview -- --no-hot --no-live-reload',
         url: `http://localhost:${PREVIEW_PORT}/app/`,
       },

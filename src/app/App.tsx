@@ -9,10 +9,13 @@ import { watchConnectivity } from '../services/sync';
 import { SnackbarProvider } from '../shared/components';
 import { colors } from '../theme';
 import { ErrorBoundary } from './ErrorBoundary';
-import { RootNavigator } from './navigation/RootNavigator';
+import { RootNavigator, type RootNavigatorProps } from './navigation/RootNavigator';
 import type { Runtime } from './store';
 
-export function App({ runtime }: { runtime: Runtime }): ReactElement {
+export function App({
+  runtime,
+  buildLinking,
+}: { runtime: Runtime } & RootNavigatorProps): ReactElement {
   const { store, persistor, environment } = runtime;
   useEffect(() => watchConnectivity(store.dispatch, environment.apiUrl), [store, environment]);
 
@@ -24,7 +27,7 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
             <ErrorBoundary crashReporter={environment.device.crashReporter}>
               <PersistGate persistor={persistor}>
                 <SnackbarProvider>
-                  <RootNavigator />
+                  <RootNavigator buildLinking={buildLinking} />
                 </SnackbarProvider>
               </PersistGate>
             </ErrorBoundary>

@@ -31,7 +31,9 @@ var TokenSecret = rand.Text() + rand.Text()
 type Options struct {
 	BinaryPath  string
 	DatabaseURL string
-	SMTP        config.SMTP
+	// Port defaults to a free one.
+	Port string
+	SMTP config.SMTP
 	// Environment holds further NAME=value settings.
 	Environment []string
 	Log         io.Writer
@@ -53,11 +55,14 @@ func BuildBinary(ctx context.Context, outputDirectory string) (string, error) {
 	return binaryPath, nil
 }
 
-// Start runs the binary on a free port and waits until it is healthy.
+// Start runs the binary and waits until it is healthy.
 func Start(ctx context.Context, options Options) (*Server, error) {
-	port, err := findFreePort()
-	if err != nil {
-		return nil, err
+	port := options.Port
+	if port == "" {
+		var err error
+		if port, err = findFreePort(); err != nil {
+			return nil, err
+		}
 	}
 	server := &Server{URL: "http://localhost:" + port, command: exec.CommandContext(ctx, options.BinaryPath, "serve")}
 	server.command.Stderr = options.Log

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import {
@@ -25,6 +30,7 @@ import {
   ProfileScreen,
   SampleInvoiceScreen,
 } from '../../features/settings';
+import type { Role } from '../../services/api';
 import { useProfile } from '../../services/session';
 import type { RootStackParamList } from '../../shared/navigation/routes';
 import { colors } from '../../theme';
@@ -41,12 +47,21 @@ const theme: Theme = {
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page },
 };
 
-export function RootNavigator(): ReactElement {
+export interface RootNavigatorProps {
+  /** Gives each screen an address. Only an entry point with an address bar passes it. */
+  buildLinking?(role: Role | undefined): LinkingOptions<RootStackParamList>;
+}
+
+export function RootNavigator({ buildLinking }: RootNavigatorProps): ReactElement {
   useSessionEffects();
   const role = useProfile()?.role;
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ formatter: () => 'Zeemplan' }}>
+    <NavigationContainer
+      theme={theme}
+      linking={buildLinking?.(role)}
+      documentTitle={{ formatter: () => 'Zeemplan' }}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ state, children }) => <WideFrame state={state}>{children}</WideFrame>}
