@@ -1,16 +1,20 @@
 package planning
 
 import (
+	"time"
+
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/apperror"
 	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/contract"
+	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/optional"
 )
 
-// applyProgress applies the fields that a cleaner reports: the status and the notes about it.
+// applyProgress applies the fields that a cleaner reports: the status, the notes about it, the
+// unticked lines and a payment on site.
 func (s *Service) applyProgress(tx *gorm.DB, assignment *model.Assignment, patch contract.AssignmentPatch) error {
 	if patch.CompletionNote.IsSpecified() {
 		assignment.CompletionNote = optional.TrimText(new(patch.CompletionNote.GetOrEmpty()))
@@ -23,13 +27,46 @@ func (s *Service) applyProgress(tx *gorm.DB, assignment *model.Assignment, patch
 	if patch.SkipReason.IsSpecified() && assignment.Status == contract.AssignmentStatusSkipped {
 		assignment.SkipReason = optional.TrimText(new(patch.SkipReason.GetOrEmpty()))
 	}
+	if patch.OnSitePaymentMethod != nil {
+		if err := recordOnSitePayment(assignment, string(*patch.OnSitePaymentMethod)); err != nil {
+			return err
+		}
+	}
+	if patch.UnperformedOrderIds != nil {
+		return markUnperformedLines(tx, assignment, *patch.UnperformedOrderIds)
+	}
 	return nil
+}
+
+// recordOnSitePayment does not check paysOnSite: money that was received must be recorded even if
+// the relation's setting changed while the phone was offline.
+func recordOnSitePayment(assignment *model.Assignment, method string) error {
+	switch {
+	case optional.GetOr(assignment.OnSitePaymentMethod, "") == method:
+		return nil
+	case assignment.Status == contract.AssignmentStatusInvoiced:
+		return apperror.Conflict("already_invoiced", "assignment %s is invoiced and cannot take onSitePaymentMethod", assignment.ID)
+	case assignment.Status != contract.AssignmentStatusDone:
+		return apperror.Invalid("onSitePaymentMethod", "invalid", "requires status done, got %s", assignment.Status)
+	}
+	assignment.OnSitePaymentMethod = &method
+	return nil
+}
+
+func markUnperformedLines(tx *gorm.DB, assignment *model.Assignment, orderIDs database.UUIDArray) error {
+	result := tx.Exec("UPDATE assignment_lines SET performed = NOT performed WHERE assignment_id = ? AND performed = (order_id = ANY(?))",
+		assignment.ID, orderIDs)
+	if result.RowsAffected > 0 && assignment.Status == contract.AssignmentStatusInvoiced {
+		return apperror.Conflict("already_invoiced", "assignment %s is invoiced and its lines cannot change", assignment.ID)
+	}
+	return result.Error
 }
 
 func (s *Service) changeStatus(tx *gorm.DB, assignment *model.Assignment, status contract.AssignmentStatus, patch contract.AssignmentPatch) error {
 	wasDone := assignment.DoneAt != nil
 	switch {
-	case status == assignment.Status, wasDone && status == contract.AssignmentStatusDone:
+	case status == assignment.Status, wasDone && status == contract.AssignmentStatusDone,
+		status == contract.AssignmentStatusPlanned && assignment.Status == contract.AssignmentStatusAnnounced:
 		// A repeated request changes nothing.
 		return nil
 	case assignment.Status == contract.AssignmentStatusInvoiced:
@@ -38,17 +75,23 @@ func (s *Service) changeStatus(tx *gorm.DB, assignment *model.Assignment, status
 
 	assignment.Status, assignment.DoneAt, assignment.SkipReason, assignment.ReplanDismissed = status, nil, nil, false
 	if status == contract.AssignmentStatusDone {
-		now := s.clock.Now()
-		doneAt := optional.GetOr(patch.DoneAt, now)
-		if doneAt.After(now) {
-			// The phone's clock runs ahead.
-			doneAt = now
+		assignment.DoneAt = new(s.limitToNow(optional.GetOr(patch.DoneAt, s.clock.Now())))
+		if doneDate := calendar.GetLocalDate(*assignment.DoneAt); doneDate.Before(assignment.Date) {
+			assignment.DateBeforeDone, assignment.Date = new(assignment.Date), doneDate
 		}
-		assignment.DoneAt = &doneAt
-		assignment.Date = calendar.Min(assignment.Date, calendar.GetLocalDate(doneAt))
 	}
-	if wasDone {
-		return resetAssignmentLines(tx, assignment.ID)
+	if !wasDone {
+		return nil
 	}
-	return nil
+	assignment.Date = optional.GetOr(assignment.DateBeforeDone, assignment.Date)
+	assignment.DateBeforeDone, assignment.OnSitePaymentMethod = nil, nil
+	return resetAssignmentLines(tx, assignment.ID)
+}
+
+// limitToNow corrects an instant from a phone whose clock runs ahead.
+func (s *Service) limitToNow(instant time.Time) time.Time {
+	if now := s.clock.Now(); instant.After(now) {
+		return now
+	}
+	return instant
 }
