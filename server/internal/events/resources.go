@@ -5,7 +5,7 @@ const allResources = "*"
 
 // adminResourcesByTable lists, for each table, the tags in openapi.yaml of the reads that depend on it.
 var adminResourcesByTable = map[string][]string{
-	"absences":            {"assignments"},
+	"absences":            {"absences"},
 	"announcements":       {"assignments", "messages"},
 	"assignment_lines":    {"assignments", "invoices", "relations"},
 	"assignments":         {"assignments", "invoices", "relations"},

@@ -41,12 +41,13 @@ func (s *Service) applyProgress(tx *gorm.DB, assignment *model.Assignment, patch
 // recordOnSitePayment does not check paysOnSite: money that was received must be recorded even if
 // the relation's setting changed while the phone was offline.
 func recordOnSitePayment(assignment *model.Assignment, method string) error {
-	switch {
-	case optional.GetOr(assignment.OnSitePaymentMethod, "") == method:
+	if optional.GetOr(assignment.OnSitePaymentMethod, "") == method {
 		return nil
-	case assignment.Status == contract.AssignmentStatusInvoiced:
-		return apperror.Conflict("already_invoiced", "assignment %s is invoiced and cannot take onSitePaymentMethod", assignment.ID)
-	case assignment.Status != contract.AssignmentStatusDone:
+	}
+	if err := checkNotInvoiced(*assignment); err != nil {
+		return err
+	}
+	if assignment.Status != contract.AssignmentStatusDone {
 		return apperror.Invalid("onSitePaymentMethod", "invalid", "requires status done, got %s", assignment.Status)
 	}
 	assignment.OnSitePaymentMethod = &method
@@ -56,10 +57,10 @@ func recordOnSitePayment(assignment *model.Assignment, method string) error {
 func markUnperformedLines(tx *gorm.DB, assignment *model.Assignment, orderIDs database.UUIDArray) error {
 	result := tx.Exec("UPDATE assignment_lines SET performed = NOT performed WHERE assignment_id = ? AND performed = (order_id = ANY(?))",
 		assignment.ID, orderIDs)
-	if result.RowsAffected > 0 && assignment.Status == contract.AssignmentStatusInvoiced {
-		return apperror.Conflict("already_invoiced", "assignment %s is invoiced and its lines cannot change", assignment.ID)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return result.Error
 	}
-	return result.Error
+	return checkNotInvoiced(*assignment)
 }
 
 func (s *Service) changeStatus(tx *gorm.DB, assignment *model.Assignment, status contract.AssignmentStatus, patch contract.AssignmentPatch) error {
