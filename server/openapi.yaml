@@ -71,6 +71,25 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Profile'}}}}
         default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateProfile
+      summary: Changes the signed-in user's preferences
+      tags: [users]
+      x-access: member
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/ProfilePatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Profile'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Changes the password and revokes the user's other sessions
+      tags: [sessions]
+      x-access: member
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PasswordChangeInput'}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
 
   # Company, users and categories
   /company:
@@ -91,6 +110,32 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Company'}}}}
         default: {$ref: '#/components/responses/Error'}
+  /company/logo:
+    get:
+      operationId: getLogo
+      summary: The logo printed on invoices
+      tags: [logo]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Logo'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: uploadLogo
+      summary: Replaces the logo with a PNG or JPEG of at most 5 MB and 25 megapixels
+      tags: [logo]
+      x-access: admin
+      requestBody: {required: true, content: {multipart/form-data: {schema: {type: object, required: [file], properties: {file: {type: string, format: binary}}}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Logo'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteLogo
+      summary: Removes the logo
+      tags: [logo]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
   /users:
     get:
       operationId: listUsers
@@ -99,6 +144,75 @@ paths:
       x-access: admin
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/UserList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: inviteUser
+      summary: Adds a user and e-mails an invitation
+      tags: [users, assignments]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/UserInput'}}}}
+      responses:
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{userId}:
+    parameters: [{name: userId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getUser
+      summary: One user
+      tags: [users]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateUser
+      summary: Changes a user; 409 has code last_admin
+      tags: [users, assignments]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/UserPatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{userId}/open-work:
+    parameters: [{name: userId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getOpenWork
+      summary: The work that a successor would take over
+      tags: [users, assignments, series]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/OpenWork'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{userId}/invitation:
+    parameters: [{name: userId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: resendInvitation
+      summary: E-mails a new invitation, which replaces the previous one
+      tags: [users]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{userId}/deactivate:
+    parameters: [{name: userId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: deactivateUser
+      summary: Revokes a user's access and reassigns the open work; 409 has code last_admin
+      tags: [users, assignments, series]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/DeactivationInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /users/{userId}/reactivate:
+    parameters: [{name: userId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: reactivateUser
+      summary: Restores a user's access
+      tags: [users, assignments]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/User'}}}}
         default: {$ref: '#/components/responses/Error'}
   /categories:
     get:
@@ -109,17 +223,47 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/CategoryList'}}}}
         default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createCategory
+      summary: Adds a work category
+      tags: [categories]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/CategoryInput'}}}}
+      responses:
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Category'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /categories/{categoryId}:
+    parameters: [{name: categoryId, in: path, required: true, schema: {type: string, format: uuid}}]
+    patch:
+      operationId: renameCategory
+      summary: Renames a work category
+      tags: [categories, relations, invoices]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/CategoryInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Category'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteCategory
+      summary: Takes a category off its orders and deletes it, or archives it when finished work refers to it
+      tags: [categories, relations, assignments]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
 
   # Relations, objects and orders
   /relations:
     get:
       operationId: listRelations
-      summary: Active relations, by name
+      summary: Relations by name; the active ones unless status says otherwise
       tags: [relations]
       x-access: admin
       parameters:
         - {name: search, in: query, schema: {type: string, maxLength: 200}}
         - {name: kind, in: query, schema: {$ref: '#/components/schemas/RelationKind'}}
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/RelationStatus'}}
+        - {name: parentClientId, in: query, schema: {type: string, format: uuid}}
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -134,6 +278,15 @@ paths:
       responses:
         '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Relation'}}}}
         default: {$ref: '#/components/responses/Error'}
+  /relations/counts:
+    get:
+      operationId: countRelations
+      summary: The number of relations behind each list filter
+      tags: [relations]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/RelationCounts'}}}}
+        default: {$ref: '#/components/responses/Error'}
   /relations/{relationId}:
     parameters: [{name: relationId, in: path, required: true, schema: {type: string, format: uuid}}]
     get:
@@ -146,12 +299,30 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: updateRelation
-      summary: Changes a relation
+      summary: Changes, deactivates or reactivates a relation
       tags: [relations, assignments, invoices]
       x-access: admin
       requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RelationPatch'}}}}
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Relation'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteRelation
+      summary: Deletes a relation with its work, or deactivates it when an invoice refers to it
+      tags: [relations, assignments, invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Relation'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /relations/{relationId}/summary:
+    parameters: [{name: relationId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getRelationSummary
+      summary: A relation's balances, and what deleting it would remove
+      tags: [relations]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/RelationSummary'}}}}
         default: {$ref: '#/components/responses/Error'}
   /objects:
     get:
@@ -192,6 +363,27 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/WorkObject'}}}}
         default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteObject
+      summary: Deletes an object with its unfinished work; archives it when it has finished work
+      tags: [relations, assignments]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/WorkObject'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /objects/{objectId}/visits:
+    parameters: [{name: objectId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: listObjectVisits
+      summary: An object's past assignments, latest first
+      tags: [assignments]
+      x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/ObjectVisitList'}}}}
+        default: {$ref: '#/components/responses/Error'}
   /orders:
     post:
       operationId: createOrder
@@ -218,6 +410,14 @@ paths:
       tags: [relations, assignments]
       x-access: admin
       requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/OrderPatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Order'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteOrder
+      summary: Removes an order from series and unfinished work; archives it when finished work uses it
+      tags: [relations, assignments]
+      x-access: admin
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Order'}}}}
         default: {$ref: '#/components/responses/Error'}
@@ -505,13 +705,76 @@ paths:
   # Work list and live updates
 
   # Announcements
+  /message-settings:
+    get:
+      operationId: getMessageSettings
+      summary: Channels, lead days and templates
+      tags: [company]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/MessageSettings'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateMessageSettings
+      summary: Replaces the channels, lead days and templates
+      tags: [company]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/MessageSettingsInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/MessageSettings'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /message-settings/preview:
+    post:
+      operationId: previewMessage
+      summary: Fills templates with example values and counts the SMS parts
+      tags: [messagePreview]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/MessageTexts'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/MessagePreview'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /message-settings/test:
+    post:
+      operationId: sendTestMessage
+      summary: Sends the preview to the caller's e-mail address, or to phone
+      tags: [announcements]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/TestMessageInput'}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /announcements:
+    get:
+      operationId: listAnnouncements
+      summary: The message log, newest first
+      tags: [announcements, assignments]
+      x-access: admin
+      parameters:
+        - {name: assignmentId, in: query, schema: {type: string, format: uuid}}
+        - {name: relationId, in: query, schema: {type: string, format: uuid}}
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/AnnouncementStatus'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/AnnouncementList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /announcements/{announcementId}/retry:
+    parameters: [{name: announcementId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: retryAnnouncement
+      summary: Queues a failed message again, with the current template and contact details
+      tags: [announcements, assignments]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
 
   # Invoices
   /uninvoiced-relations:
     get:
       operationId: listUninvoicedRelations
-      summary: Customers with finished work that is not on an invoice
-      tags: [invoices]
+      summary: Customers with finished, uninvoiced work, and the clients that pay for them
+      tags: [invoices, assignments]
       x-access: admin
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/UninvoicedRelationList'}}}}
@@ -520,7 +783,7 @@ paths:
     get:
       operationId: listUninvoicedWork
       summary: Finished, uninvoiced work of a relation and of the customers it pays for
-      tags: [invoices]
+      tags: [invoices, assignments]
       x-access: admin
       parameters:
         - {name: relationId, in: query, required: true, schema: {type: string, format: uuid}}
@@ -535,6 +798,8 @@ paths:
       x-access: admin
       parameters:
         - {name: status, in: query, schema: {$ref: '#/components/schemas/InvoiceStatus'}}
+        - {name: search, in: query, description: Matches the number and reference and both relations., schema: {type: string, maxLength: 200}}
+        - {name: unpaid, in: query, description: Only invoices with an amount left to pay., schema: {type: boolean}}
         - {name: relationId, in: query, schema: {type: string, format: uuid}}
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -554,7 +819,7 @@ paths:
     post:
       operationId: previewInvoice
       summary: The totals that a draft would have
-      tags: [invoiceTotals]
+      tags: [invoiceTotals, assignments, relations, company]
       x-access: admin
       requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceInput'}}}}
       responses:
@@ -620,8 +885,96 @@ paths:
       responses:
         '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Invoice'}}}}
         default: {$ref: '#/components/responses/Error'}
+  /invoices/{invoiceId}/email:
+    parameters: [{name: invoiceId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getInvoiceEmail
+      summary: The default subject and message for sending an invoice
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceEmail'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoices/{invoiceId}/retry-delivery:
+    parameters: [{name: invoiceId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: retryInvoiceDelivery
+      summary: Queues the invoice's failing e-mail again, to the recipient's current address
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Invoice'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoice-summary:
+    get:
+      operationId: getInvoiceSummary
+      summary: Balances and uninvoiced work of the company or of one relation
+      tags: [invoices, assignments]
+      x-access: admin
+      parameters:
+        - {name: relationId, in: query, schema: {type: string, format: uuid}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceSummary'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoice-proposals:
+    get:
+      operationId: listInvoiceProposals
+      summary: The invoices that a batch would create from the finished work in a period
+      tags: [invoices, assignments, relations, company]
+      x-access: admin
+      parameters:
+        - {name: from, in: query, schema: {type: string, format: date}}
+        - {name: to, in: query, schema: {type: string, format: date}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceProposalList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoice-batches:
+    post:
+      operationId: createInvoiceBatch
+      summary: Starts issuing and sending the proposals for the assignments in the background
+      tags: [invoices]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceBatchInput'}}}}
+      responses:
+        '202': {description: Accepted, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceBatch'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoice-batches/{batchId}:
+    parameters: [{name: batchId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getInvoiceBatch
+      summary: The progress of a batch and its result per recipient
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/InvoiceBatch'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoice-batches/{batchId}/pdf:
+    parameters: [{name: batchId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: downloadInvoiceBatchPdf
+      summary: One PDF with the batch's invoices to recipients without an e-mail address
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/pdf: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Statistics
+  /stats:
+    get:
+      operationId: getStatistics
+      summary: Realized and expected turnover, excluding VAT, of the period that holds date
+      tags: [assignments, invoices, categories]
+      x-access: admin
+      parameters:
+        - {name: period, in: query, required: true, schema: {$ref: '#/components/schemas/StatisticsPeriod'}}
+        - {name: date, in: query, required: true, schema: {type: string, format: date}}
+        - {name: basis, in: query, description: Dates realized turnover; defaults to invoiceDate., schema: {$ref: '#/components/schemas/TurnoverBasis'}}
+        - {name: relationId, in: query, schema: {type: string, format: uuid}}
+        - {name: relationLimit, in: query, description: The number of relations to name; defaults to 20., schema: {type: integer, minimum: 1, maximum: 20000}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Statistics'}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Accounting and e-invoices
   /company/sample-invoice:
@@ -637,6 +990,19 @@ paths:
 
   # Payments
   /payments:
+    get:
+      operationId: listPayments
+      summary: Payments and refunds, newest first
+      tags: [invoices]
+      x-access: admin
+      parameters:
+        - {name: relationId, in: query, schema: {type: string, format: uuid}}
+        - {name: invoiceId, in: query, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentList'}}}}
+        default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createPayment
       summary: Records a payment on an issued invoice
@@ -645,6 +1011,84 @@ paths:
       requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentInput'}}}}
       responses:
         '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /payments/{paymentId}:
+    parameters: [{name: paymentId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getPayment
+      summary: One payment
+      tags: [invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deletePayment
+      summary: Deletes a payment, or both sides of a balance transfer
+      tags: [invoices, relations]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /invoices/mark-paid:
+    post:
+      operationId: markInvoicesPaid
+      summary: Records a payment of the remaining balance of each invoice that has one
+      tags: [invoices, relations]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/MarkPaidInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoices/{invoiceId}/refund:
+    parameters: [{name: invoiceId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: refundInvoice
+      summary: Records that an invoice's credit balance was paid back
+      tags: [invoices, relations]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefundInput'}}}}
+      responses:
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /invoices/{invoiceId}/transfer-balance:
+    parameters: [{name: invoiceId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: transferInvoiceBalance
+      summary: Moves an invoice's credit balance to an unpaid invoice of the same relation
+      tags: [invoices, relations]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/BalanceTransferInput'}}}}
+      responses:
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /payment-reminders:
+    post:
+      operationId: sendPaymentReminders
+      summary: E-mails a reminder for each overdue invoice, at most once a day
+      tags: [invoices]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentReminderInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentReminderResult'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /payment-reminder-template:
+    get:
+      operationId: getPaymentReminderTemplate
+      summary: The company's reminder text, or the default
+      tags: [paymentReminderTemplate, company]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentReminderTemplate'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: savePaymentReminderTemplate
+      summary: Stores the reminder text
+      tags: [paymentReminderTemplate]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentReminderTemplateInput'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentReminderTemplate'}}}}
         default: {$ref: '#/components/responses/Error'}
 
 components:
@@ -702,7 +1146,7 @@ components:
         refreshToken: {type: string}
     Profile:
       type: object
-      required: [id, companyId, role, name, email, language, companyName, country]
+      required: [id, companyId, role, name, email, language, overdueEmail, companyName, country]
       properties:
         id: {type: string, format: uuid}
         companyId: {type: string, format: uuid}
@@ -710,14 +1154,26 @@ components:
         name: {type: string}
         email: {type: string}
         language: {$ref: '#/components/schemas/Language'}
+        overdueEmail: {type: boolean}
         companyName: {type: string}
         country: {$ref: '#/components/schemas/Country'}
+    ProfilePatch:
+      type: object
+      properties:
+        language: {$ref: '#/components/schemas/Language'}
+        overdueEmail: {type: boolean}
+    PasswordChangeInput:
+      type: object
+      required: [currentPassword, password]
+      properties:
+        currentPassword: {type: string, minLength: 1, maxLength: 1000}
+        password: {type: string, minLength: 1, maxLength: 1000}
 
     # Company, users and categories
     InvoiceLayout: {type: string, enum: [windowCleaning, cleaningCompany]}
     Company:
       type: object
-      required: [id, name, country, language, street, postcode, city, phone, replyToEmail, legalFooter, vatNumber, cocNumber, iban, gAccountIban, invoicePrefix, nextInvoiceNo, paymentTermDays, layout, accountingLink, announceEmail, announceSms]
+      required: [id, name, country, language, street, postcode, city, phone, replyToEmail, legalFooter, vatNumber, cocNumber, iban, gAccountIban, invoicePrefix, invoicePrefixInUse, nextInvoiceNo, paymentTermDays, layout, accountingLink, announceEmail, announceSms]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
@@ -734,6 +1190,7 @@ components:
         iban: {type: string}
         gAccountIban: {type: string, nullable: true}
         invoicePrefix: {type: string}
+        invoicePrefixInUse: {type: boolean, description: An issued invoice has this prefix; nextInvoiceNo then changes only with the prefix.}
         nextInvoiceNo: {type: integer}
         paymentTermDays: {type: integer}
         layout: {$ref: '#/components/schemas/InvoiceLayout'}
@@ -760,15 +1217,49 @@ components:
         announceEmail: {type: boolean}
         announceSms: {type: boolean}
         paymentTermDays: {type: integer, minimum: 0, maximum: 365}
+        invoicePrefix: {type: string, maxLength: 12}
+        nextInvoiceNo: {type: integer, minimum: 1, maximum: 99999999}
+    Logo:
+      type: object
+      required: [jpeg]
+      properties:
+        jpeg: {type: string, format: byte, nullable: true}
     User:
       type: object
-      required: [id, role, name, email, active]
+      required: [id, role, name, email, active, invitationPending, capacityMinutes]
       properties:
         id: {type: string, format: uuid}
         role: {$ref: '#/components/schemas/Role'}
         name: {type: string}
         email: {type: string}
         active: {type: boolean}
+        invitationPending: {type: boolean}
+        capacityMinutes: {type: array, description: Monday to Sunday., items: {type: integer}}
+    UserInput:
+      type: object
+      required: [name, email, role]
+      properties:
+        name: {type: string, minLength: 1, maxLength: 200}
+        email: {type: string, minLength: 1, maxLength: 254}
+        role: {$ref: '#/components/schemas/Role'}
+        capacityMinutes: {type: array, minItems: 7, maxItems: 7, description: Monday to Sunday., items: {type: integer, minimum: 0, maximum: 1440}}
+    UserPatch:
+      type: object
+      properties:
+        name: {type: string, minLength: 1, maxLength: 200}
+        email: {type: string, minLength: 1, maxLength: 254, description: Changes only while the invitation is pending; the new address is invited.}
+        role: {$ref: '#/components/schemas/Role'}
+        capacityMinutes: {type: array, minItems: 7, maxItems: 7, description: Monday to Sunday., items: {type: integer, minimum: 0, maximum: 1440}}
+    OpenWork:
+      type: object
+      required: [assignmentCount, seriesCount]
+      properties:
+        assignmentCount: {type: integer}
+        seriesCount: {type: integer}
+    DeactivationInput:
+      type: object
+      properties:
+        successorId: {type: string, format: uuid, description: Required when the user has open work.}
     UserList:
       type: object
       required: [items, nextCursor]
@@ -777,10 +1268,16 @@ components:
         nextCursor: {type: string, nullable: true}
     Category:
       type: object
-      required: [id, name]
+      required: [id, name, orderCount]
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
+        orderCount: {type: integer}
+    CategoryInput:
+      type: object
+      required: [name]
+      properties:
+        name: {type: string, minLength: 1, maxLength: 100}
     CategoryList:
       type: object
       required: [items, nextCursor]
@@ -790,9 +1287,10 @@ components:
 
     # Relations, objects and orders
     RelationKind: {type: string, enum: [client, customer]}
+    RelationStatus: {type: string, enum: [active, inactive, nothingPlanned, paymentOverdue]}
     Relation:
       type: object
-      required: [id, kind, name, contactPerson, street, postcode, city, country, email, phone, vatNumber, cocNumber, announceEmail, announceSms, leadDays, parentClientId, parentClientName, paysOnSite, invoicePerCustomer, active, createdAt]
+      required: [id, kind, name, contactPerson, street, postcode, city, country, email, phone, vatNumber, cocNumber, announceEmail, announceSms, leadDays, parentClientId, parentClientName, paysOnSite, invoicePerCustomer, active, createdAt, nextVisitDate, nothingPlanned, overdueCents, customerCount]
       properties:
         id: {type: string, format: uuid}
         kind: {$ref: '#/components/schemas/RelationKind'}
@@ -815,6 +1313,29 @@ components:
         invoicePerCustomer: {type: boolean}
         active: {type: boolean}
         createdAt: {type: string, format: date-time}
+        nextVisitDate: {type: string, format: date, nullable: true}
+        nothingPlanned: {type: boolean, description: The relation is active and has orders but no future work.}
+        overdueCents: {type: integer, format: int64}
+        customerCount: {type: integer, description: The number of active customers that this client pays for.}
+    RelationCounts:
+      type: object
+      required: [customerCount, clientCount, inactiveCount, nothingPlannedCount, paymentOverdueCount]
+      properties:
+        customerCount: {type: integer}
+        clientCount: {type: integer}
+        inactiveCount: {type: integer}
+        nothingPlannedCount: {type: integer}
+        paymentOverdueCount: {type: integer}
+    RelationSummary:
+      type: object
+      required: [toInvoiceCents, outstandingCents, hasInvoices, objectCount, unfinishedCount, uninvoicedCount]
+      properties:
+        toInvoiceCents: {type: integer, format: int64, description: Net amount of finished work; a client's includes that of its customers.}
+        outstandingCents: {type: integer, format: int64}
+        hasInvoices: {type: boolean}
+        objectCount: {type: integer}
+        unfinishedCount: {type: integer}
+        uninvoicedCount: {type: integer}
     RelationList:
       type: object
       required: [items, nextCursor]
@@ -843,9 +1364,13 @@ components:
         paysOnSite: {type: boolean}
         invoicePerCustomer: {type: boolean}
         leadDays: {type: integer, minimum: 1, maximum: 14, nullable: true}
+        withObject: {type: boolean, description: Also creates an object at the relation's address.}
+        amountCents: {type: integer, format: int64, minimum: 0, maximum: 100000000, nullable: true, description: Also creates that object with one order at this price.}
+        priceIncludesVat: {type: boolean}
     RelationPatch:
       type: object
       properties:
+        active: {type: boolean}
         kind: {$ref: '#/components/schemas/RelationKind'}
         name: {type: string, minLength: 1, maxLength: 200}
         contactPerson: {type: string, maxLength: 200, nullable: true}
@@ -888,12 +1413,30 @@ components:
         label: {type: string, minLength: 1, maxLength: 200}
         address: {type: string, maxLength: 400}
         notes: {type: string, maxLength: 2000, nullable: true}
+        amountCents: {type: integer, format: int64, minimum: 0, maximum: 100000000, nullable: true, description: Also creates one order at this price.}
+        priceIncludesVat: {type: boolean}
     ObjectPatch:
       type: object
       properties:
         label: {type: string, minLength: 1, maxLength: 200}
         address: {type: string, minLength: 1, maxLength: 400}
         notes: {type: string, maxLength: 2000, nullable: true}
+    ObjectVisit:
+      type: object
+      required: [assignmentId, date, status, employeeName, netCents, remark]
+      properties:
+        assignmentId: {type: string, format: uuid}
+        date: {type: string, format: date}
+        status: {$ref: '#/components/schemas/AssignmentStatus'}
+        employeeName: {type: string}
+        netCents: {type: integer, format: int64}
+        remark: {type: string, nullable: true, description: The skip reason or the completion note.}
+    ObjectVisitList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ObjectVisit'}}
+        nextCursor: {type: string, nullable: true}
     Order:
       type: object
       required: [id, objectId, categoryId, description, amountCents, priceIncludesVat, vatRate, vatMode, gAccountPercent]
@@ -1041,6 +1584,7 @@ components:
         skipReason: {type: string, nullable: true}
         doneAt: {type: string, format: date-time, nullable: true}
         updatedAt: {type: string, format: date-time}
+        failedChannels: {type: array, description: Present for admins when a message about the assignment can be retried., items: {$ref: '#/components/schemas/Channel'}}
         lines: {type: array, items: {$ref: '#/components/schemas/AssignmentLine'}}
         invoiceId: {type: string, format: uuid}
     AssignmentList:
@@ -1218,17 +1762,100 @@ components:
     # Work list and live updates
 
     # Announcements
+    AnnouncementKind: {type: string, enum: [announcement, moved, cancelled]}
+    AnnouncementStatus: {type: string, enum: [queued, sent, failed, skipped, cancelled]}
+    MessageTexts:
+      type: object
+      description: The placeholders are {relation}, {date}, {week} and {object}.
+      required: [emailSubject, emailBody, smsBody]
+      properties:
+        emailSubject: {type: string, maxLength: 300}
+        emailBody: {type: string, maxLength: 5000}
+        smsBody: {type: string, maxLength: 600}
+    MessageTemplates:
+      type: object
+      required: [announcement, moved, cancelled]
+      properties:
+        announcement: {$ref: '#/components/schemas/MessageTexts'}
+        moved: {$ref: '#/components/schemas/MessageTexts'}
+        cancelled: {$ref: '#/components/schemas/MessageTexts'}
+    MessageSettings:
+      type: object
+      required: [announceEmail, announceSms, leadDays, templates, defaultTemplates, smsConfigured]
+      properties:
+        announceEmail: {type: boolean}
+        announceSms: {type: boolean}
+        leadDays: {type: integer}
+        templates: {$ref: '#/components/schemas/MessageTemplates'}
+        defaultTemplates: {$ref: '#/components/schemas/MessageTemplates'}
+        smsConfigured: {type: boolean}
+    MessageSettingsInput:
+      type: object
+      required: [announceEmail, announceSms, leadDays, templates]
+      properties:
+        announceEmail: {type: boolean}
+        announceSms: {type: boolean}
+        leadDays: {type: integer, minimum: 1, maximum: 14}
+        templates: {$ref: '#/components/schemas/MessageTemplates'}
+    MessagePreview:
+      type: object
+      description: smsUnicodeCharacters are the characters outside GSM-7, which shorten each part.
+      required: [texts, unknownPlaceholders, smsLength, smsPartCount, smsUnicodeCharacters]
+      properties:
+        texts: {$ref: '#/components/schemas/MessageTexts'}
+        unknownPlaceholders: {type: array, items: {type: string}}
+        smsLength: {type: integer}
+        smsPartCount: {type: integer}
+        smsUnicodeCharacters: {type: array, items: {type: string}}
+    TestMessageInput:
+      type: object
+      required: [channel, texts]
+      properties:
+        channel: {$ref: '#/components/schemas/Channel'}
+        texts: {$ref: '#/components/schemas/MessageTexts'}
+        phone: {type: string, maxLength: 40}
+    Announcement:
+      type: object
+      description: date is the date that the message names. error is a reason code or the text of a failed attempt.
+      required: [id, assignmentId, relationId, relationName, objectLabel, date, kind, channel, to, subject, body, status, error, attemptCount, retryable, sentAt, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        assignmentId: {type: string, format: uuid, nullable: true}
+        relationId: {type: string, format: uuid}
+        relationName: {type: string}
+        objectLabel: {type: string}
+        date: {type: string, format: date}
+        kind: {$ref: '#/components/schemas/AnnouncementKind'}
+        channel: {$ref: '#/components/schemas/Channel'}
+        to: {type: string, nullable: true}
+        subject: {type: string, nullable: true}
+        body: {type: string, nullable: true}
+        status: {$ref: '#/components/schemas/AnnouncementStatus'}
+        error: {type: string, nullable: true}
+        attemptCount: {type: integer}
+        retryable: {type: boolean}
+        sentAt: {type: string, format: date-time, nullable: true}
+        createdAt: {type: string, format: date-time}
+    AnnouncementList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Announcement'}}
+        nextCursor: {type: string, nullable: true}
 
     # Invoices
     InvoiceStatus: {type: string, enum: [draft, sent, paid, overdue, credited]}
     UninvoicedRelation:
       type: object
-      required: [relationId, relationName, assignmentCount, netCents]
+      required: [relationId, relationName, assignmentCount, netCents, kind, parentClientName, customerCount]
       properties:
         relationId: {type: string, format: uuid}
         relationName: {type: string}
         assignmentCount: {type: integer}
         netCents: {type: integer, format: int64}
+        kind: {$ref: '#/components/schemas/RelationKind'}
+        parentClientName: {type: string, nullable: true}
+        customerCount: {type: integer}
     UninvoicedRelationList:
       type: object
       required: [items, nextCursor]
@@ -1237,7 +1864,7 @@ components:
         nextCursor: {type: string, nullable: true}
     UninvoicedWork:
       type: object
-      required: [assignmentId, date, relationName, objectId, objectLabel, employeeName, description, netCents]
+      required: [assignmentId, date, relationName, objectId, objectLabel, employeeName, description, netCents, relationId, completionNote, omittedDescription, vatModes, isPaidOnSite]
       properties:
         assignmentId: {type: string, format: uuid}
         date: {type: string, format: date}
@@ -1247,6 +1874,11 @@ components:
         employeeName: {type: string}
         description: {type: string}
         netCents: {type: integer, format: int64}
+        relationId: {type: string, format: uuid}
+        completionNote: {type: string, nullable: true}
+        omittedDescription: {type: string, nullable: true, description: The lines that were unticked or waived.}
+        vatModes: {type: array, items: {$ref: '#/components/schemas/VatMode'}}
+        isPaidOnSite: {type: boolean}
     UninvoicedWorkList:
       type: object
       required: [items, nextCursor]
@@ -1256,16 +1888,16 @@ components:
     InvoiceInput:
       type: object
       description: relationId defaults to the paying client or the customer; vatMode and gAccountPercent default from the orders.
-      required: [assignmentIds]
       properties:
         relationId: {type: string, format: uuid}
         vatMode: {$ref: '#/components/schemas/VatMode'}
         reference: {type: string, maxLength: 100, nullable: true}
-        assignmentIds: {type: array, minItems: 1, maxItems: 5000, uniqueItems: true, items: {type: string, format: uuid}}
+        assignmentIds: {type: array, maxItems: 5000, uniqueItems: true, items: {type: string, format: uuid}}
+        manualLines: {type: array, maxItems: 200, items: {$ref: '#/components/schemas/ManualLineInput'}}
         gAccountPercent: {type: integer, minimum: 1, maximum: 100, nullable: true}
     InvoiceTotals:
       type: object
-      required: [relationId, netCents, vatCents, gAccountCents, totalCents, rates]
+      required: [relationId, netCents, vatCents, gAccountCents, totalCents, rates, vatMode, gAccountPercent, spansMultipleMonths, missingFields]
       properties:
         relationId: {type: string, format: uuid}
         netCents: {type: integer, format: int64}
@@ -1273,6 +1905,10 @@ components:
         gAccountCents: {type: integer, format: int64}
         totalCents: {type: integer, format: int64}
         rates: {type: array, items: {$ref: '#/components/schemas/VatRateTotal'}}
+        vatMode: {$ref: '#/components/schemas/VatMode'}
+        gAccountPercent: {type: integer, nullable: true}
+        spansMultipleMonths: {type: boolean}
+        missingFields: {type: array, description: What must be filled in before issuing., items: {$ref: '#/components/schemas/FieldError'}}
     VatRateTotal:
       type: object
       required: [vatRate, netCents, vatCents]
@@ -1283,7 +1919,7 @@ components:
     Invoice:
       type: object
       description: lines is absent in lists. deliveryStatus is that of the latest e-mail.
-      required: [id, number, relationId, relationName, relationEmail, customerRelationId, date, dueDate, status, vatMode, gAccountPercent, reference, netCents, vatCents, gAccountCents, totalCents, paidCents, outstandingCents, creditedInvoiceId, pdfKey, sentAt, deliveryStatus]
+      required: [id, number, relationId, relationName, relationEmail, customerRelationId, date, dueDate, status, vatMode, gAccountPercent, reference, netCents, vatCents, gAccountCents, totalCents, paidCents, outstandingCents, creditedInvoiceId, pdfKey, sentAt, deliveryStatus, creditedInvoiceNumber, creditInvoiceId, creditInvoiceNumber, lastPaymentDate, lastReminderDate, deliveryError]
       properties:
         id: {type: string, format: uuid}
         number: {type: string, nullable: true}
@@ -1308,6 +1944,12 @@ components:
         sentAt: {type: string, format: date-time, nullable: true}
         deliveryStatus: {allOf: [{$ref: '#/components/schemas/DeliveryStatus'}], nullable: true}
         lines: {type: array, items: {$ref: '#/components/schemas/InvoiceLine'}}
+        creditedInvoiceNumber: {type: string, nullable: true}
+        creditInvoiceId: {type: string, format: uuid, nullable: true}
+        creditInvoiceNumber: {type: string, nullable: true}
+        lastPaymentDate: {type: string, format: date, nullable: true}
+        lastReminderDate: {type: string, format: date, nullable: true}
+        deliveryError: {type: string, nullable: true, description: Set while the latest e-mail is failing.}
     InvoiceList:
       type: object
       required: [items, nextCursor]
@@ -1332,7 +1974,7 @@ components:
         qty: {type: number, format: double}
     SendInvoiceInput:
       type: object
-      description: Both default to a text in the company's language.
+      description: Both default to a text in the company's language. In subject, {number} becomes the invoice number.
       properties:
         subject: {type: string, minLength: 1, maxLength: 200}
         message: {type: string, minLength: 1, maxLength: 5000}
@@ -1341,15 +1983,131 @@ components:
       description: rebill returns the work to done; otherwise it is waived.
       properties:
         rebill: {type: boolean}
+    ManualLineInput:
+      type: object
+      description: qty has at most three decimals. A negative unitCents is a discount.
+      required: [description, qty, unitCents, vatRate]
+      properties:
+        description: {type: string, minLength: 1, maxLength: 200}
+        qty: {type: number, format: double, minimum: 0, maximum: 100000}
+        unitCents: {type: integer, format: int64, minimum: -100000000, maximum: 100000000}
+        vatRate: {type: integer, example: 21}
+        priceIncludesVat: {type: boolean}
+        categoryId: {type: string, format: uuid, nullable: true}
+    InvoiceEmail:
+      type: object
+      required: [subject, message]
+      properties:
+        subject: {type: string}
+        message: {type: string}
+    InvoiceSummary:
+      type: object
+      description: outstandingCents is signed. uninvoicedMonths starts with the oldest.
+      required: [outstandingCents, overdueCents, overdueCount, uninvoicedMonths, latestBatchId]
+      properties:
+        outstandingCents: {type: integer, format: int64}
+        overdueCents: {type: integer, format: int64}
+        overdueCount: {type: integer}
+        uninvoicedMonths: {type: array, items: {$ref: '#/components/schemas/UninvoicedMonth'}}
+        latestBatchId: {type: string, format: uuid, nullable: true}
+    UninvoicedMonth:
+      type: object
+      required: [firstDate, customerCount, netCents]
+      properties:
+        firstDate: {type: string, format: date}
+        customerCount: {type: integer}
+        netCents: {type: integer, format: int64}
+    InvoiceProposal:
+      type: object
+      description: customerName is set when the work is that of one customer other than the recipient.
+      required: [relationId, relationName, customerName, hasEmail, firstDate, vatMode, gAccountPercent, totalCents, assignmentIds, blockingFields]
+      properties:
+        relationId: {type: string, format: uuid}
+        relationName: {type: string}
+        customerName: {type: string, nullable: true}
+        hasEmail: {type: boolean}
+        firstDate: {type: string, format: date}
+        vatMode: {$ref: '#/components/schemas/VatMode'}
+        gAccountPercent: {type: integer, nullable: true}
+        totalCents: {type: integer, format: int64}
+        assignmentIds: {type: array, items: {type: string, format: uuid}}
+        blockingFields: {type: array, items: {$ref: '#/components/schemas/FieldError'}}
+    InvoiceProposalList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/InvoiceProposal'}}
+        nextCursor: {type: string, nullable: true}
+    InvoiceBatchInput:
+      type: object
+      description: Assignments that are no longer done are passed over.
+      required: [assignmentIds]
+      properties:
+        assignmentIds: {type: array, minItems: 1, maxItems: 20000, uniqueItems: true, items: {type: string, format: uuid}}
+    InvoiceBatch:
+      type: object
+      required: [id, createdAt, items]
+      properties:
+        id: {type: string, format: uuid}
+        createdAt: {type: string, format: date-time}
+        items: {type: array, items: {$ref: '#/components/schemas/InvoiceBatchItem'}}
+    BatchItemStatus: {type: string, enum: [pending, emailed, printable, rejected]}
+    InvoiceBatchItem:
+      type: object
+      description: reason is the error code or field reason of a rejected item.
+      required: [id, relationName, status, reason, invoiceId, number, totalCents, deliveryError]
+      properties:
+        id: {type: string, format: uuid}
+        relationName: {type: string}
+        status: {$ref: '#/components/schemas/BatchItemStatus'}
+        reason: {type: string, nullable: true}
+        invoiceId: {type: string, format: uuid, nullable: true}
+        number: {type: string, nullable: true}
+        totalCents: {type: integer, format: int64, nullable: true}
+        deliveryError: {type: string, nullable: true}
 
     # Statistics
+    StatisticsPeriod: {type: string, enum: [year, month, week, day]}
+    TurnoverBasis: {type: string, enum: [invoiceDate, workDate]}
+    Statistics:
+      type: object
+      description: intervals, relations and categories each sum to the totals. relationCount counts the relations with turnover.
+      required: [from, to, realizedCents, expectedCents, lastYearRealizedCents, intervals, relations, relationCount, categories]
+      properties:
+        from: {type: string, format: date}
+        to: {type: string, format: date}
+        realizedCents: {type: integer, format: int64}
+        expectedCents: {type: integer, format: int64}
+        lastYearRealizedCents: {type: integer, format: int64}
+        intervals: {type: array, items: {$ref: '#/components/schemas/TurnoverInterval'}}
+        relations: {type: array, items: {$ref: '#/components/schemas/TurnoverGroup'}}
+        relationCount: {type: integer}
+        categories: {type: array, items: {$ref: '#/components/schemas/TurnoverGroup'}}
+    TurnoverInterval:
+      type: object
+      description: A month of a year, or else a day.
+      required: [from, realizedCents, expectedCents, lastYearRealizedCents]
+      properties:
+        from: {type: string, format: date}
+        realizedCents: {type: integer, format: int64}
+        expectedCents: {type: integer, format: int64}
+        lastYearRealizedCents: {type: integer, format: int64}
+    TurnoverGroup:
+      type: object
+      description: id and name are null for the relations beyond relationLimit, and for lines without a category.
+      required: [id, name, realizedCents, expectedCents]
+      properties:
+        id: {type: string, format: uuid, nullable: true}
+        name: {type: string, nullable: true}
+        realizedCents: {type: integer, format: int64}
+        expectedCents: {type: integer, format: int64}
 
     # Accounting and e-invoices
 
     # Payments
     Payment:
       type: object
-      required: [id, invoiceId, relationId, date, amountCents, method]
+      required: [id, invoiceId, relationId, date, amountCents, method, invoiceNumber]
       properties:
         id: {type: string, format: uuid}
         invoiceId: {type: string, format: uuid}
@@ -1357,6 +2115,7 @@ components:
         date: {type: string, format: date}
         amountCents: {type: integer, format: int64}
         method: {type: string}
+        invoiceNumber: {type: string}
     PaymentInput:
       type: object
       description: date defaults to today and method to bankTransfer.
@@ -1366,3 +2125,64 @@ components:
         date: {type: string, format: date}
         method: {type: string, minLength: 1, maxLength: 40}
         amountCents: {type: integer, format: int64, minimum: 1, maximum: 100000000000}
+    PaymentList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Payment'}}
+        nextCursor: {type: string, nullable: true}
+    MarkPaidInput:
+      type: object
+      required: [invoiceIds]
+      properties:
+        invoiceIds: {type: array, minItems: 1, maxItems: 1000, uniqueItems: true, items: {type: string, format: uuid}}
+        date: {type: string, format: date}
+        method: {type: string, minLength: 1, maxLength: 40}
+    RefundInput:
+      type: object
+      description: amountCents defaults to the whole credit balance.
+      properties:
+        amountCents: {type: integer, format: int64, minimum: 1, maximum: 100000000000}
+        date: {type: string, format: date}
+        method: {type: string, minLength: 1, maxLength: 40}
+    BalanceTransferInput:
+      type: object
+      required: [targetInvoiceId]
+      properties:
+        targetInvoiceId: {type: string, format: uuid}
+    PaymentReminderInput:
+      type: object
+      required: [invoiceIds]
+      properties:
+        invoiceIds: {type: array, minItems: 1, maxItems: 1000, uniqueItems: true, items: {type: string, format: uuid}}
+    PaymentReminderResult:
+      type: object
+      required: [queuedCount, skipped]
+      properties:
+        queuedCount: {type: integer}
+        skipped: {type: array, items: {$ref: '#/components/schemas/SkippedReminder'}}
+    ReminderSkipReason: {type: string, enum: [notOverdue, noEmailAddress, remindedToday]}
+    SkippedReminder:
+      type: object
+      required: [invoiceId, relationName, reason]
+      properties:
+        invoiceId: {type: string, format: uuid}
+        relationName: {type: string}
+        reason: {$ref: '#/components/schemas/ReminderSkipReason'}
+    PaymentReminderTemplateInput:
+      type: object
+      required: [subject, body]
+      properties:
+        subject: {type: string, minLength: 1, maxLength: 200}
+        body: {type: string, minLength: 1, maxLength: 5000}
+    PaymentReminderTemplate:
+      type: object
+      description: statutoryText follows the body of every reminder and cannot be edited.
+      required: [subject, body, defaultSubject, defaultBody, statutoryText, placeholders]
+      properties:
+        subject: {type: string}
+        body: {type: string}
+        defaultSubject: {type: string}
+        defaultBody: {type: string}
+        statutoryText: {type: string}
+        placeholders: {type: array, items: {type: string}}

@@ -23,7 +23,14 @@ func createResources(_ *testserver.Server, company testserver.Company) resourceI
 	customer := company.CreateCustomer(nil, nil)
 	assignment := company.CreateAssignment(customer, nil)
 	absence := testserver.JSON{"startDate": "2027-06-01", "endDate": "2027-06-01"}
+	invoice := company.CreateIssuedInvoice(customer, 1)
 	return resourceIDs{
+		"announcementId":  company.CreateAnnouncement().ID,
+		"batchId":         company.CreateInvoiceBatch(company.CreateDoneAssignments(customer, 1)).ID,
+		"invoiceIds":      invoice.ID,
+		"paymentId":       company.CreatePayment(invoice, 100).ID,
+		"targetInvoiceId": invoice.ID,
+
 		"absenceId":      testserver.Decode[contract.Absence](company.Admin.Post("/absences", absence)).ID,
 		"assignmentId":   assignment.ID,
 		"assignmentIds":  company.CreateDoneAssignments(customer, 1)[0],
@@ -37,5 +44,7 @@ func createResources(_ *testserver.Server, company testserver.Company) resourceI
 		"parentClientId": company.CreateRelation(testserver.JSON{"kind": "client"}).ID,
 		"relationId":     customer.Relation.ID,
 		"seriesId":       assignment.SeriesID,
+		"successorId":    company.Seed.Admin.ID,
+		"userId":         company.Seed.Employee.ID,
 	}
 }
