@@ -28,6 +28,7 @@ export type RootStackParamList = {
   // Assignments
   AssignmentEditor: { relationId?: string; objectId?: string; date?: string; seriesId?: string };
   AssignmentDetail: { assignmentId: string };
+  OccurrenceEditor: { assignmentId: string };
 
   // Planning
   OverdueList: undefined;
@@ -61,8 +62,13 @@ export type RootStackParamList = {
 
   // Settings
   CompanySettings: undefined;
+  SampleInvoice: { layout: 'windowCleaning' | 'cleaningCompany' };
   Employees: undefined;
+  EmployeeEditor: { userId?: string };
   Categories: undefined;
+  CategoryEditor: { categoryId?: string };
+  Profile: undefined;
+  Password: undefined;
 
   // Messages
   MessageSettings: undefined;
