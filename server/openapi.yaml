@@ -703,6 +703,63 @@ paths:
         default: {$ref: '#/components/responses/Error'}
 
   # Work list and live updates
+  # GET /events is a WebSocket, which OpenAPI cannot describe: see docs/rules/offline.md.
+  /work-list:
+    get:
+      operationId: listOwnWork
+      summary: The caller's work of this week and next, their overdue work, and older work that they closed today
+      tags: [assignments]
+      x-access: member
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/AssignmentList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /overdue-counts:
+    get:
+      operationId: listOverdueCounts
+      summary: The overdue count at each of the next seven 08:00 reminders, if no more work is finished
+      tags: [assignments]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/OverdueCountList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /refused-work:
+    get:
+      operationId: listRefusedWork
+      summary: Refused Done reports that await a decision, oldest first
+      tags: [refusedWork, assignments]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/RefusedWorkList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: reportRefusedWork
+      summary: Keeps a refused Done for an assignment that is or was the caller's
+      tags: [refusedWork]
+      x-access: member
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefusedWorkInput'}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /refused-work/{refusedWorkId}:
+    parameters: [{name: refusedWorkId, in: path, required: true, schema: {type: string, format: uuid}}]
+    delete:
+      operationId: dismissRefusedWork
+      summary: Discards the report and leaves the planning as it is
+      tags: [refusedWork]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /refused-work/{refusedWorkId}/accept:
+    parameters: [{name: refusedWorkId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: acceptRefusedWork
+      summary: Records the work as done, recreating a deleted assignment
+      tags: [refusedWork, assignments, relations, invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Assignment'}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Announcements
   /message-settings:
@@ -1647,6 +1704,8 @@ components:
         completionNote: {type: string, nullable: true}
         skipReason: {type: string, nullable: true}
         doneAt: {type: string, format: date-time, nullable: true}
+        onSitePaymentMethod: {$ref: '#/components/schemas/OnSitePaymentMethod'}
+        amountToCollectCents: {type: integer, format: int64, description: 'Including VAT. Only for a relation that pays on site, in the work list and in a single assignment.'}
         updatedAt: {type: string, format: date-time}
         failedChannels: {type: array, description: Present for admins when a message about the assignment can be retried., items: {$ref: '#/components/schemas/Channel'}}
         lines: {type: array, items: {$ref: '#/components/schemas/AssignmentLine'}}
@@ -1664,6 +1723,7 @@ components:
       properties:
         orderId: {type: string, format: uuid}
         description: {type: string}
+        amountToCollectCents: {type: integer, format: int64, description: The line's share of the assignment's amount if it is performed.}
         performed: {type: boolean}
         waived: {type: boolean}
         amountCents: {type: integer, format: int64}
@@ -1688,6 +1748,8 @@ components:
         note: {type: string, maxLength: 2000, nullable: true}
         orderIds: {type: array, minItems: 1, maxItems: 100, uniqueItems: true, items: {type: string, format: uuid}}
         doneAt: {type: string, format: date-time}
+        unperformedOrderIds: {type: array, maxItems: 100, items: {type: string, format: uuid}, example: [], description: The unticked lines; all others are performed. Ids that are not on the assignment are ignored.}
+        onSitePaymentMethod: {$ref: '#/components/schemas/OnSitePaymentMethod'}
         skipReason: {type: string, maxLength: 500, nullable: true}
         completionNote: {type: string, maxLength: 2000, nullable: true}
         status: {type: string, enum: [planned, done, skipped]}
@@ -1824,6 +1886,49 @@ components:
         hasAssignments: {type: boolean}
 
     # Work list and live updates
+    OverdueCount:
+      type: object
+      required: [remindAt, count]
+      properties:
+        remindAt: {type: string, format: date-time}
+        count: {type: integer}
+    OverdueCountList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/OverdueCount'}}
+        nextCursor: {type: string, nullable: true}
+    OnSitePaymentMethod: {type: string, enum: [cash, card]}
+    RefusedWorkInput:
+      type: object
+      description: relationName and address identify the work if its relation has been deleted.
+      required: [assignmentId, relationName, address, doneAt]
+      properties:
+        assignmentId: {type: string, format: uuid}
+        relationName: {type: string, minLength: 1, maxLength: 200}
+        address: {type: string, minLength: 1, maxLength: 400}
+        doneAt: {type: string, format: date-time}
+        completionNote: {type: string, maxLength: 2000, nullable: true}
+        unperformedOrderIds: {type: array, maxItems: 100, items: {type: string, format: uuid}, example: []}
+        onSitePaymentMethod: {$ref: '#/components/schemas/OnSitePaymentMethod'}
+    RefusedWork:
+      type: object
+      required: [id, employeeName, relationName, address, doneAt, completionNote, assignmentState]
+      properties:
+        id: {type: string, format: uuid}
+        employeeName: {type: string}
+        relationName: {type: string}
+        address: {type: string}
+        doneAt: {type: string, format: date-time}
+        completionNote: {type: string, nullable: true}
+        onSitePaymentMethod: {$ref: '#/components/schemas/OnSitePaymentMethod'}
+        assignmentState: {type: string, enum: [open, done, invoiced, deleted, ordersDeleted]}
+    RefusedWorkList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/RefusedWork'}}
+        nextCursor: {type: string, nullable: true}
 
     # Announcements
     AnnouncementKind: {type: string, enum: [announcement, moved, cancelled]}

@@ -50,6 +50,8 @@ CREATE TABLE assignments (
     completion_note        text,
     skip_reason            text,
     done_at                timestamptz,
+    -- The planned date of work that was done early; undoing Done returns to it.
+    date_before_done       date,
     on_site_payment_method text CHECK (on_site_payment_method IN ('cash', 'card')),
     edited_individually    boolean NOT NULL,
     replan_dismissed       boolean NOT NULL,
@@ -94,6 +96,52 @@ CREATE TABLE assignment_lines (
     FOREIGN KEY (company_id, order_id) REFERENCES orders (company_id, id) ON DELETE CASCADE
 );
 CREATE INDEX assignment_lines_order ON assignment_lines (order_id);
+
+-- Assignments that left an employee by deletion or reassignment. A phone that was offline can
+-- still report them as done. No foreign keys to the work: the row must outlive it.
+CREATE TABLE former_assignments (
+    company_id    uuid NOT NULL,
+    assignment_id uuid NOT NULL,
+    employee_id   uuid NOT NULL,
+    object_id     uuid NOT NULL,
+    order_ids     uuid[] NOT NULL,
+    minutes       integer NOT NULL,
+    date          date NOT NULL,
+    PRIMARY KEY (assignment_id, employee_id),
+    FOREIGN KEY (company_id, employee_id) REFERENCES users (company_id, id) ON DELETE CASCADE
+);
+
+-- +goose StatementBegin
+CREATE FUNCTION record_former_assignment() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO former_assignments
+    SELECT OLD.company_id, OLD.id, OLD.employee_id, OLD.object_id,
+        ARRAY(SELECT order_id FROM assignment_lines WHERE assignment_id = OLD.id ORDER BY position), OLD.minutes, OLD.date
+    ON CONFLICT (assignment_id, employee_id) DO UPDATE
+        SET order_ids = excluded.order_ids, minutes = excluded.minutes, date = excluded.date;
+    RETURN OLD;
+END $$;
+-- +goose StatementEnd
+CREATE TRIGGER record_deleted BEFORE DELETE ON assignments
+    FOR EACH ROW EXECUTE FUNCTION record_former_assignment();
+CREATE TRIGGER record_reassigned AFTER UPDATE OF employee_id ON assignments
+    FOR EACH ROW WHEN (OLD.employee_id <> NEW.employee_id) EXECUTE FUNCTION record_former_assignment();
+
+-- A Done that the server refused, until an admin accepts or dismisses it.
+CREATE TABLE refused_work (
+    id                     uuid PRIMARY KEY,
+    company_id             uuid NOT NULL,
+    assignment_id          uuid NOT NULL,
+    employee_id            uuid NOT NULL,
+    relation_name          text NOT NULL,
+    address                text NOT NULL,
+    done_at                timestamptz NOT NULL,
+    completion_note        text,
+    unperformed_order_ids  jsonb,
+    on_site_payment_method text CHECK (on_site_payment_method IN ('cash', 'card')),
+    UNIQUE (company_id, assignment_id, employee_id),
+    FOREIGN KEY (company_id, employee_id) REFERENCES users (company_id, id)
+);
 
 -- Tombstones of occurrences that a user deleted.
 CREATE TABLE deleted_occurrences (

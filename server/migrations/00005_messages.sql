@@ -140,3 +140,67 @@ CREATE TRIGGER mark_cancellation_due BEFORE DELETE ON assignments FOR EACH ROW
     WHEN (OLD.status = 'announced' AND OLD.notify_on_change) EXECUTE FUNCTION mark_cancellation_due();
 CREATE TRIGGER restore_announced_status BEFORE UPDATE ON assignments FOR EACH ROW
     WHEN (NEW.status = 'planned' AND OLD.status <> 'planned') EXECUTE FUNCTION restore_announced_status();
+
+-- Live updates. Each statement tells package events which table changed, and for whom. PostgreSQL
+-- sends a transaction's notifications when it commits and merges identical ones.
+-- +goose StatementBegin
+CREATE FUNCTION notify_company_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('changes', json_build_object('table', TG_TABLE_NAME, 'companyId', company_id)::text)
+    FROM changed_rows GROUP BY company_id;
+    RETURN NULL;
+END $$;
+
+CREATE FUNCTION notify_assignment_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('changes', json_build_object('table', TG_TABLE_NAME, 'companyId', company_id, 'employeeId', employee_id)::text)
+    FROM changed_rows GROUP BY company_id, employee_id;
+    RETURN NULL;
+END $$;
+
+CREATE FUNCTION notify_settings_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('changes', json_build_object('table', TG_TABLE_NAME, 'companyId', NEW.id)::text);
+    RETURN NULL;
+END $$;
+
+-- The trigger's argument names the payload member that receives the row's id.
+CREATE FUNCTION notify_revocation() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('changes', json_build_object('companyId', OLD.company_id, TG_ARGV[0], OLD.id)::text);
+    RETURN NULL;
+END $$;
+
+-- A migration that adds a table which the app displays calls this for it.
+CREATE PROCEDURE watch_table(table_name name, function_name name DEFAULT 'notify_company_change') LANGUAGE plpgsql AS $$
+DECLARE
+    template text := 'CREATE TRIGGER notify_%1$s AFTER %1$s ON %2$I REFERENCING %3$s TABLE AS changed_rows EXECUTE FUNCTION %4$I()';
+BEGIN
+    EXECUTE format(template, 'insert', table_name, 'NEW', function_name);
+    EXECUTE format(template, 'update', table_name, 'NEW', function_name);
+    EXECUTE format(template, 'delete', table_name, 'OLD', function_name);
+END $$;
+
+DO $$
+DECLARE
+    tenant_table name;
+BEGIN
+    FOR tenant_table IN
+        SELECT table_name FROM information_schema.columns
+        WHERE table_schema = current_schema() AND column_name = 'company_id' AND table_name NOT IN (
+            'assignments', 'account_tokens', 'daily_message_counts', 'former_assignments', 'idempotency_keys',
+            'outbox_attachments', 'sessions')
+    LOOP
+        CALL watch_table(tenant_table);
+    END LOOP;
+END $$;
+-- +goose StatementEnd
+
+CALL watch_table('assignments', 'notify_assignment_change');
+-- A reassignment also concerns the previous employee.
+CREATE TRIGGER notify_previous_employee AFTER UPDATE ON assignments
+    REFERENCING OLD TABLE AS changed_rows EXECUTE FUNCTION notify_assignment_change();
+CREATE TRIGGER notify_update AFTER UPDATE ON companies FOR EACH ROW EXECUTE FUNCTION notify_settings_change();
+CREATE TRIGGER notify_revocation AFTER DELETE ON sessions FOR EACH ROW EXECUTE FUNCTION notify_revocation('revokedSessionId');
+CREATE TRIGGER notify_revocation AFTER UPDATE ON users
+    FOR EACH ROW WHEN (OLD.active <> NEW.active OR OLD.role <> NEW.role) EXECUTE FUNCTION notify_revocation('revokedUserId');

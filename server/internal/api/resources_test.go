@@ -42,6 +42,7 @@ func createResources(_ *testserver.Server, company testserver.Company) resourceI
 		"orderId":        customer.Order.ID,
 		"orderIds":       customer.Order.ID,
 		"parentClientId": company.CreateRelation(testserver.JSON{"kind": "client"}).ID,
+		"refusedWorkId":  company.CreateRefusedWork(assignment, nil).ID,
 		"relationId":     customer.Relation.ID,
 		"seriesId":       assignment.SeriesID,
 		"successorId":    company.Seed.Admin.ID,

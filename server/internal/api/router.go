@@ -14,6 +14,7 @@ import (
 	"zeemplan/server/internal/billing"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/events"
 	"zeemplan/server/internal/journal"
 	"zeemplan/server/internal/planning"
 	"zeemplan/server/internal/ratelimit"
@@ -29,6 +30,7 @@ type Services struct {
 	Statistics    *statistics.Service
 
 	Database  *database.Database
+	Events    *events.Hub
 	Accounts  *account.Service
 	Limiter   *ratelimit.Limiter
 	Relations *relation.Service
@@ -54,6 +56,7 @@ func NewRouter(services Services, logger *slog.Logger) *echo.Echo {
 		authorizeRole,
 		newIdempotencyMiddleware(services.Database),
 	)
+	router.GET("/events", echo.WrapHandler(services.Events))
 	contract.RegisterHandlers(router, contract.NewStrictHandler(handlers{services}, []contract.StrictMiddlewareFunc{newValidationMiddleware(), moveRefreshTokenToCookie}))
 	return router
 }

@@ -21,6 +21,7 @@ import (
 	"zeemplan/server/internal/config"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/desktop"
+	"zeemplan/server/internal/events"
 	"zeemplan/server/internal/journal"
 	"zeemplan/server/internal/mail"
 	"zeemplan/server/internal/outbox"
@@ -82,6 +83,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		Billing:   billing.NewService(db, clock),
 		Journal:   journal.NewService(db),
 	}
+	services.Events = events.NewHub(db, services.Accounts.Authenticate)
 	router := api.NewRouter(services, dependencies.Logger)
 	if err := desktop.RegisterRoutes(router, settings.WebDirectory); err != nil {
 		return nil, err
@@ -103,6 +105,10 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	group.Go(func() error {
 		server := echo.StartConfig{Listener: listener, HideBanner: true, HidePort: true, BeforeServeFunc: setTimeouts}
 		return server.Start(ctx, a.Router)
+	})
+	group.Go(func() error {
+		a.Events.Run(ctx)
+		return nil
 	})
 	group.Go(func() error { return scheduler.Run(ctx, a.Jobs) })
 	group.Go(func() error {

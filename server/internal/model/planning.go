@@ -56,6 +56,7 @@ type Assignment struct {
 	CompletionNote      *string
 	SkipReason          *string
 	DoneAt              *time.Time
+	DateBeforeDone      *calendar.Date
 	OnSitePaymentMethod *string
 	EditedIndividually  bool
 	ReplanDismissed     bool

@@ -37,7 +37,12 @@ type assignmentRow struct {
 
 // GetAssignment returns one assignment that the actor may see.
 func (s *Service) GetAssignment(ctx context.Context, actor model.Actor, id uuid.UUID) (contract.Assignment, error) {
-	return database.FindOne[contract.Assignment](s.selectAssignments(ctx, actor).Where("assignments.id = ?", id), "assignment")
+	assignment, err := database.FindOne[contract.Assignment](s.selectAssignments(ctx, actor).Where("assignments.id = ?", id), "assignment")
+	if err != nil {
+		return assignment, err
+	}
+	assignments, err := s.addAmountsToCollect(ctx, []contract.Assignment{assignment})
+	return assignments[0], err
 }
 
 // ListAssignments returns one page of the assignments that the actor may see, in route order.
@@ -97,7 +102,7 @@ func (s *Service) selectAssignments(ctx context.Context, actor model.Actor) *gor
 	return filterVisibleAssignments(s.db.WithContext(ctx).Table("assignments"), actor).
 		Select(`assignments.id, assignments.series_id, assignments.date, assignments.original_date, assignments.minutes,
 			assignments.note, assignments.completion_note, assignments.skip_reason, assignments.done_at, assignments.updated_at,
-			assignments.employee_id, users.name AS employee_name,
+			assignments.on_site_payment_method, assignments.employee_id, users.name AS employee_name,
 			assignments.relation_id, relations.name AS relation_name, relations.phone,
 			assignments.object_id, objects.label AS object_label, objects.address, objects.notes AS object_notes,
 			` + routePositionColumn + ` AS route_position, objects.address_sort_key, ` + statusColumns + `,
