@@ -11,6 +11,7 @@ export const addTagTypes = [
   "relations",
   "invoices",
   "absences",
+  "refusedWork",
   "messagePreview",
   "announcements",
   "invoiceTotals",
@@ -624,6 +625,60 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/setup-progress` }),
         providesTags: ["company", "relations", "assignments"],
+      }),
+      listOwnWork: build.query<ListOwnWorkApiResponse, ListOwnWorkApiArg>({
+        query: () => ({ url: `/work-list` }),
+        providesTags: ["assignments"],
+      }),
+      listOverdueCounts: build.query<
+        ListOverdueCountsApiResponse,
+        ListOverdueCountsApiArg
+      >({
+        query: () => ({ url: `/overdue-counts` }),
+        providesTags: ["assignments"],
+      }),
+      listRefusedWork: build.query<
+        ListRefusedWorkApiResponse,
+        ListRefusedWorkApiArg
+      >({
+        query: () => ({ url: `/refused-work` }),
+        providesTags: ["refusedWork", "assignments"],
+      }),
+      reportRefusedWork: build.mutation<
+        ReportRefusedWorkApiResponse,
+        ReportRefusedWorkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-work`,
+          method: "POST",
+          body: queryArg.refusedWorkInput,
+        }),
+        invalidatesTags: ["refusedWork"],
+      }),
+      dismissRefusedWork: build.mutation<
+        DismissRefusedWorkApiResponse,
+        DismissRefusedWorkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-work/${queryArg.refusedWorkId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["refusedWork"],
+      }),
+      acceptRefusedWork: build.mutation<
+        AcceptRefusedWorkApiResponse,
+        AcceptRefusedWorkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-work/${queryArg.refusedWorkId}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: [
+          "refusedWork",
+          "assignments",
+          "relations",
+          "invoices",
+        ],
       }),
       getMessageSettings: build.query<
         GetMessageSettingsApiResponse,
@@ -1296,6 +1351,25 @@ export type DeleteAbsenceApiArg = {
 };
 export type GetSetupProgressApiResponse = /** status 200 OK */ SetupProgress;
 export type GetSetupProgressApiArg = void;
+export type ListOwnWorkApiResponse = /** status 200 OK */ AssignmentList;
+export type ListOwnWorkApiArg = void;
+export type ListOverdueCountsApiResponse =
+  /** status 200 OK */ OverdueCountList;
+export type ListOverdueCountsApiArg = void;
+export type ListRefusedWorkApiResponse = /** status 200 OK */ RefusedWorkList;
+export type ListRefusedWorkApiArg = void;
+export type ReportRefusedWorkApiResponse = unknown;
+export type ReportRefusedWorkApiArg = {
+  refusedWorkInput: RefusedWorkInput;
+};
+export type DismissRefusedWorkApiResponse = unknown;
+export type DismissRefusedWorkApiArg = {
+  refusedWorkId: string;
+};
+export type AcceptRefusedWorkApiResponse = /** status 200 OK */ Assignment;
+export type AcceptRefusedWorkApiArg = {
+  refusedWorkId: string;
+};
 export type GetMessageSettingsApiResponse =
   /** status 200 OK */ MessageSettings;
 export type GetMessageSettingsApiArg = void;
@@ -1860,10 +1934,13 @@ export type SeriesPatch = {
   weekNumbers?: number[] | null;
   excludedWeekdays?: number[] | null;
 };
+export type OnSitePaymentMethod = "cash" | "card";
 export type Channel = "email" | "sms";
 export type AssignmentLine = {
   orderId: string;
   description: string;
+  /** The line's share of the assignment's amount if it is performed. */
+  amountToCollectCents?: number;
   performed: boolean;
   waived?: boolean;
   amountCents?: number;
@@ -1889,6 +1966,9 @@ export type Assignment = {
   completionNote: string | null;
   skipReason: string | null;
   doneAt: string | null;
+  onSitePaymentMethod?: OnSitePaymentMethod;
+  /** Including VAT. Only for a relation that pays on site, in the work list and in a single assignment. */
+  amountToCollectCents?: number;
   updatedAt: string;
   /** Present for admins when a message about the assignment can be retried. */
   failedChannels?: Channel[];
@@ -1918,6 +1998,9 @@ export type AssignmentPatch = {
   note?: string | null;
   orderIds?: string[];
   doneAt?: string;
+  /** The unticked lines; all others are performed. Ids that are not on the assignment are ignored. */
+  unperformedOrderIds?: string[];
+  onSitePaymentMethod?: OnSitePaymentMethod;
   skipReason?: string | null;
   completionNote?: string | null;
   status?: "planned" | "done" | "skipped";
@@ -2015,6 +2098,37 @@ export type SetupProgress = {
   hasCompanyDetails: boolean;
   hasRelations: boolean;
   hasAssignments: boolean;
+};
+export type OverdueCount = {
+  remindAt: string;
+  count: number;
+};
+export type OverdueCountList = {
+  items: OverdueCount[];
+  nextCursor: string | null;
+};
+export type RefusedWork = {
+  id: string;
+  employeeName: string;
+  relationName: string;
+  address: string;
+  doneAt: string;
+  completionNote: string | null;
+  onSitePaymentMethod?: OnSitePaymentMethod;
+  assignmentState: "open" | "done" | "invoiced" | "deleted" | "ordersDeleted";
+};
+export type RefusedWorkList = {
+  items: RefusedWork[];
+  nextCursor: string | null;
+};
+export type RefusedWorkInput = {
+  assignmentId: string;
+  relationName: string;
+  address: string;
+  doneAt: string;
+  completionNote?: string | null;
+  unperformedOrderIds?: string[];
+  onSitePaymentMethod?: OnSitePaymentMethod;
 };
 export type MessageTexts = {
   emailSubject: string;
@@ -2427,6 +2541,12 @@ export const {
   useUpdateAbsenceMutation,
   useDeleteAbsenceMutation,
   useGetSetupProgressQuery,
+  useListOwnWorkQuery,
+  useListOverdueCountsQuery,
+  useListRefusedWorkQuery,
+  useReportRefusedWorkMutation,
+  useDismissRefusedWorkMutation,
+  useAcceptRefusedWorkMutation,
   useGetMessageSettingsQuery,
   useUpdateMessageSettingsMutation,
   usePreviewMessageQuery,
