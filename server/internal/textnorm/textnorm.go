@@ -26,3 +26,12 @@ func FoldText(text string) string {
 	}, norm.NFKD.String(text))
 	return CollapseSpace(letterReplacer.Replace(unaccented))
 }
+
+// TruncateText returns at most the first maxLength characters of text.
+func TruncateText(text string, maxLength int) string {
+	if len(text) <= maxLength {
+		return text
+	}
+	characters := []rune(text)
+	return string(characters[:min(len(characters), maxLength)])
+}

@@ -1,0 +1,86 @@
+package importer
+
+import (
+	"context"
+	"slices"
+
+	"zeemplan/server/internal/contract"
+	"zeemplan/server/internal/model"
+)
+
+var (
+	relationSheetName = translation{"Relaties", "Relations"}
+	additionSheetName = translation{"Extra objecten en orders", "More objects and orders"}
+	guideSheetName    = translation{"Uitleg", "Guide"}
+
+	guideHeaders        = []translation{{"Kolom", "Column"}, {"Uitleg", "Explanation"}}
+	relationExplanation = translation{
+		"Eén rij per klant of opdrachtgever. Alleen naam, straat, postcode en plaats zijn verplicht; kolommen die je niet gebruikt mag je leeg laten of verwijderen.",
+		"One row per customer or client. Only name, street, postcode and city are required; leave the other columns empty or delete them.",
+	}
+	additionExplanation = translation{
+		"Eén rij per extra object of order, met de naam en postcode van een relatie op het eerste blad. Orders van één object met dezelfde planning worden samen één bezoek.",
+		"One row per further object or order, with the name and postcode of a relation on the first sheet. Orders of one object with the same schedule become one visit.",
+	}
+)
+
+// cellValues holds the text of a row's cells.
+type cellValues map[column]string
+
+// RenderTemplate returns the empty import workbook.
+func (s *Service) RenderTemplate(ctx context.Context, actor model.Actor, requestedLanguage *contract.Language) ([]byte, error) {
+	language, err := findLanguage(s.db.WithContext(ctx), actor, requestedLanguage)
+	if err != nil {
+		return nil, err
+	}
+	return renderTemplate(nil, nil, language)
+}
+
+func renderTemplate(relationRows, additionRows []cellValues, language contract.Language) ([]byte, error) {
+	guide := outputSheet{
+		name:   guideSheetName.translate(language),
+		header: []string{guideHeaders[0].translate(language), guideHeaders[1].translate(language)},
+		rows: [][]string{
+			{relationSheetName.translate(language), relationExplanation.translate(language)},
+			{additionSheetName.translate(language), additionExplanation.translate(language)},
+			{},
+		},
+		wideColumnNumber: 2,
+	}
+	var relationColumns, additionColumns []column
+	for _, definition := range columnDefinitions {
+		if !definition.isInTemplate() {
+			continue
+		}
+		guide.rows = append(guide.rows, []string{definition.header.translate(language), definition.explanation.translate(language)})
+		relationColumns = append(relationColumns, definition.column)
+		if definition.entity != entityRelation || slices.Contains(customerKeyColumns, definition.column) {
+			additionColumns = append(additionColumns, definition.column)
+		}
+	}
+	return renderWorkbook([]outputSheet{
+		buildDataSheet(relationSheetName, relationColumns, relationRows, language),
+		buildDataSheet(additionSheetName, additionColumns, additionRows, language),
+		guide,
+	})
+}
+
+func buildDataSheet(name translation, columns []column, rows []cellValues, language contract.Language) outputSheet {
+	output := outputSheet{name: name.translate(language), header: listHeaders(columns, language)}
+	for _, values := range rows {
+		cells := make([]string, len(columns))
+		for index, source := range columns {
+			cells[index] = values[source]
+		}
+		output.rows = append(output.rows, cells)
+	}
+	return output
+}
+
+func listHeaders(columns []column, language contract.Language) []string {
+	headers := make([]string, len(columns))
+	for index, source := range columns {
+		headers[index] = definitionByColumn[source].header.translate(language)
+	}
+	return headers
+}

@@ -1,0 +1,121 @@
+package importer
+
+import (
+	"archive/zip"
+	"bufio"
+	"bytes"
+	"slices"
+	"strings"
+
+	"github.com/xuri/excelize/v2"
+
+	"zeemplan/server/internal/optional"
+)
+
+var rowEndTag = []byte("</row>")
+
+// readWorkbook returns the visible worksheets with their raw values: a number has no formatting,
+// and a date is a serial number.
+func readWorkbook(content []byte) ([]sheet, error) {
+	if err := checkArchiveLimits(content); err != nil {
+		return nil, err
+	}
+	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxUnpackedByteCount})
+	if workbook != nil {
+		defer func() { _ = workbook.Close() }()
+	}
+	if err != nil {
+		return nil, newUnsupportedFileError(err)
+	}
+	properties, err := workbook.GetWorkbookProps()
+	if err != nil || len(workbook.GetSheetList()) == 0 {
+		return nil, newUnsupportedFileError("the archive holds no worksheet")
+	}
+	var sheets []sheet
+	remainingRowCount := maxFilledRowCount
+	for _, name := range workbook.GetSheetList() {
+		if isVisible, _ := workbook.GetSheetVisible(name); !isVisible {
+			continue
+		}
+		worksheet := sheet{name: name, usesDate1904: optional.GetOr(properties.Date1904, false)}
+		if err := readWorksheet(workbook, &worksheet, remainingRowCount); err != nil {
+			return nil, err
+		}
+		remainingRowCount -= len(worksheet.rows)
+		sheets = append(sheets, worksheet)
+	}
+	return sheets, nil
+}
+
+func readWorksheet(workbook *excelize.File, worksheet *sheet, rowLimit int) error {
+	rows, err := workbook.Rows(worksheet.name)
+	if err != nil {
+		return newUnsupportedFileError(err)
+	}
+	defer func() { _ = rows.Close() }()
+	for number := 1; rows.Next(); number++ {
+		cells, err := rows.Columns(excelize.Options{RawCellValue: true})
+		if err != nil {
+			return newUnsupportedFileError(err)
+		}
+		if err := worksheet.appendRow(number, cells); err != nil {
+			return err
+		}
+		if len(worksheet.rows) > rowLimit {
+			return newTooManyRowsError()
+		}
+	}
+	if err := rows.Error(); err != nil {
+		return newUnsupportedFileError(err)
+	}
+	return nil
+}
+
+// checkArchiveLimits refuses an oversized workbook before any of it is unpacked into memory or
+// parsed. archive/zip fails on an entry that is longer than its declared size.
+func checkArchiveLimits(content []byte) error {
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	if err != nil {
+		return newUnsupportedFileError(err)
+	}
+	var unpackedByteCount uint64
+	for _, entry := range archive.File {
+		unpackedByteCount += min(entry.UncompressedSize64, maxUnpackedByteCount+1)
+	}
+	if unpackedByteCount > maxUnpackedByteCount {
+		return newFileTooLargeError()
+	}
+	if slices.ContainsFunc(archive.File, exceedsRowLimit) {
+		return newTooManyRowsError()
+	}
+	return nil
+}
+
+// exceedsRowLimit counts a worksheet's rows with values by their tags, which is some twenty times
+// faster than parsing them. It leaves what it cannot read to readWorksheet.
+func exceedsRowLimit(entry *zip.File) bool {
+	if !strings.HasPrefix(entry.Name, "xl/worksheets/") {
+		return false
+	}
+	reader, err := entry.Open()
+	if err != nil {
+		return false
+	}
+	defer func() { _ = reader.Close() }()
+	scanner := bufio.NewScanner(reader)
+	scanner.Split(splitAfterRow)
+	filledRowCount := 0
+	for filledRowCount <= maxFilledRowCount && scanner.Scan() {
+		if bytes.Contains(scanner.Bytes(), []byte("</v>")) || bytes.Contains(scanner.Bytes(), []byte("</is>")) {
+			filledRowCount++
+		}
+	}
+	return filledRowCount > maxFilledRowCount
+}
+
+func splitAfterRow(data []byte, _ bool) (advance int, token []byte, err error) {
+	if rowXML, _, hasEnd := bytes.Cut(data, rowEndTag); hasEnd {
+		return len(rowXML) + len(rowEndTag), rowXML, nil
+	}
+	return 0, nil, nil
+}

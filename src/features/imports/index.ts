@@ -1,0 +1,2 @@
+export { ImportDetailScreen } from './screens/ImportDetailScreen';
+export { ImportScreen } from './screens/ImportScreen';
