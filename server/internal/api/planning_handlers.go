@@ -43,7 +43,7 @@ func (h handlers) ReorderRoute(ctx context.Context, request contract.ReorderRout
 	return contract.ReorderRoute204Response{}, h.Planning.ReorderRoute(ctx, getActor(ctx), *request.Body)
 }
 
-func (h handlers) GetSetupProgress(ctx context.Context, _ contract.GetSetupProgressRequestObject) (contract.GetSetupProgressResponseObject, error) {
-	progress, err := h.Planning.GetSetupProgress(ctx, getActor(ctx))
-	return contract.GetSetupProgress200JSONResponse(progress), err
+func (h handlers) GetPlanningStatus(ctx context.Context, _ contract.GetPlanningStatusRequestObject) (contract.GetPlanningStatusResponseObject, error) {
+	status, err := h.Planning.GetPlanningStatus(ctx, getActor(ctx))
+	return contract.GetPlanningStatus200JSONResponse(status), err
 }

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"zeemplan/server/internal/apperror"
 	"zeemplan/server/internal/calendar"
@@ -13,16 +14,20 @@ import (
 	"zeemplan/server/internal/model"
 )
 
+var replanCondition = gorm.Expr("assignments.status = 'skipped' AND NOT assignments.replan_dismissed")
+
+func buildOverdueCondition(today calendar.Date) clause.Expr {
+	return gorm.Expr("assignments.status IN ? AND assignments.date < ?", model.UnfinishedStatuses, today)
+}
+
 // ListOverdueAssignments returns one page of the unfinished assignments dated before today.
 func (s *Service) ListOverdueAssignments(ctx context.Context, actor model.Actor, params contract.ListOverdueAssignmentsParams) (contract.CountedAssignmentList, error) {
-	isOverdue := gorm.Expr("assignments.status IN ? AND assignments.date < ?", model.UnfinishedStatuses, calendar.GetToday(s.clock))
-	return s.findCountedPage(ctx, actor, isOverdue, params.Cursor, params.Limit)
+	return s.findCountedPage(ctx, actor, buildOverdueCondition(calendar.GetToday(s.clock)), params.Cursor, params.Limit)
 }
 
 // ListReplanAssignments returns one page of the skipped assignments that were not dismissed.
 func (s *Service) ListReplanAssignments(ctx context.Context, actor model.Actor, params contract.ListReplanAssignmentsParams) (contract.CountedAssignmentList, error) {
-	needsReplan := gorm.Expr("assignments.status = 'skipped' AND NOT assignments.replan_dismissed")
-	return s.findCountedPage(ctx, actor, needsReplan, params.Cursor, params.Limit)
+	return s.findCountedPage(ctx, actor, replanCondition, params.Cursor, params.Limit)
 }
 
 // DismissReplanAssignments sets whether skipped assignments are left out of the replan list. It
@@ -37,7 +42,7 @@ func (s *Service) DismissReplanAssignments(ctx context.Context, actor model.Acto
 		Update("replan_dismissed", input.Dismissed).Error
 }
 
-func (s *Service) findCountedPage(ctx context.Context, actor model.Actor, condition any, cursor *string, limit *int) (contract.CountedAssignmentList, error) {
+func (s *Service) findCountedPage(ctx context.Context, actor model.Actor, condition clause.Expr, cursor *string, limit *int) (contract.CountedAssignmentList, error) {
 	page, err := findAssignmentPage(s.selectAssignments(ctx, actor).Where(condition), cursor, limit)
 	if err != nil {
 		return contract.CountedAssignmentList{}, err

@@ -57,11 +57,22 @@ func TestListReplanAssignments_HoldsSkippedWorkUntilItIsDismissed(t *testing.T) 
 	assert.Equal(t, collectAssignmentIDs(kept), collectAssignmentIDs(getCountedList(fixture.Admin, "/replan-assignments").Items...))
 }
 
-func TestGetSetupProgress_ReportsTheStepsTaken(t *testing.T) {
+func TestGetPlanningStatus_ReportsTheStepsTaken(t *testing.T) {
 	fixture := startPlanningFixture(t)
 	fixture.CreateRelation(nil)
 
-	progress := testserver.Decode[contract.SetupProgress](fixture.Admin.Get("/setup-progress"))
+	status := testserver.Decode[contract.PlanningStatus](fixture.Admin.Get("/planning-status"))
 
-	assert.Equal(t, contract.SetupProgress{HasCompanyDetails: true, HasRelations: true}, progress)
+	assert.Equal(t, contract.PlanningStatus{HasCompanyDetails: true, HasRelations: true}, status)
+}
+
+func TestGetPlanningStatus_CountsOverdueAndSkippedWork(t *testing.T) {
+	fixture := startPlanningFixture(t)
+	fixture.planVisit("2027-01-06", 30)
+	fixture.planVisit("2027-01-07", 30)
+	fixture.setStatus(fixture.planVisit("2027-01-07", 30), "skipped")
+
+	status := testserver.Decode[contract.PlanningStatus](fixture.Admin.Get("/planning-status"))
+
+	assert.Equal(t, []int{2, 1}, []int{status.OverdueCount, status.ReplanCount})
 }

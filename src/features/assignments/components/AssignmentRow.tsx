@@ -1,24 +1,51 @@
 import type { ReactElement } from 'react';
 import type { Assignment } from '../../../services/api';
-import { Avatar, ListItem, StatusBadge } from '../../../shared/components';
+import { Avatar, ChoiceRow, Column, ListItem, StatusBadge } from '../../../shared/components';
 import { formatMinutes, getFirstName, joinDetails } from '../../../shared/utils/text';
+import { isFinished } from '../assignmentStatus';
 
 interface Props {
   assignment: Assignment;
+  /** Makes the row a checkbox, which is disabled for finished work. */
+  isSelected?: boolean;
   onPress(): void;
+  onLongPress?(): void;
 }
 
-export function AssignmentRow({ assignment, onPress }: Props): ReactElement {
-  return (
+export function AssignmentRow({
+  assignment,
+  isSelected,
+  onPress,
+  onLongPress,
+}: Props): ReactElement {
+  const details = joinDetails(
+    assignment.objectLabel,
+    getFirstName(assignment.employeeName),
+    formatMinutes(assignment.minutes),
+    assignment.skipReason,
+  );
+  const status = (
+    <Column gap="xs" align="flex-end">
+      <StatusBadge status={assignment.status} />
+    </Column>
+  );
+  return isSelected === undefined ? (
     <ListItem
       leading={<Avatar name={assignment.employeeName} />}
       title={assignment.relationName}
-      subtitle={joinDetails(
-        assignment.objectLabel,
-        getFirstName(assignment.employeeName),
-        formatMinutes(assignment.minutes),
-      )}
-      trailing={<StatusBadge status={assignment.status} />}
+      subtitle={details}
+      trailing={status}
+      onPress={onPress}
+      onLongPress={onLongPress}
+    />
+  ) : (
+    <ChoiceRow
+      role="checkbox"
+      label={assignment.relationName}
+      hint={details}
+      trailing={status}
+      isChecked={isSelected}
+      disabled={isFinished(assignment)}
       onPress={onPress}
     />
   );

@@ -1,138 +1,90 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useListAssignmentsQuery, type Assignment } from '../../../services/api';
-import {
-  Button,
-  CardSlice,
-  EmptyState,
-  IconButton,
-  ListHeading,
-  MetricsHeader,
-  MetricsPanel,
-  QueryList,
-  Screen,
-} from '../../../shared/components';
-import { useToday } from '../../../shared/hooks';
+import { useState, type ReactElement } from 'react';
+import type { Assignment } from '../../../services/api';
+import { QueryView, Screen, ScrollContent } from '../../../shared/components';
+import { useIsWideLayout, usePullToRefresh } from '../../../shared/hooks';
 import type { AdminTabParamList } from '../../../shared/navigation/routes';
-import { sumItems } from '../../../shared/utils/collections';
-import {
-  addPeriods,
-  formatDate,
-  formatDateRange,
-  getPeriodRange,
-  parseDate,
-} from '../../../shared/utils/dates';
-import { formatWholeEuros } from '../../../shared/utils/money';
-import { capitalizeText, formatMinutes } from '../../../shared/utils/text';
-import { AssignmentRow, isFinished } from '../../assignments';
-
-function sumNetCents(assignments: Assignment[]): number {
-  return sumItems(
-    assignments.flatMap(assignment => assignment.lines),
-    line => line.netCents ?? 0,
-  );
-}
+import { Agenda } from '../components/Agenda';
+import { DayMenu } from '../components/DayMenu';
+import { MonthCalendar } from '../components/MonthCalendar';
+import { PeriodPanel } from '../components/PeriodPanel';
+import { PlanningHeader } from '../components/PlanningHeader';
+import { PlanningOverview } from '../components/PlanningOverview';
+import { RescheduleSheet } from '../components/RescheduleSheet';
+import { SelectionBar } from '../components/SelectionBar';
+import { SetupChecklist } from '../components/SetupChecklist';
+import { WeekGrid } from '../components/WeekGrid';
+import { YearOverview } from '../components/YearOverview';
+import { usePlanningData } from '../hooks/usePlanningData';
+import { usePlanningView } from '../hooks/usePlanningView';
+import { useSelection } from '../hooks/useSelection';
 
 export function PlanningScreen({
   route,
-  navigation: tabs,
+  navigation,
 }: BottomTabScreenProps<AdminTabParamList, 'Planning'>): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const today = useToday();
-  const date = route.params?.date ?? today;
-  const range = getPeriodRange(date, 'week');
-  const query = useListAssignmentsQuery(range);
-  const assignments = query.currentData?.items;
-  const counted = assignments?.filter(assignment => assignment.status !== 'skipped');
+  const isWide = useIsWideLayout();
+  const view = usePlanningView(route.params?.date, date => navigation.setParams({ date }));
+  const isAggregateView = view.unit === 'year' || (view.unit === 'month' && isWide);
+  const data = usePlanningData(view, !isAggregateView);
+  const refresh = usePullToRefresh(data.query.refetch);
+  const selection = useSelection();
+  const [dayMenu, setDayMenu] = useState({ date: view.date, isVisible: false });
+  const [movingAssignments, setMovingAssignments] = useState<Assignment[] | null>(null);
+
+  function renderContent(): ReactElement {
+    if (data.status?.hasAssignments === false) {
+      return (
+        <ScrollContent refresh={refresh}>
+          <PeriodPanel view={view} days={data.days} />
+          <SetupChecklist status={data.status} />
+        </ScrollContent>
+      );
+    }
+    const overview = <PlanningOverview view={view} data={data} isWide={isWide} />;
+    if (isAggregateView) {
+      const Calendar = view.unit === 'year' ? YearOverview : MonthCalendar;
+      return (
+        <ScrollContent refresh={refresh}>
+          {overview}
+          <QueryView query={{ ...data.query, currentData: data.days }}>
+            {days => <Calendar view={view} days={days} isDetailed={isWide} />}
+          </QueryView>
+        </ScrollContent>
+      );
+    }
+    const AssignmentView = view.unit === 'week' && isWide ? WeekGrid : Agenda;
+    return (
+      <AssignmentView
+        view={view}
+        data={data}
+        selection={selection}
+        header={overview}
+        onOpenDayMenu={date => setDayMenu({ date, isVisible: true })}
+      />
+    );
+  }
 
   return (
     <Screen>
-      <MetricsHeader
-        title={t('common.weekNumber', { week: parseDate(date).isoWeek() })}
-        subtitle={formatDateRange(range)}
-        actions={
-          <>
-            <IconButton
-              variant="onBrand"
-              icon="chevron-left"
-              label={t('planning.previousWeek')}
-              onPress={() => tabs.setParams({ date: addPeriods(date, -1, 'week') })}
-            />
-            <IconButton
-              variant="onBrand"
-              icon="calendar-today"
-              label={t('common.today')}
-              onPress={() => tabs.setParams({ date: today })}
-            />
-            <IconButton
-              variant="onBrand"
-              icon="chevron-right"
-              label={t('planning.nextWeek')}
-              onPress={() => tabs.setParams({ date: addPeriods(date, 1, 'week') })}
-            />
-          </>
-        }
+      <PlanningHeader view={view} />
+      {renderContent()}
+      <SelectionBar selection={selection} onMove={setMovingAssignments} />
+      <DayMenu
+        {...dayMenu}
+        employeeId={view.employeeId}
+        assignments={data.assignments?.filter(({ date }) => date === dayMenu.date) ?? []}
+        onMove={setMovingAssignments}
+        onStartSelection={selection.startSelection}
+        onClose={() => setDayMenu({ ...dayMenu, isVisible: false })}
       />
-      <QueryList
-        query={query}
-        data={assignments}
-        keyExtractor={assignment => assignment.id}
-        header={
-          <MetricsPanel
-            metrics={[
-              { label: t('planning.planned'), value: counted && String(counted.length) },
-              {
-                label: t('planning.done'),
-                value: counted && String(counted.filter(isFinished).length),
-              },
-              {
-                label: t('planning.value'),
-                value: counted && formatWholeEuros(sumNetCents(counted)),
-              },
-              {
-                label: t('planning.time'),
-                value:
-                  counted && formatMinutes(sumItems(counted, assignment => assignment.minutes)),
-              },
-            ]}
-          />
-        }
-        emptyState={
-          <EmptyState
-            icon="calendar-blank-outline"
-            title={t('planning.emptyTitle')}
-            message={t('planning.emptyMessage')}
-          >
-            <Button
-              label={t('relations.plan')}
-              onPress={() => navigation.navigate('AssignmentEditor', { date })}
-            />
-          </EmptyState>
-        }
-        renderItem={({ item, index }) => {
-          const isFirst = assignments?.[index - 1]?.date !== item.date;
-          return (
-            <>
-              {isFirst && (
-                <ListHeading
-                  title={capitalizeText(formatDate(item.date, 'weekdayDayMonthShort'))}
-                />
-              )}
-              <CardSlice isFirst={isFirst} isLast={assignments?.[index + 1]?.date !== item.date}>
-                <AssignmentRow
-                  assignment={item}
-                  onPress={() =>
-                    navigation.navigate('RelationDetail', { relationId: item.relationId })
-                  }
-                />
-              </CardSlice>
-            </>
-          );
-        }}
-      />
+      {movingAssignments && (
+        <RescheduleSheet
+          assignments={movingAssignments}
+          onMoved={selection.clearSelection}
+          onClose={() => setMovingAssignments(null)}
+        />
+      )}
     </Screen>
   );
 }

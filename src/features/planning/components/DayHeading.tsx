@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { DayOccupancy } from '../../../services/api';
+import { AppText, Column, IconButton, Row } from '../../../shared/components';
+import type { IsoDate } from '../../../shared/utils/dates';
+import { getFirstName, joinDetails } from '../../../shared/utils/text';
+import { spacing } from '../../../theme';
+import { describeOccupancy, formatOccupancy, isOverCapacity } from '../occupancy';
+import { formatDayHeading } from '../period';
+import { OccupancyBar, OccupancyText } from './OccupancyBar';
+
+interface Props {
+  date: IsoDate;
+  occupancy: DayOccupancy | undefined;
+  onOpenMenu(): void;
+}
+
+export function DayHeading({ date, occupancy, onOpenMenu }: Props): ReactElement {
+  const { t } = useTranslation();
+  const employees = occupancy?.employees ?? [];
+  // With one employee the day's own figure says the same.
+  const overbooked = employees.length > 1 ? employees.filter(isOverCapacity) : [];
+  return (
+    <Column>
+      <Row gap="sm">
+        <AppText role="heading" variant="strong" style={styles.title}>
+          {formatDayHeading(date)}
+        </AppText>
+        {occupancy && (
+          <OccupancyText workload={occupancy}>{describeOccupancy(occupancy)}</OccupancyText>
+        )}
+        <Row gap="xxs" style={styles.controls}>
+          <OccupancyBar workload={occupancy} isInline />
+          <DayMenuButton date={date} onPress={onOpenMenu} />
+        </Row>
+      </Row>
+      {overbooked.length > 0 && (
+        <AppText variant="caption" color="danger" style={styles.overbooked}>
+          {t('planning.overbooked', {
+            names: joinDetails(
+              ...overbooked.map(
+                employee => `${getFirstName(employee.employeeName)} (${formatOccupancy(employee)})`,
+              ),
+            ),
+          })}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+export function DayMenuButton({ date, onPress }: { date: IsoDate; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      variant="plain"
+      icon="dots-vertical"
+      label={t('planning.day.menu', { date: formatDayHeading(date) })}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 0 },
+  controls: { marginRight: -spacing.md },
+  overbooked: { marginTop: -spacing.sm, marginBottom: spacing.sm },
+});

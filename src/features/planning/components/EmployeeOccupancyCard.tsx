@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EmployeeOccupancy } from '../../../services/api';
+import { AppText, Card, Column, Row } from '../../../shared/components';
+import { formatMinutes, joinDetails } from '../../../shared/utils/text';
+import { describeEmployeeOccupancy } from '../occupancy';
+import { OccupancyBar, OccupancyText } from './OccupancyBar';
+
+/** One day's occupancy of each employee who works, has work or is absent. */
+export function EmployeeOccupancyCard({
+  employees,
+}: {
+  employees: EmployeeOccupancy[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const shownEmployees = employees.filter(
+    employee => employee.capacityMinutes > 0 || employee.plannedMinutes > 0 || employee.absent,
+  );
+  if (shownEmployees.length === 0) {
+    return null;
+  }
+  return (
+    <Card>
+      {shownEmployees.map(employee => (
+        <Column key={employee.employeeId} accessible gap="xs" padding="md">
+          <Row gap="sm">
+            <AppText variant="label" numberOfLines={1} stretch>
+              {employee.employeeName}
+            </AppText>
+            <OccupancyText workload={employee}>
+              {joinDetails(
+                describeEmployeeOccupancy(employee),
+                employee.plannedMinutes < employee.capacityMinutes &&
+                  t('planning.free', {
+                    time: formatMinutes(employee.capacityMinutes - employee.plannedMinutes),
+                  }),
+              )}
+            </OccupancyText>
+          </Row>
+          <OccupancyBar workload={employee} />
+        </Column>
+      ))}
+    </Card>
+  );
+}
