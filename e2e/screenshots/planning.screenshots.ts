@@ -10,7 +10,7 @@ function matchText(text: string): RegExp {
 async function openNextWeek(app: AppPage): Promise<void> {
   await app.signIn(DEMO_OWNER);
   await app.pressButton(app.t('planning.next.week'));
-  await app.getControl('button', /Bakkerij Van Loon/).waitFor({ state: 'attached' });
+  await app.getControl('button', /Bakkerij Van Loon/).waitFor();
 }
 
 function openDayMenu(app: AppPage): Promise<void> {
@@ -57,10 +57,10 @@ test('rescheduling and route order', async ({ app }) => {
 test('overdue and replan lists', async ({ app }) => {
   const { t } = app;
   await app.signIn(DEMO_OWNER);
-  await app.pressButton(matchText(t('planning.overdue.banner', { count: 2 })));
+  await app.pressButton(matchText(t('planning.overdue.shortBanner', { count: 2 })));
   await captureScreen(app, 'planning-overdue');
   await app.pressButton(t('common.back'));
-  await app.pressButton(matchText(t('planning.replan.banner', { count: 2 })));
+  await app.pressButton(matchText(t('planning.replan.shortBanner', { count: 2 })));
   await app.pressButton(t('planning.selection.select'));
   await app.getControl('checkbox', /./).click();
   await captureScreen(app, 'planning-replan');

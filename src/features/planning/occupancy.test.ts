@@ -1,5 +1,8 @@
 import { buildDayOccupancy } from '../../../dev/memoryApi/builders/planning';
+import { i18n } from '../../i18n';
 import { describeOccupancy, findOverCapacityWeeks } from './occupancy';
+
+beforeAll(() => i18n.changeLanguage('en'));
 
 test.each([
   [240, 480, '50%'],

@@ -51,10 +51,20 @@ export function describeOccupancy(workload: Workload): string {
   );
 }
 
+export function formatEmployeeOccupancy(employee: EmployeeOccupancy): string {
+  return employee.absent ? i18n.t('planning.absent') : formatOccupancy(employee);
+}
+
+/** Returns formatEmployeeOccupancy with the excess or the remaining time. */
 export function describeEmployeeOccupancy(employee: EmployeeOccupancy): string {
-  return employee.absent
-    ? joinDetails(i18n.t('planning.absent'), formatOccupancy(employee))
-    : describeOccupancy(employee);
+  const freeMinutes = employee.capacityMinutes - employee.plannedMinutes;
+  return joinDetails(
+    formatEmployeeOccupancy(employee),
+    freeMinutes !== 0 &&
+      i18n.t(freeMinutes > 0 ? 'planning.free' : 'planning.over', {
+        time: formatMinutes(Math.abs(freeMinutes)),
+      }),
+  );
 }
 
 /** Returns the first date of each week whose work from today onward exceeds its capacity. */

@@ -1,4 +1,7 @@
+import { i18n } from '../../i18n';
 import { describePeriod, getOpeningDate, listWeekStarts } from './period';
+
+beforeAll(() => i18n.changeLanguage('en'));
 
 test.each([
   [2026, 53, '2025-12-29'],

@@ -3,6 +3,7 @@ import type { Assignment } from '../../../services/api';
 import { Avatar, ChoiceRow, Column, ListItem, StatusBadge } from '../../../shared/components';
 import { formatMinutes, getFirstName, joinDetails } from '../../../shared/utils/text';
 import { isFinished } from '../assignmentStatus';
+import { FailedChannelsText } from './FailedChannelsText';
 
 interface Props {
   assignment: Assignment;
@@ -27,6 +28,7 @@ export function AssignmentRow({
   const status = (
     <Column gap="xs" align="flex-end">
       <StatusBadge status={assignment.status} />
+      <FailedChannelsText assignment={assignment} />
     </Column>
   );
   return isSelected === undefined ? (

@@ -6,7 +6,7 @@ import { AppText, Column, IconButton, Row } from '../../../shared/components';
 import type { IsoDate } from '../../../shared/utils/dates';
 import { getFirstName, joinDetails } from '../../../shared/utils/text';
 import { spacing } from '../../../theme';
-import { describeOccupancy, formatOccupancy, isOverCapacity } from '../occupancy';
+import { describeOccupancy, formatEmployeeOccupancy, isOverCapacity } from '../occupancy';
 import { formatDayHeading } from '../period';
 import { OccupancyBar, OccupancyText } from './OccupancyBar';
 
@@ -40,7 +40,8 @@ export function DayHeading({ date, occupancy, onOpenMenu }: Props): ReactElement
           {t('planning.overbooked', {
             names: joinDetails(
               ...overbooked.map(
-                employee => `${getFirstName(employee.employeeName)} (${formatOccupancy(employee)})`,
+                employee =>
+                  `${getFirstName(employee.employeeName)} (${formatEmployeeOccupancy(employee)})`,
               ),
             ),
           })}

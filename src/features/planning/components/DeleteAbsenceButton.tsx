@@ -10,11 +10,12 @@ import { useAction } from '../../../shared/hooks';
 
 interface Props {
   absence: Absence;
+  onDeleting(): void;
   onDeleted(): void;
 }
 
 /** Deletes without a question, because Undo restores the absence. */
-export function DeleteAbsenceButton({ absence, onDeleted }: Props): ReactElement {
+export function DeleteAbsenceButton({ absence, onDeleting, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const runAction = useAction();
@@ -27,6 +28,7 @@ export function DeleteAbsenceButton({ absence, onDeleted }: Props): ReactElement
   }
 
   async function submitDeletion(): Promise<void> {
+    onDeleting();
     await deleteAbsence({ absenceId: absence.id }).unwrap();
     onDeleted();
     showSnackbar({

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { EmployeeOccupancy } from '../../../services/api';
 import { AppText, Card, Column, Row } from '../../../shared/components';
-import { formatMinutes, joinDetails } from '../../../shared/utils/text';
 import { describeEmployeeOccupancy } from '../occupancy';
 import { OccupancyBar, OccupancyText } from './OccupancyBar';
 
@@ -12,7 +10,6 @@ export function EmployeeOccupancyCard({
 }: {
   employees: EmployeeOccupancy[];
 }): ReactElement | null {
-  const { t } = useTranslation();
   const shownEmployees = employees.filter(
     employee => employee.capacityMinutes > 0 || employee.plannedMinutes > 0 || employee.absent,
   );
@@ -27,15 +24,7 @@ export function EmployeeOccupancyCard({
             <AppText variant="label" numberOfLines={1} stretch>
               {employee.employeeName}
             </AppText>
-            <OccupancyText workload={employee}>
-              {joinDetails(
-                describeEmployeeOccupancy(employee),
-                employee.plannedMinutes < employee.capacityMinutes &&
-                  t('planning.free', {
-                    time: formatMinutes(employee.capacityMinutes - employee.plannedMinutes),
-                  }),
-              )}
-            </OccupancyText>
+            <OccupancyText workload={employee}>{describeEmployeeOccupancy(employee)}</OccupancyText>
           </Row>
           <OccupancyBar workload={employee} />
         </Column>

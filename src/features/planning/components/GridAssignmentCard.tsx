@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Icon, Row, StatusBadge, Touchable } from '../../../shared/components';
 import { formatMinutes, joinDetails } from '../../../shared/utils/text';
 import { colors, radius, sizes, spacing } from '../../../theme';
-import { isFinished, type AssignmentRow } from '../../assignments';
+import { FailedChannelsText, isFinished, type AssignmentRow } from '../../assignments';
 
 /** The narrow counterpart of AssignmentRow. It shows a status only when that is not "planned". */
 export function GridAssignmentCard({
@@ -42,6 +42,7 @@ export function GridAssignmentCard({
           <StatusBadge status={assignment.status} />
         </Row>
       )}
+      <FailedChannelsText assignment={assignment} />
     </Touchable>
   );
 }

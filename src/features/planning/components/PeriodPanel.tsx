@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayOccupancy } from '../../../services/api';
-import { MetricsPanel, Segments } from '../../../shared/components';
+import { MetricsPanel } from '../../../shared/components';
+import { useIsWideLayout } from '../../../shared/hooks';
 import { formatInteger, formatWholeEuros } from '../../../shared/utils/money';
 import type { PlanningView } from '../hooks/usePlanningView';
 import { formatOccupancy, sumOccupancy } from '../occupancy';
-
-const UNITS = ['day', 'week', 'month', 'year'] as const;
+import { UnitSegments } from './UnitSegments';
 
 interface Props {
   view: PlanningView;
   days: DayOccupancy[] | undefined;
 }
 
-/** The view switch and the totals of the period. */
+/** The totals of the period and, on a phone, the view switch. */
 export function PeriodPanel({ view, days }: Props): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const totals = days && sumOccupancy(days);
   return (
     <MetricsPanel
@@ -29,13 +30,7 @@ export function PeriodPanel({ view, days }: Props): ReactElement {
         },
       ]}
     >
-      <Segments
-        onBrand
-        label={t('planning.view')}
-        options={UNITS.map(unit => ({ value: unit, label: t(`common.${unit}`) }))}
-        value={view.unit}
-        onChange={view.selectUnit}
-      />
+      {!isWide && <UnitSegments view={view} />}
     </MetricsPanel>
   );
 }

@@ -1,32 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { PlanningStatus } from '../../../services/api';
 import { Banner } from '../../../shared/components';
+import { spacing } from '../../../theme';
 
-/** The banners for work that needs the owner's attention, whichever period is shown. */
-export function PlanningAlerts({ status }: { status: PlanningStatus | undefined }): ReactElement {
+const MIN_BANNER_WIDTH = 170;
+
+/** The banners for overdue and skipped work. Together they share a row and use short texts. */
+export function PlanningAlerts({ status }: { status: PlanningStatus }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { overdueCount = 0, replanCount = 0 } = status ?? {};
+  const { overdueCount, replanCount } = status;
+  if (overdueCount + replanCount === 0) {
+    return null;
+  }
+  const textKey = overdueCount > 0 && replanCount > 0 ? 'shortBanner' : 'banner';
   return (
-    <>
+    <View style={styles.row}>
       {overdueCount > 0 && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          text={t('planning.overdue.banner', { count: overdueCount })}
-          onPress={() => navigation.navigate('OverdueList')}
-        />
+        <View style={styles.banner}>
+          <Banner
+            tone="danger"
+            icon="alert-circle-outline"
+            text={t(`planning.overdue.${textKey}`, { count: overdueCount })}
+            onPress={() => navigation.navigate('OverdueList')}
+          />
+        </View>
       )}
       {replanCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="calendar-refresh-outline"
-          text={t('planning.replan.banner', { count: replanCount })}
-          onPress={() => navigation.navigate('ReplanList')}
-        />
+        <View style={styles.banner}>
+          <Banner
+            tone="warning"
+            icon="calendar-refresh-outline"
+            text={t(`planning.replan.${textKey}`, { count: replanCount })}
+            onPress={() => navigation.navigate('ReplanList')}
+          />
+        </View>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  banner: { flexGrow: 1, flexBasis: MIN_BANNER_WIDTH },
+});

@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActionSheet, DateSheet, IconButton, MetricsHeader } from '../../../shared/components';
+import { useIsWideLayout } from '../../../shared/hooks';
+import { sizes, spacing } from '../../../theme';
 import type { PlanningView } from '../hooks/usePlanningView';
 import { describePeriod } from '../period';
+import { UnitSegments } from './UnitSegments';
 import { WeekSheet } from './WeekSheet';
 
 export function PlanningHeader({ view }: { view: PlanningView }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWideLayout();
   const [openSheet, setOpenSheet] = useState<'menu' | 'date' | 'week' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -18,6 +23,11 @@ export function PlanningHeader({ view }: { view: PlanningView }): ReactElement {
         {...describePeriod(view.date, view.unit)}
         actions={
           <>
+            {isWide && (
+              <View style={styles.segments}>
+                <UnitSegments view={view} />
+              </View>
+            )}
             <IconButton
               variant="onBrand"
               icon="chevron-left"
@@ -93,3 +103,7 @@ export function PlanningHeader({ view }: { view: PlanningView }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  segments: { width: sizes.dialogMaxWidth, marginRight: spacing.lg },
+});

@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../../../shared/components';
+import { sizes } from '../../../theme';
 import type { PlanningData } from '../hooks/usePlanningData';
 import type { PlanningView } from '../hooks/usePlanningView';
 import { EmployeeFilter } from './EmployeeFilter';
@@ -16,16 +19,29 @@ interface Props {
 
 /** Everything above the period's work: totals, calendar, alerts and the employee filter. */
 export function PlanningOverview({ view, data: { days, status }, isWide }: Props): ReactElement {
+  const filter = <EmployeeFilter employeeId={view.employeeId} onChange={view.selectEmployee} />;
+  const alerts = status && <PlanningAlerts status={status} />;
   return (
     <>
       <PeriodPanel view={view} days={days} />
-      {view.unit === 'week' && !isWide && <WeekStrip view={view} days={days} />}
-      {view.unit === 'month' && !isWide && (
-        <MonthCalendar view={view} days={days} isDetailed={false} />
+      {isWide ? (
+        <Row gap="xxxl">
+          <Column stretch>{filter}</Column>
+          <Column style={styles.wideAlerts}>{alerts}</Column>
+        </Row>
+      ) : (
+        <>
+          {view.unit === 'week' && <WeekStrip view={view} days={days} />}
+          {(view.unit === 'day' || view.unit === 'week') && alerts}
+          {filter}
+          {view.unit === 'month' && <MonthCalendar view={view} days={days} isDetailed={false} />}
+        </>
       )}
-      <PlanningAlerts status={status} />
-      <EmployeeFilter employeeId={view.employeeId} onChange={view.selectEmployee} />
       {view.unit === 'day' && days && <EmployeeOccupancyCard employees={days[0].employees} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wideAlerts: { width: sizes.dialogMaxWidth },
+});

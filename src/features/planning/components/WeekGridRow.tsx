@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Column, Row } from '../../../shared/components';
+import { formatDate } from '../../../shared/utils/dates';
+import { capitalizeText, joinDetails } from '../../../shared/utils/text';
 import { colors, spacing } from '../../../theme';
 import type { EmployeeDay, EmployeeWeek } from '../employeeWeeks';
 import type { Selection } from '../hooks/useSelection';
-import { describeOccupancy, formatOccupancy, sumWorkloads } from '../occupancy';
+import { describeOccupancy, formatEmployeeOccupancy, sumWorkloads } from '../occupancy';
 import { OccupancyBar, OccupancyText } from './OccupancyBar';
 import { SelectableAssignment } from './SelectableAssignment';
 
@@ -53,7 +55,7 @@ interface CellProps {
 }
 
 function WeekGridCell({
-  day: { occupancy, assignments },
+  day: { date, occupancy, assignments },
   selection,
   isExpanded,
   onExpand,
@@ -66,7 +68,10 @@ function WeekGridCell({
       {occupancy && (
         <Column gap="xxs" padding="xs">
           <OccupancyText workload={occupancy}>
-            {occupancy.absent ? t('planning.absent') : formatOccupancy(occupancy)}
+            {joinDetails(
+              capitalizeText(formatDate(date, 'weekdayShort')),
+              formatEmployeeOccupancy(occupancy),
+            )}
           </OccupancyText>
           <OccupancyBar workload={occupancy} />
         </Column>

@@ -91,6 +91,7 @@ function AbsenceForm({ route, navigation, absence }: Props & { absence?: Absence
           <FormDateField
             control={control}
             name="endDate"
+            initialDate={form.watch('startDate')}
             label={t('planning.absence.endDate')}
             emptyLabel={t('planning.absence.oneDay')}
           />
@@ -105,8 +106,12 @@ function AbsenceForm({ route, navigation, absence }: Props & { absence?: Absence
       <AppText variant="caption" color="textSecondary">
         {t('planning.absence.explanation')}
       </AppText>
-      {absence && !form.hasUnsavedChanges && (
-        <DeleteAbsenceButton absence={absence} onDeleted={navigation.goBack} />
+      {absence && (
+        <DeleteAbsenceButton
+          absence={absence}
+          onDeleting={() => form.reset()}
+          onDeleted={navigation.goBack}
+        />
       )}
     </FormScreen>
   );

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { chooseSheetAction } from '../../../../dev/jest/actionSheet';
 import { pressControl, renderSignedInApp } from '../../../../dev/jest/renderApp';
 import { buildAssignment } from '../../../../dev/memoryApi/builders/assignments';
 import { MemoryApi } from '../../../../dev/memoryApi/MemoryApi';
@@ -23,7 +24,7 @@ async function openPlanning(): Promise<MemoryApi> {
 
 async function openDayReschedule(): Promise<void> {
   await pressControl('button', /^Actions for/);
-  await pressControl('button', /^Move unfinished work/);
+  await chooseSheetAction(/^Move unfinished work/);
   await screen.findAllByText('Occupancy 0% → 50%');
 }
 
@@ -108,7 +109,7 @@ test('dismissing skipped work sends the selection', async () => {
 test('saving a route sends the objects in their edited order', async () => {
   const server = await openPlanning();
   await pressControl('button', /^Actions for/);
-  await pressControl('button', 'Change route order');
+  await chooseSheetAction('Change route order');
   await pressControl('button', 'Move Fam. Kok up');
   await pressControl('button', /^4 Fam. Smit/);
   await pressControl('radio', 'First');

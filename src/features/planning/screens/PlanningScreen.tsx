@@ -69,7 +69,7 @@ export function PlanningScreen({
     <Screen>
       <PlanningHeader view={view} />
       {renderContent()}
-      <SelectionBar selection={selection} onMove={setMovingAssignments} />
+      <SelectionBar selection={selection} isAboveTabBar={!isWide} onMove={setMovingAssignments} />
       <DayMenu
         {...dayMenu}
         employeeId={view.employeeId}

@@ -26,7 +26,7 @@ export const planning = {
   noCapacity: 'no capacity',
   over: '{{time}} over',
   free: '{{time}} free',
-  absent: 'Absent',
+  absent: 'absent',
   overbooked: 'Over capacity: {{names}}',
   overCapacityWeeks_one: 'Week {{weeks}} is over capacity',
   overCapacityWeeks_other: 'Weeks {{weeks}} are over capacity',
@@ -38,6 +38,7 @@ export const planning = {
   assignmentCount_other: '{{count}} assignments',
   earlierDays: 'Show {{count}} earlier this week',
   more: '{{count}} more',
+  failed: { email: 'E-mail failed', sms: 'SMS failed' },
   backToPlanning: 'Back to the planning',
   day: {
     menu: 'Actions for {{date}}',
@@ -76,6 +77,7 @@ export const planning = {
   },
   overdue: {
     title: 'Overdue work',
+    shortBanner: '{{count}} overdue',
     banner_one: '{{count}} assignment is overdue',
     banner_other: '{{count}} assignments are overdue',
     explanation: 'Past its date and not done. Open an assignment to mark it done, or move it.',
@@ -84,6 +86,7 @@ export const planning = {
   },
   replan: {
     title: 'To replan',
+    shortBanner: '{{count}} to replan',
     banner_one: '{{count}} skipped visit to replan',
     banner_other: '{{count}} skipped visits to replan',
     explanation:

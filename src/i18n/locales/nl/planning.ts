@@ -28,7 +28,7 @@ export const planning: typeof english = {
   noCapacity: 'geen capaciteit',
   over: '{{time}} te veel',
   free: '{{time}} vrij',
-  absent: 'Afwezig',
+  absent: 'afwezig',
   overbooked: 'Te vol: {{names}}',
   overCapacityWeeks_one: 'Week {{weeks}} is te vol',
   overCapacityWeeks_other: 'De weken {{weeks}} zijn te vol',
@@ -40,6 +40,7 @@ export const planning: typeof english = {
   assignmentCount_other: '{{count}} opdrachten',
   earlierDays: 'Toon {{count}} van eerder deze week',
   more: 'Nog {{count}}',
+  failed: { email: 'E-mail mislukt', sms: 'Sms mislukt' },
   backToPlanning: 'Terug naar de planning',
   day: {
     menu: 'Acties voor {{date}}',
@@ -78,6 +79,7 @@ export const planning: typeof english = {
   },
   overdue: {
     title: 'Achterstallig werk',
+    shortBanner: '{{count}} te laat',
     banner_one: '{{count}} opdracht is te laat',
     banner_other: '{{count}} opdrachten zijn te laat',
     explanation:
@@ -87,6 +89,7 @@ export const planning: typeof english = {
   },
   replan: {
     title: 'Opnieuw plannen',
+    shortBanner: '{{count}} herplannen',
     banner_one: '{{count}} bezoek opnieuw plannen',
     banner_other: '{{count}} bezoeken opnieuw plannen',
     explanation:
