@@ -1,7 +1,11 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { AssignmentEditorScreen } from '../../features/assignments';
+import {
+  AssignmentDetailScreen,
+  AssignmentEditorScreen,
+  OccurrenceEditorScreen,
+} from '../../features/assignments';
 import { SignInScreen } from '../../features/auth';
 import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
 import {
@@ -11,6 +15,16 @@ import {
   OrderEditorScreen,
   RelationEditorScreen,
 } from '../../features/relations';
+import {
+  CategoryEditorScreen,
+  CategoryListScreen,
+  CompanySettingsScreen,
+  EmployeeEditorScreen,
+  EmployeeListScreen,
+  PasswordScreen,
+  ProfileScreen,
+  SampleInvoiceScreen,
+} from '../../features/settings';
 import { useProfile } from '../../services/session';
 import type { RootStackParamList } from '../../shared/navigation/routes';
 import { colors } from '../../theme';
@@ -44,6 +58,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AdminHome" component={AdminTabs} />
             {/* Assignments */}
             <Stack.Screen name="AssignmentEditor" component={AssignmentEditorScreen} />
+            <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
+            <Stack.Screen name="OccurrenceEditor" component={OccurrenceEditorScreen} />
             {/* Planning */}
 
             {/* Work list */}
@@ -63,8 +79,20 @@ export function RootNavigator(): ReactElement {
             {/* Accounting */}
 
             {/* Settings */}
+            <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
+            <Stack.Screen name="SampleInvoice" component={SampleInvoiceScreen} />
+            <Stack.Screen name="Employees" component={EmployeeListScreen} />
+            <Stack.Screen name="EmployeeEditor" component={EmployeeEditorScreen} />
+            <Stack.Screen name="Categories" component={CategoryListScreen} />
+            <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
 
             {/* Messages */}
+          </Stack.Group>
+        )}
+        {role !== undefined && (
+          <Stack.Group navigationKey={role}>
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Password" component={PasswordScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>
