@@ -111,7 +111,7 @@ test('saving a route sends the objects in their edited order', async () => {
   await pressControl('button', /^Actions for/);
   await chooseSheetAction('Change route order');
   await pressControl('button', 'Move Fam. Kok up');
-  await pressControl('button', /^4 Fam. Smit/);
+  await pressControl('button', /Fam\. Smit.*Kerkstraat/);
   await pressControl('radio', 'First');
 
   await pressControl('button', 'Save order');
