@@ -692,14 +692,14 @@ paths:
       responses:
         '204': {description: No content}
         default: {$ref: '#/components/responses/Error'}
-  /setup-progress:
+  /planning-status:
     get:
-      operationId: getSetupProgress
-      summary: Which first steps the company has taken
+      operationId: getPlanningStatus
+      summary: The sizes of the overdue and replan lists, and which first steps the company has taken
       tags: [company, relations, assignments]
       x-access: admin
       responses:
-        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/SetupProgress'}}}}
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PlanningStatus'}}}}
         default: {$ref: '#/components/responses/Error'}
 
   # Work list and live updates
@@ -1877,10 +1877,12 @@ components:
         startDate: {type: string, format: date}
         endDate: {type: string, format: date}
         reason: {type: string, maxLength: 100, nullable: true}
-    SetupProgress:
+    PlanningStatus:
       type: object
-      required: [hasCompanyDetails, hasRelations, hasAssignments]
+      required: [overdueCount, replanCount, hasCompanyDetails, hasRelations, hasAssignments]
       properties:
+        overdueCount: {type: integer}
+        replanCount: {type: integer}
         hasCompanyDetails: {type: boolean}
         hasRelations: {type: boolean}
         hasAssignments: {type: boolean}

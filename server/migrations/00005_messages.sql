@@ -186,8 +186,8 @@ DECLARE
     tenant_table name;
 BEGIN
     FOR tenant_table IN
-        SELECT table_name FROM information_schema.columns
-        WHERE table_schema = current_schema() AND column_name = 'company_id' AND table_name NOT IN (
+        SELECT table_name FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
+        WHERE table_schema = current_schema() AND table_type = 'BASE TABLE' AND column_name = 'company_id' AND table_name NOT IN (
             'assignments', 'account_tokens', 'daily_message_counts', 'former_assignments', 'idempotency_keys',
             'outbox_attachments', 'sessions')
     LOOP

@@ -2,11 +2,13 @@ import type { Routes } from '../routing';
 import { accountRoutes } from './account';
 import { assignmentRoutes } from './assignments';
 import { invoiceRoutes } from './invoices';
+import { planningRoutes } from './planning';
 import { relationRoutes } from './relations';
 
 export const routes: Routes = {
   ...accountRoutes,
   ...assignmentRoutes,
   ...invoiceRoutes,
+  ...planningRoutes,
   ...relationRoutes,
 };

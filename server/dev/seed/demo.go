@@ -43,6 +43,9 @@ func EnsureDemoCompany(ctx context.Context, application *devapp.App) error {
 		if err := seeder.seedRelations(ctx); err != nil {
 			return err
 		}
+		if err := seeder.seedAbsences(ctx); err != nil {
+			return err
+		}
 		// The planner needs statistics of the rows that this transaction has inserted.
 		if err := tx.Exec("ANALYZE").Error; err != nil {
 			return err

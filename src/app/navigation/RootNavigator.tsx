@@ -9,6 +9,13 @@ import {
 import { SignInScreen } from '../../features/auth';
 import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
 import {
+  AbsenceEditorScreen,
+  AbsencesScreen,
+  OverdueListScreen,
+  ReplanListScreen,
+  RouteOrderScreen,
+} from '../../features/planning';
+import {
   ClientCustomersScreen,
   ObjectEditorScreen,
   ObjectHistoryScreen,
@@ -61,6 +68,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
             <Stack.Screen name="OccurrenceEditor" component={OccurrenceEditorScreen} />
             {/* Planning */}
+            <Stack.Screen name="OverdueList" component={OverdueListScreen} />
+            <Stack.Screen name="ReplanList" component={ReplanListScreen} />
+            <Stack.Screen name="RouteOrder" component={RouteOrderScreen} />
+            <Stack.Screen name="Absences" component={AbsencesScreen} />
+            <Stack.Screen name="AbsenceEditor" component={AbsenceEditorScreen} />
 
             {/* Work list */}
 

@@ -25,7 +25,11 @@ const infiniteQueryOptions = {
 /** The generated endpoints, plus the paged and file endpoints that the generator cannot express. */
 export const api = generatedApi
   .enhanceEndpoints({
-    endpoints: { listAssignments: { extraOptions: { loadAllPages: true } } },
+    endpoints: {
+      listAssignments: { extraOptions: { loadAllPages: true } },
+      listOverdueAssignments: { extraOptions: { loadAllPages: true } },
+      listReplanAssignments: { extraOptions: { loadAllPages: true } },
+    },
   })
   .injectEndpoints({
     endpoints: build => ({

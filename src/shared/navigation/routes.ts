@@ -33,7 +33,7 @@ export type RootStackParamList = {
   // Planning
   OverdueList: undefined;
   ReplanList: undefined;
-  Absences: { employeeId?: string };
+  Absences: { employeeId?: string; movingAbsenceId?: string };
   AbsenceEditor: { absenceId?: string; employeeId?: string; date?: string };
   RouteOrder: { date: string; employeeId?: string };
 

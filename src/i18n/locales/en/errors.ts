@@ -66,7 +66,6 @@ export const errors = {
     before_start: 'The end is before the start.',
     before_today: 'Choose today or a later date.',
     too_far_in_past: 'Choose a date less than 12 months ago.',
-    before_today: 'Choose today or a later date.',
     range_too_long: 'Choose a shorter period.',
     relation_inactive: 'This relation has been deactivated.',
     employee_inactive: 'This employee has been deactivated.',

@@ -68,7 +68,6 @@ export const errors: typeof english = {
     before_start: 'Het einde ligt vóór het begin.',
     before_today: 'Kies vandaag of een latere datum.',
     too_far_in_past: 'Kies een datum van minder dan 12 maanden geleden.',
-    before_today: 'Kies vandaag of een latere datum.',
     range_too_long: 'Kies een kortere periode.',
     relation_inactive: 'Deze relatie is gedeactiveerd.',
     employee_inactive: 'Deze medewerker is gedeactiveerd.',

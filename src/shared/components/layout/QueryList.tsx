@@ -23,7 +23,7 @@ interface Props<Item> extends Pick<
   /** Scrolls with the list, above its rows. */
   header?: ReactNode;
   /** Shown when the query has loaded and data is empty. */
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
 }
 
 /** A virtualized list with pull to refresh, paging, and the loading, empty, error and offline states. */

@@ -13,6 +13,8 @@ interface Props {
   /** Gives the sheet its full height and leaves scrolling to the children, such as a FlashList. */
   isFullHeight?: boolean;
   children: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
   onClose(): void;
   /** iOS only: runs after the sheet has disappeared. */
   onDismiss?(): void;
@@ -25,6 +27,7 @@ export function BottomSheet({
   subtitle,
   isFullHeight,
   children,
+  footer,
   onClose,
   onDismiss,
 }: Props): ReactElement {
@@ -86,6 +89,7 @@ export function BottomSheet({
               {children}
             </ScrollView>
           )}
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -124,5 +128,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.buttonBorder,
   },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
   content: { gap: spacing.md, paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
 });

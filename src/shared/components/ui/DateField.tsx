@@ -42,10 +42,18 @@ interface DateFieldProps extends FieldProps {
   value: IsoDate | null;
   /** Makes the date optional, and describes its absence, such as "No end date". */
   emptyLabel?: string;
+  /** Where the picker opens while there is no value. Defaults to today. */
+  initialDate?: IsoDate;
   onChange(date: IsoDate | null): void;
 }
 
-export function DateField({ value, emptyLabel, onChange, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  value,
+  emptyLabel,
+  initialDate,
+  onChange,
+  ...field
+}: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -70,7 +78,7 @@ export function DateField({ value, emptyLabel, onChange, ...field }: DateFieldPr
       {isOpen && (
         <DateSheet
           title={field.label}
-          initialDate={value ?? getToday()}
+          initialDate={value ?? initialDate ?? getToday()}
           secondaryAction={
             emptyLabel ? { label: t('common.clear'), onPress: () => selectDate(null) } : undefined
           }
