@@ -619,11 +619,11 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["absences"],
       }),
-      getSetupProgress: build.query<
-        GetSetupProgressApiResponse,
-        GetSetupProgressApiArg
+      getPlanningStatus: build.query<
+        GetPlanningStatusApiResponse,
+        GetPlanningStatusApiArg
       >({
-        query: () => ({ url: `/setup-progress` }),
+        query: () => ({ url: `/planning-status` }),
         providesTags: ["company", "relations", "assignments"],
       }),
       listOwnWork: build.query<ListOwnWorkApiResponse, ListOwnWorkApiArg>({
@@ -1349,8 +1349,8 @@ export type DeleteAbsenceApiResponse = unknown;
 export type DeleteAbsenceApiArg = {
   absenceId: string;
 };
-export type GetSetupProgressApiResponse = /** status 200 OK */ SetupProgress;
-export type GetSetupProgressApiArg = void;
+export type GetPlanningStatusApiResponse = /** status 200 OK */ PlanningStatus;
+export type GetPlanningStatusApiArg = void;
 export type ListOwnWorkApiResponse = /** status 200 OK */ AssignmentList;
 export type ListOwnWorkApiArg = void;
 export type ListOverdueCountsApiResponse =
@@ -2094,7 +2094,9 @@ export type AbsencePatch = {
   endDate?: string;
   reason?: string | null;
 };
-export type SetupProgress = {
+export type PlanningStatus = {
+  overdueCount: number;
+  replanCount: number;
   hasCompanyDetails: boolean;
   hasRelations: boolean;
   hasAssignments: boolean;
@@ -2540,7 +2542,7 @@ export const {
   useGetAbsenceQuery,
   useUpdateAbsenceMutation,
   useDeleteAbsenceMutation,
-  useGetSetupProgressQuery,
+  useGetPlanningStatusQuery,
   useListOwnWorkQuery,
   useListOverdueCountsQuery,
   useListRefusedWorkQuery,
