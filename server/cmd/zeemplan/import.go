@@ -31,7 +31,7 @@ func importFile(ctx context.Context, imports *importer.Service, arguments []stri
 	params := contract.CreateImportParams{
 		DryRun:           flags.Bool("dry-run", false, "check the file and write nothing"),
 		PricesIncludeVAT: flags.Bool("prices-include-vat", false, "prices include VAT unless a row says otherwise"),
-		Charset:          (*contract.Charset)(flags.String("charset", string(contract.CharsetUtf8), "encoding of a CSV file without a byte-order mark")),
+		Charset:          (*contract.Charset)(flags.String("charset", string(contract.CharsetUTF8), "encoding of a CSV file without a byte-order mark")),
 		Language:         new(contract.LanguageEN),
 	}
 	if err := flags.Parse(arguments); err != nil || *adminEmail == "" || flags.NArg() != 1 || !params.Charset.Valid() {

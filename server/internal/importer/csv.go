@@ -17,7 +17,7 @@ import (
 )
 
 // maxRecordByteCount bounds the memory of one record, which costs about 40 bytes per delimiter.
-const maxRecordByteCount = 256 << 10
+const maxRecordByteCount = 64 << 10
 
 var (
 	delimiters = []rune{';', ',', '\t'}
