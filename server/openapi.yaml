@@ -423,6 +423,89 @@ paths:
         default: {$ref: '#/components/responses/Error'}
 
   # Import and export
+  /imports:
+    get:
+      operationId: listImports
+      summary: Past imports, latest first
+      tags: [imports]
+      x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/ImportList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createImport
+      summary: Imports an XLSX or CSV file; a dry run writes nothing
+      tags: [imports, relations, assignments, categories]
+      x-access: admin
+      parameters:
+        - {name: dryRun, in: query, schema: {type: boolean}}
+        - {name: charset, in: query, description: Of a CSV file without a byte-order mark., schema: {$ref: '#/components/schemas/Charset'}}
+        - {name: pricesIncludeVat, in: query, description: Applies to the rows that do not say., schema: {type: boolean}}
+        - {name: language, in: query, description: Defaults to the company's., schema: {$ref: '#/components/schemas/Language'}}
+      requestBody: {required: true, content: {multipart/form-data: {schema: {type: object, required: [file], properties: {file: {type: string, format: binary}}}}}}
+      responses:
+        '200': {description: Dry run, content: {application/json: {schema: {$ref: '#/components/schemas/ImportJob'}}}}
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/ImportJob'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/template:
+    get:
+      operationId: downloadImportTemplate
+      summary: The empty import workbook
+      tags: [imports]
+      x-access: admin
+      parameters:
+        - {name: language, in: query, description: Defaults to the company's., schema: {$ref: '#/components/schemas/Language'}}
+      responses:
+        '200': {description: OK, content: {application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/export:
+    get:
+      operationId: downloadRelationExport
+      summary: All relations, objects, orders and running series in the template's columns
+      tags: [relations]
+      x-access: admin
+      parameters:
+        - {name: language, in: query, description: Defaults to the company's., schema: {$ref: '#/components/schemas/Language'}}
+      responses:
+        '200': {description: OK, content: {application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/help:
+    post:
+      operationId: requestImportHelp
+      summary: E-mails a file to the provider's support address
+      tags: [imports]
+      x-access: admin
+      requestBody: {required: true, content: {multipart/form-data: {schema: {type: object, required: [file], properties: {file: {type: string, format: binary}}}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/{importId}:
+    parameters: [{name: importId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getImport
+      summary: A past import with its errors
+      tags: [imports]
+      x-access: admin
+      parameters:
+        - {name: language, in: query, description: Defaults to the company's., schema: {$ref: '#/components/schemas/Language'}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/ImportJob'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/{importId}/rejected-rows:
+    parameters: [{name: importId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: downloadRejectedRows
+      summary: The rejected rows with their reasons, to correct and import again
+      tags: [imports]
+      x-access: admin
+      parameters:
+        - {name: language, in: query, description: Defaults to the company's., schema: {$ref: '#/components/schemas/Language'}}
+      responses:
+        '200': {description: OK, content: {application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Series
   /series:
@@ -1596,6 +1679,78 @@ components:
         gAccountPercent: {type: integer, minimum: 1, maximum: 100, nullable: true}
 
     # Import and export
+    Charset: {type: string, enum: [utf-8, windows-1252]}
+    ImportJob:
+      type: object
+      description: rows and rejected count rows; created counts relations. id is null in a dry run.
+      required: [id, fileName, rows, created, rejected, errors, createdAt]
+      properties:
+        id: {type: string, format: uuid, nullable: true}
+        fileName: {type: string}
+        rows: {type: integer}
+        created: {type: integer}
+        rejected: {type: integer}
+        errors: {type: array, items: {$ref: '#/components/schemas/ImportError'}}
+        createdAt: {type: string, format: date-time}
+        contents: {$ref: '#/components/schemas/ImportContents'}
+    ImportError:
+      type: object
+      required: [row, field, reason, sheet, name, detail, message]
+      properties:
+        row: {type: integer}
+        field: {type: string}
+        reason: {type: string}
+        sheet: {type: string, description: Empty for a CSV file.}
+        name: {type: string}
+        detail: {type: string, description: 'The cell''s text, or the row or relation that it conflicts with.'}
+        message: {type: string, description: The reason in the requested language.}
+    ImportContents:
+      type: object
+      description: What the accepted rows hold. Only the response to an upload has it.
+      required: [objectCount, orderCount, seriesCount, visitCount, dependsOnVatChoice, unrecognizedColumns, notices, sampleRows]
+      properties:
+        objectCount: {type: integer}
+        orderCount: {type: integer}
+        seriesCount: {type: integer}
+        visitCount: {type: integer}
+        dependsOnVatChoice: {type: boolean, description: A price depends on pricesIncludeVat.}
+        unrecognizedColumns: {type: array, items: {type: string}}
+        notices: {type: array, items: {$ref: '#/components/schemas/ImportNotice'}}
+        sampleRows: {type: array, items: {$ref: '#/components/schemas/ImportSampleRow'}}
+    ImportNoticeCode: {type: string, enum: [ignoredSheet, noPrice, noFirstDate, pastDate, unknownEmployee, newCategory]}
+    ImportNotice:
+      type: object
+      required: [code, count, examples]
+      properties:
+        code: {$ref: '#/components/schemas/ImportNoticeCode'}
+        count: {type: integer}
+        examples: {type: array, items: {type: string}}
+    ImportSampleRow:
+      type: object
+      required: [row, name, street]
+      properties:
+        row: {type: integer}
+        name: {type: string}
+        street: {type: string}
+        amountCents: {type: integer, format: int64}
+        rule: {$ref: '#/components/schemas/RecurrenceRule'}
+    ImportSummary:
+      type: object
+      required: [id, fileName, rows, created, rejected, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        fileName: {type: string}
+        rows: {type: integer}
+        created: {type: integer}
+        rejected: {type: integer}
+        createdAt: {type: string, format: date-time}
+    ImportList:
+      type: object
+      required: [items, nextCursor, isHelpAvailable]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ImportSummary'}}
+        nextCursor: {type: string, nullable: true}
+        isHelpAvailable: {type: boolean, description: The provider has a support address.}
 
     # Series
     Recurrence: {type: string, enum: [none, day, week, month, weekNumbers]}

@@ -1,6 +1,7 @@
 import type { Routes } from '../routing';
 import { accountRoutes } from './account';
 import { assignmentRoutes } from './assignments';
+import { importRoutes } from './imports';
 import { invoiceRoutes } from './invoices';
 import { planningRoutes } from './planning';
 import { relationRoutes } from './relations';
@@ -8,6 +9,7 @@ import { relationRoutes } from './relations';
 export const routes: Routes = {
   ...accountRoutes,
   ...assignmentRoutes,
+  ...importRoutes,
   ...invoiceRoutes,
   ...planningRoutes,
   ...relationRoutes,

@@ -17,7 +17,7 @@ import (
 	"zeemplan/server/internal/sms"
 )
 
-const usage = "usage: zeemplan serve | migrate"
+const usage = "usage: zeemplan serve | migrate | import"
 
 func main() {
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
@@ -38,6 +38,8 @@ func runCommand(arguments []string) error {
 		return runServer(ctx)
 	case "migrate":
 		return runMigrations(ctx)
+	case "import":
+		return runImport(ctx, arguments[1:])
 	default:
 		return errors.New(usage)
 	}

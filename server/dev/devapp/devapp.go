@@ -49,6 +49,8 @@ func New(ctx context.Context, options Options) (*App, error) {
 		TokenSecret: tokenSecret,
 		SMTP:        smtpSettings,
 		RateLimit:   config.RateLimit{PerAccount: 100_000, PerAddress: 100_000},
+
+		SupportEmail: "support@zeemplan.example",
 	}
 	dependencies := app.Dependencies{Clock: options.Clock, Logger: options.Logger, SmsSender: fakes.FakeSmsSender{Inbox: options.Inbox}}
 	if options.Configure != nil {

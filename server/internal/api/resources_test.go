@@ -24,6 +24,7 @@ func createResources(_ *testserver.Server, company testserver.Company) resourceI
 	assignment := company.CreateAssignment(customer, nil)
 	absence := testserver.JSON{"startDate": "2027-06-01", "endDate": "2027-06-01"}
 	invoice := company.CreateIssuedInvoice(customer, 1)
+	importFile := []byte("name,street,postcode,city\nAalders,Dijk 1,8321 AA,Urk")
 	return resourceIDs{
 		"announcementId":  company.CreateAnnouncement().ID,
 		"batchId":         company.CreateInvoiceBatch(company.CreateDoneAssignments(customer, 1)).ID,
@@ -36,6 +37,7 @@ func createResources(_ *testserver.Server, company testserver.Company) resourceI
 		"assignmentIds":  company.CreateDoneAssignments(customer, 1)[0],
 		"categoryId":     testserver.Decode[contract.CategoryList](company.Admin.Get("/categories")).Items[0].ID,
 		"employeeId":     company.Seed.Employee.ID,
+		"importId":       *testserver.Decode[contract.ImportJob](company.Admin.SendFile("POST", "/imports", "list.csv", importFile)).ID,
 		"invoiceId":      company.CreateIssuedInvoice(customer, 1).ID,
 		"objectId":       customer.Object.ID,
 		"objectIds":      customer.Object.ID,

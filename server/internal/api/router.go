@@ -15,6 +15,7 @@ import (
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/events"
+	"zeemplan/server/internal/importer"
 	"zeemplan/server/internal/journal"
 	"zeemplan/server/internal/planning"
 	"zeemplan/server/internal/ratelimit"
@@ -34,6 +35,7 @@ type Services struct {
 	Accounts  *account.Service
 	Limiter   *ratelimit.Limiter
 	Relations *relation.Service
+	Imports   *importer.Service
 	Planning  *planning.Service
 	Billing   *billing.Service
 	Journal   *journal.Service

@@ -22,6 +22,7 @@ import (
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/desktop"
 	"zeemplan/server/internal/events"
+	"zeemplan/server/internal/importer"
 	"zeemplan/server/internal/journal"
 	"zeemplan/server/internal/mail"
 	"zeemplan/server/internal/outbox"
@@ -79,6 +80,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		Accounts:  account.NewService(db, clock, settings.TokenSecret, settings.PublicURL),
 		Limiter:   ratelimit.NewLimiter(db, clock, settings.RateLimit),
 		Relations: relation.NewService(db, clock),
+		Imports:   importer.NewService(db, clock, settings.SupportEmail),
 		Planning:  planning.NewService(db, clock),
 		Billing:   billing.NewService(db, clock),
 		Journal:   journal.NewService(db),

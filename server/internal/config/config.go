@@ -26,6 +26,8 @@ type Config struct {
 	// PublicURL is the address at which users reach the server, without a trailing slash.
 	PublicURL   string `env:"PUBLIC_URL,notEmpty"`
 	TokenSecret string `env:"TOKEN_SECRET,notEmpty"`
+	// SupportEmail receives the files with which admins ask for help. Without it, the app offers none.
+	SupportEmail string `env:"SUPPORT_EMAIL"`
 	// WebDirectory holds the built desktop app. Without it, /app/ is not served.
 	WebDirectory string `env:"WEB_DIRECTORY"`
 	SMTP         SMTP   `envPrefix:"SMTP_"`

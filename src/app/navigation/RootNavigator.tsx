@@ -7,6 +7,7 @@ import {
   OccurrenceEditorScreen,
 } from '../../features/assignments';
 import { SignInScreen } from '../../features/auth';
+import { ImportDetailScreen, ImportScreen } from '../../features/imports';
 import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
 import {
   AbsenceEditorScreen,
@@ -83,6 +84,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
             <Stack.Screen name="ClientCustomers" component={ClientCustomersScreen} />
             <Stack.Screen name="ObjectHistory" component={ObjectHistoryScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="ImportDetail" component={ImportDetailScreen} />
             {/* Invoices */}
             <Stack.Screen name="InvoiceBuilder" component={InvoiceBuilderScreen} />
             <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />

@@ -49,6 +49,7 @@ export type RootStackParamList = {
   ObjectEditor: { relationId: string; objectId?: string };
   OrderEditor: { objectId: string; orderId?: string };
   Import: undefined;
+  ImportDetail: { importId: string };
 
   // Invoices
   InvoiceBuilder: { relationId?: string };

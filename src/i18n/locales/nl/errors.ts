@@ -10,6 +10,23 @@ export const errors: typeof english = {
     validation_failed: 'Controleer de gemarkeerde velden.',
     too_many_requests: 'Te veel pogingen. Wacht even en probeer het opnieuw.',
     unknown_account: 'Dit e-mailadres kennen we niet. Maak het account eerst online aan.',
+    import_too_large: 'Dit bestand is te groot: hooguit 10 MB, of 100 MB uitgepakt. Splits het.',
+    too_many_rows: 'Dit bestand heeft meer dan 20.000 rijen. Splits het.',
+    too_many_columns: 'Dit bestand heeft meer dan 200 kolommen. Verwijder wat je niet nodig hebt.',
+    too_many_visits:
+      'Dit bestand plant meer dan 500.000 bezoeken. Controleer de intervallen of splits het.',
+    legacy_xls: 'Dit is een oud Excel-bestand (.xls). Sla het op als .xlsx.',
+    password_protected: 'Op dit bestand zit een wachtwoord. Haal dat eraf en sla het opnieuw op.',
+    pdf_file: 'Een pdf kun je niet importeren. Kies de spreadsheet waarvan hij gemaakt is.',
+    unsupported_file: 'Dit bestand is beschadigd of is geen Excel of CSV. Sla het op als .xlsx.',
+    invalid_encoding: 'Dit bestand is niet als tekst te lezen. Sla het op als .xlsx of CSV UTF-8.',
+    unclosed_quote:
+      'Een aanhalingsteken in dit bestand wordt niet gesloten. Haal het weg, of sla het bestand op als .xlsx.',
+    no_header:
+      'Er zijn geen kolomnamen gevonden. Zet Naam, Straat, Postcode en Plaats boven de kolommen.',
+    missing_columns: 'Er ontbreekt een verplichte kolom.',
+    no_rows: 'Er staan geen rijen onder de kolomnamen.',
+    support_not_configured: 'Hulp bij importeren is niet beschikbaar.',
     bad_credentials: 'Dit wachtwoord klopt niet.',
     account_deactivated: 'Dit account is gedeactiveerd. Vraag het je werkgever.',
     email_not_confirmed: 'Bevestig eerst je e-mailadres met de link die we je stuurden.',

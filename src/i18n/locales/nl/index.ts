@@ -2,6 +2,7 @@ export * from './assignments';
 export * from './auth';
 export * from './common';
 export * from './errors';
+export * from './imports';
 export * from './invoices';
 export * from './planning';
 export * from './relations';
