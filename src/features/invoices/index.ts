@@ -1,3 +1,10 @@
+export { InvoiceBatchResultScreen } from './screens/InvoiceBatchResultScreen';
+export { InvoiceBatchScreen } from './screens/InvoiceBatchScreen';
 export { InvoiceBuilderScreen } from './screens/InvoiceBuilderScreen';
 export { InvoiceDetailScreen } from './screens/InvoiceDetailScreen';
 export { InvoiceListScreen } from './screens/InvoiceListScreen';
+export { InvoicePdfScreen } from './screens/InvoicePdfScreen';
+export { InvoiceSendScreen } from './screens/InvoiceSendScreen';
+export { PaymentReminderTemplateScreen } from './screens/PaymentReminderTemplateScreen';
+export { RelationInvoicesTab } from './screens/RelationInvoicesTab';
+export { RelationPaymentsTab } from './screens/RelationPaymentsTab';

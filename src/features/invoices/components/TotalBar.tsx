@@ -1,38 +1,68 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { InvoiceTotals } from '../../../services/api';
+import type { Invoice, InvoiceTotals } from '../../../services/api';
 import { AppText, Column, Row } from '../../../shared/components';
 import { formatCents } from '../../../shared/utils/money';
 
-export function TotalBar({ totals }: { totals: InvoiceTotals }): ReactElement {
+interface AmountRowProps {
+  label: string;
+  cents: number;
+}
+
+export function AmountRow({ label, cents }: AmountRowProps): ReactElement {
+  return (
+    <Row>
+      <AppText variant="caption" color="textSecondary" stretch>
+        {label}
+      </AppText>
+      <AppText variant="label" tabular>
+        {formatCents(cents)}
+      </AppText>
+    </Row>
+  );
+}
+
+export function TotalRow({ label, cents }: AmountRowProps): ReactElement {
+  return (
+    <Row aria-live="polite">
+      <AppText variant="strong" stretch>
+        {label}
+      </AppText>
+      <AppText variant="title" tabular>
+        {formatCents(cents)}
+      </AppText>
+    </Row>
+  );
+}
+
+/** Shows the VAT per rate when totals has rates, and as one sum otherwise. */
+export function TotalBar({ totals }: { totals: InvoiceTotals | Invoice }): ReactElement {
   const { t } = useTranslation();
-  const subtotals = [
-    { label: t('invoices.net'), cents: totals.netCents },
-    ...totals.rates.map(rate => ({
-      label: t('invoices.vat', { rate: rate.vatRate }),
-      cents: rate.vatCents,
-    })),
-  ];
+  const hasRates = 'rates' in totals && totals.vatMode !== 'reverseCharge';
+  const vatSumLabel = t(
+    totals.vatMode === 'reverseCharge' ? 'common.vatMode.reverseCharge' : 'invoices.vat',
+  );
   return (
     <Column gap="xs">
-      {subtotals.map(({ label, cents }) => (
-        <Row key={label}>
-          <AppText variant="caption" color="textSecondary" stretch>
-            {label}
-          </AppText>
-          <AppText variant="label" tabular>
-            {formatCents(cents)}
-          </AppText>
-        </Row>
-      ))}
-      <Row>
-        <AppText variant="strong" stretch>
-          {t('invoices.total')}
-        </AppText>
-        <AppText variant="title" tabular>
-          {formatCents(totals.totalCents)}
-        </AppText>
-      </Row>
+      <AmountRow label={t('invoices.net')} cents={totals.netCents} />
+      {hasRates ? (
+        totals.rates.map(({ vatRate, vatCents }) => (
+          <AmountRow
+            key={vatRate}
+            label={t('invoices.vatAtRate', { rate: vatRate })}
+            cents={vatCents}
+          />
+        ))
+      ) : (
+        <AmountRow label={vatSumLabel} cents={totals.vatCents} />
+      )}
+      <TotalRow label={t('invoices.total')} cents={totals.totalCents} />
+      {totals.gAccountPercent !== null && (
+        <AmountRow
+          label={t('invoices.toGAccount', { percent: totals.gAccountPercent })}
+          cents={totals.gAccountCents}
+        />
+      )}
     </Column>
   );
 }

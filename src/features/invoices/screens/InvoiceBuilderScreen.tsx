@@ -1,30 +1,33 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen, ScreenHeader, Stepper } from '../../../shared/components';
+import { useGetRelationQuery } from '../../../services/api';
+import { QueryPlaceholder, Screen, ScrollContent } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { RelationStep } from '../components/RelationStep';
-import { WorkStep } from '../components/WorkStep';
+import { BuilderHeader } from '../components/builder/BuilderHeader';
+import { BuilderSteps } from '../components/builder/BuilderSteps';
+import { RelationStep } from '../components/builder/RelationStep';
 
-export function InvoiceBuilderScreen({
-  route,
-  navigation,
-}: ScreenProps<'InvoiceBuilder'>): ReactElement {
-  const { t } = useTranslation();
+export function InvoiceBuilderScreen({ route }: ScreenProps<'InvoiceBuilder'>): ReactElement {
   const [relationId, setRelationId] = useState(route.params.relationId);
+  const relationQuery = useGetRelationQuery(relationId ? { relationId } : skipToken);
+
+  if (relationId && relationQuery.currentData) {
+    return (
+      <Screen>
+        <BuilderSteps
+          relation={relationQuery.currentData}
+          onChangeRelation={() => setRelationId(undefined)}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <ScreenHeader title={t('invoices.new')} leading="close">
-        <Stepper
-          steps={[t('invoices.stepRelation'), t('invoices.stepWork'), t('invoices.stepSend')]}
-          currentIndex={relationId ? 1 : 0}
-        />
-      </ScreenHeader>
+      <BuilderHeader step={relationId ? 'work' : 'relation'} />
       {relationId ? (
-        <WorkStep
-          relationId={relationId}
-          onBack={() => setRelationId(undefined)}
-          onCreated={invoiceId => navigation.replace('InvoiceDetail', { invoiceId })}
-        />
+        <ScrollContent>
+          <QueryPlaceholder query={relationQuery} />
+        </ScrollContent>
       ) : (
         <RelationStep onSelect={setRelationId} />
       )}
