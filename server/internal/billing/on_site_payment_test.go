@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"zeemplan/server/dev/pdftext"
 	"zeemplan/server/dev/testserver"
 	"zeemplan/server/internal/contract"
 )
@@ -27,6 +28,14 @@ func TestIssueInvoice_BooksThePaymentOnSite(t *testing.T) {
 
 	assert.Equal(t, contract.InvoiceStatusPaid, invoice.Status)
 	assert.EqualValues(t, 2250, invoice.PaidCents)
+}
+
+func TestIssueInvoice_PrintsThePaymentOnSite(t *testing.T) {
+	company, body := createWorkPaidOnSite(t)
+
+	text := pdftext.ExtractText(t, downloadPDF(company, issueNewInvoice(company, body)))
+
+	assert.Regexp(t, "(?i)betaald|voldaan", text)
 }
 
 func TestIssueInvoice_MovesThePaymentOnSiteWhenWorkIsBilledAgain(t *testing.T) {

@@ -15,8 +15,10 @@ import { buildInvoicePdfRequest, useSharePdf } from './useSharePdf';
 
 const schema = z.object({ subject: requiredText, message: requiredText });
 
+type EmailText = z.infer<typeof schema>;
+
 interface InvoiceSender {
-  form: ApiForm<InvoiceEmail, InvoiceEmail>;
+  form: ApiForm<EmailText, EmailText>;
   /** Issues the invoice without e-mailing it and offers its PDF to other apps. */
   issueAndShare(): Promise<void>;
   isSharing: boolean;
@@ -40,7 +42,7 @@ export function useSendInvoice(
 
   const form = useApiForm({
     schema,
-    defaultValues: defaultEmail,
+    defaultValues: { subject: defaultEmail.subject, message: defaultEmail.message },
     save(sendInvoiceInput) {
       issueResult.reset();
       return sendInvoice({ invoiceId: invoice.id, sendInvoiceInput }).unwrap();
