@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DayOccupancy } from '../../../services/api';
+import { MetricsPanel } from '../../../shared/components';
+import { useIsWideLayout } from '../../../shared/hooks';
+import { formatInteger, formatWholeEuros } from '../../../shared/utils/money';
+import type { PlanningView } from '../hooks/usePlanningView';
+import { formatOccupancy, sumOccupancy } from '../occupancy';
+import { UnitSegments } from './UnitSegments';
+
+interface Props {
+  view: PlanningView;
+  days: DayOccupancy[] | undefined;
+}
+
+/** The totals of the period and, on a phone, the view switch. */
+export function PeriodPanel({ view, days }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWideLayout();
+  const totals = days && sumOccupancy(days);
+  return (
+    <MetricsPanel
+      metrics={[
+        { label: t('planning.planned'), value: totals && formatInteger(totals.assignmentCount) },
+        { label: t('planning.done'), value: totals && formatInteger(totals.doneCount) },
+        { label: t('planning.value'), value: totals && formatWholeEuros(totals.netCents) },
+        {
+          label: t('planning.occupancy'),
+          value: totals?.capacityMinutes ? formatOccupancy(totals) : undefined,
+        },
+      ]}
+    >
+      {!isWide && <UnitSegments view={view} />}
+    </MetricsPanel>
+  );
+}
