@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { RelationInvoicesTab, RelationPaymentsTab } from '../../features/invoices';
 import { RelationContactTab, RelationHeader, RelationObjectsTab } from '../../features/relations';
 import { Screen } from '../../shared/components';
 import type { RelationTabParamList, ScreenProps } from '../../shared/navigation/routes';
@@ -24,6 +25,12 @@ export function RelationTabs({ route }: ScreenProps<'RelationDetail'>): ReactEle
         </Tabs.Screen>
         <Tabs.Screen name="Objects">
           {() => <RelationObjectsTab relationId={relationId} />}
+        </Tabs.Screen>
+        <Tabs.Screen name="RelationInvoices">
+          {() => <RelationInvoicesTab relationId={relationId} />}
+        </Tabs.Screen>
+        <Tabs.Screen name="RelationPayments">
+          {() => <RelationPaymentsTab relationId={relationId} />}
         </Tabs.Screen>
       </Tabs.Navigator>
     </Screen>

@@ -54,4 +54,10 @@ export const RELATION_TABS: Record<keyof RelationTabParamList, TabAppearance> = 
     selectedIcon: 'card-account-details',
   },
   Objects: { labelKey: 'relations.objects', icon: 'home-city-outline', selectedIcon: 'home-city' },
+  RelationInvoices: ADMIN_TABS.Invoices,
+  RelationPayments: {
+    labelKey: 'invoices.payments',
+    icon: 'wallet-outline',
+    selectedIcon: 'wallet',
+  },
 };

@@ -5,7 +5,9 @@ import {
   type InvoiceList,
   type ListInvoicesApiArg,
   type ListObjectVisitsApiArg,
+  type ListPaymentsApiArg,
   type ListRelationsApiArg,
+  type PaymentList,
   type ObjectVisitList,
   type RelationList,
 } from './endpoints.gen';
@@ -60,6 +62,15 @@ export const api = generatedApi
         providesTags: ['invoices'],
       }),
 
+      listPaymentPages: build.infiniteQuery<PaymentList, ListPaymentsApiArg, string>({
+        infiniteQueryOptions,
+        query: ({ queryArg, pageParam }) => ({
+          url: '/payments',
+          params: { ...queryArg, cursor: pageParam || undefined },
+        }),
+        providesTags: ['invoices'],
+      }),
+
       downloadFile: build.query<LocalFile, DownloadRequest>({
         keepUnusedDataFor: 0,
         async queryFn({ path, params, fileName }, { extra }, _options, sendRequest) {
@@ -81,6 +92,7 @@ export const {
   useDownloadFileQuery,
   useLazyDownloadFileQuery,
   useListInvoicePagesInfiniteQuery,
+  useListPaymentPagesInfiniteQuery,
   useListObjectVisitPagesInfiniteQuery,
   useListRelationPagesInfiniteQuery,
 } = api;

@@ -17,6 +17,8 @@ export type EmployeeTabParamList = {
 export type RelationTabParamList = {
   Contact: undefined;
   Objects: undefined;
+  RelationInvoices: undefined;
+  RelationPayments: undefined;
 };
 
 /** Params are strings only, so that every screen can have an address. */
@@ -53,6 +55,11 @@ export type RootStackParamList = {
   // Invoices
   InvoiceBuilder: { relationId?: string };
   InvoiceDetail: { invoiceId: string };
+  InvoicePdf: { invoiceId: string };
+  InvoiceSend: { invoiceId: string };
+  InvoiceBatch: undefined;
+  InvoiceBatchResult: { batchId: string };
+  PaymentReminderTemplate: undefined;
 
   // Statistics
   Statistics: undefined;
