@@ -8,7 +8,15 @@ import {
 } from '../../features/assignments';
 import { SignInScreen } from '../../features/auth';
 import { ImportDetailScreen, ImportScreen } from '../../features/imports';
-import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
+import {
+  InvoiceBatchResultScreen,
+  InvoiceBatchScreen,
+  InvoiceBuilderScreen,
+  InvoiceDetailScreen,
+  InvoicePdfScreen,
+  InvoiceSendScreen,
+  PaymentReminderTemplateScreen,
+} from '../../features/invoices';
 import {
   AbsenceEditorScreen,
   AbsencesScreen,
@@ -89,6 +97,14 @@ export function RootNavigator(): ReactElement {
             {/* Invoices */}
             <Stack.Screen name="InvoiceBuilder" component={InvoiceBuilderScreen} />
             <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+            <Stack.Screen name="InvoicePdf" component={InvoicePdfScreen} />
+            <Stack.Screen name="InvoiceSend" component={InvoiceSendScreen} />
+            <Stack.Screen name="InvoiceBatch" component={InvoiceBatchScreen} />
+            <Stack.Screen name="InvoiceBatchResult" component={InvoiceBatchResultScreen} />
+            <Stack.Screen
+              name="PaymentReminderTemplate"
+              component={PaymentReminderTemplateScreen}
+            />
             {/* Statistics */}
 
             {/* Accounting */}
