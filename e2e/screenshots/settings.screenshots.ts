@@ -1,9 +1,7 @@
-import path from 'node:path';
 import { getToday } from '../../src/shared/utils/dates';
 import { createUnusedLogin } from '../support/accountPages';
 import type { AppPage } from '../support/AppPage';
 import type { Login } from '../support/devServer';
-import { ROOT_DIRECTORY } from '../support/environment';
 import {
   captureScreen,
   captureStates,
@@ -11,11 +9,6 @@ import {
   DEMO_OWNER,
   test,
 } from '../support/screenshots';
-
-const LOGO_PATH = path.join(
-  ROOT_DIRECTORY,
-  'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png',
-);
 
 async function openMoreTab(app: AppPage, login: Login): Promise<void> {
   await app.signIn(login);
@@ -47,6 +40,7 @@ test('company', async ({ app, company, page }) => {
   const { t } = app;
   await company.sendRequest('PATCH', '/company', { cocNumber: '' });
   await openMoreTab(app, company.admin);
+  const logo = await app.getText('Glashelder Zwolle').screenshot();
   await app.pressButton(new RegExp(t('settings.menu.CompanySettings.description')));
   await captureScreen(app, 'company');
   await app.fillFields({ [t('settings.company.iban')]: 'NL91ABNA0417164301' });
@@ -58,7 +52,7 @@ test('company', async ({ app, company, page }) => {
     page.waitForEvent('filechooser'),
     app.pressButton(t('settings.logo.add')),
   ]);
-  await fileChooser.setFiles(LOGO_PATH);
+  await fileChooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: logo });
   await app.getControl('button', t('settings.logo.remove')).scrollIntoViewIfNeeded();
   await captureScreen(app, 'company-logo');
   await captureStates(app, 'sample-invoice', /sample-invoice$/, () =>

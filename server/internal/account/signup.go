@@ -96,7 +96,7 @@ func (s *Service) deleteUnconfirmedSignUps(ctx context.Context, userCondition st
 		if err != nil || len(companyIDs) == 0 {
 			return err
 		}
-		for _, table := range []string{"outbox", "categories", "employee_capacities", "users"} {
+		for _, table := range []string{"outbox", "daily_message_counts", "categories", "employee_capacities", "users"} {
 			if err := tx.Exec("DELETE FROM "+table+" WHERE company_id = ANY(?)", database.UUIDArray(companyIDs)).Error; err != nil {
 				return err
 			}

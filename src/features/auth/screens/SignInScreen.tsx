@@ -70,7 +70,7 @@ export function SignInScreen(): ReactElement {
               isLoading={isSaving}
               onPress={submit}
             />
-            <Row gap="xs" style={styles.links}>
+            <Row style={styles.links}>
               <Button
                 variant="link"
                 label={t('auth.forgotPassword')}
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   form: { width: '100%', maxWidth: sizes.dialogMaxWidth },
   name: { marginTop: spacing.sm },
-  links: { flexWrap: 'wrap', justifyContent: 'center' },
+  links: { flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xxl, rowGap: 0 },
   languages: { alignSelf: 'center', width: '75%' },
 });

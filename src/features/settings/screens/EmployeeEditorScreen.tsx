@@ -2,7 +2,14 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetUserQuery, type User } from '../../../services/api';
-import { Banner, Card, Column, PlaceholderScreen } from '../../../shared/components';
+import {
+  AppText,
+  Banner,
+  Card,
+  Column,
+  Field,
+  PlaceholderScreen,
+} from '../../../shared/components';
 import { FormScreen, FormSelectField, FormTextField } from '../../../shared/forms';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { CapacitySection } from '../components/CapacitySection';
@@ -24,7 +31,6 @@ function EmployeeEditor({ user }: { user?: User }): ReactElement {
   const form = useEmployeeForm(user);
   const { control } = form;
   const isInvitationOpen = user?.active && user.invitationPending;
-  const isEmailEditable = !user || isInvitationOpen;
 
   return (
     <FormScreen
@@ -54,18 +60,19 @@ function EmployeeEditor({ user }: { user?: User }): ReactElement {
             kind="name"
             label={t('settings.employees.name')}
           />
-          <FormTextField
-            control={control}
-            name="email"
-            kind="email"
-            label={t('auth.email')}
-            readOnly={!isEmailEditable}
-            hint={t(
-              isEmailEditable
-                ? 'settings.employees.emailHint'
-                : 'settings.employees.fixedEmailHint',
-            )}
-          />
+          {!user || isInvitationOpen ? (
+            <FormTextField
+              control={control}
+              name="email"
+              kind="email"
+              label={t('auth.email')}
+              hint={t('settings.employees.emailHint')}
+            />
+          ) : (
+            <Field label={t('auth.email')}>
+              <AppText selectable>{user.email}</AppText>
+            </Field>
+          )}
           <FormSelectField
             control={control}
             name="role"

@@ -159,7 +159,6 @@ export const settings = {
     save: 'Save employee',
     name: 'Name',
     emailHint: 'The invitation goes to this address.',
-    fixedEmailHint: 'The sign-in address cannot be changed.',
     role: 'Role',
     capacity: 'Hours per day',
     hoursOn: 'Hours on {{weekday}}',

@@ -161,7 +161,6 @@ export const settings: typeof english = {
     save: 'Medewerker opslaan',
     name: 'Naam',
     emailHint: 'De uitnodiging gaat naar dit adres.',
-    fixedEmailHint: 'Het inlogadres kan niet worden gewijzigd.',
     role: 'Rol',
     capacity: 'Uren per dag',
     hoursOn: 'Uren op {{weekday}}',
