@@ -1,20 +1,14 @@
 package invoicepdf
 
 import (
-	_ "embed"
 	"slices"
 	"strings"
 	"unicode"
 
 	"codeberg.org/go-pdf/fpdf"
 	"golang.org/x/text/unicode/norm"
-)
 
-var (
-	//go:embed fonts/Inter-Regular.ttf
-	regularFont []byte
-	//go:embed fonts/Inter-Bold.ttf
-	boldFont []byte
+	"zeemplan/server/internal/fonts"
 )
 
 const fontFamily = "Inter"
@@ -37,8 +31,8 @@ type canvas struct{ *fpdf.Fpdf }
 func newCanvas() canvas {
 	pdf := fpdf.New("P", "mm", "A4", "")
 	// fpdf may write into the font bytes, and documents render concurrently.
-	pdf.AddUTF8FontFromBytes(fontFamily, "", slices.Clone(regularFont))
-	pdf.AddUTF8FontFromBytes(fontFamily, "B", slices.Clone(boldFont))
+	pdf.AddUTF8FontFromBytes(fontFamily, "", slices.Clone(fonts.Regular))
+	pdf.AddUTF8FontFromBytes(fontFamily, "B", slices.Clone(fonts.Bold))
 	pdf.SetCellMargin(0)
 	pdf.SetAutoPageBreak(false, 0)
 	return canvas{pdf}
