@@ -10,6 +10,7 @@ export const addTagTypes = [
   "categories",
   "relations",
   "invoices",
+  "imports",
   "absences",
   "refusedWork",
   "messagePreview",
@@ -355,6 +356,57 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["relations", "assignments"],
+      }),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: (queryArg) => ({
+          url: `/imports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports`,
+            method: "POST",
+            body: queryArg.body,
+            params: {
+              dryRun: queryArg.dryRun,
+              charset: queryArg.charset,
+              pricesIncludeVat: queryArg.pricesIncludeVat,
+              language: queryArg.language,
+            },
+          }),
+          invalidatesTags: [
+            "imports",
+            "relations",
+            "assignments",
+            "categories",
+          ],
+        },
+      ),
+      requestImportHelp: build.mutation<
+        RequestImportHelpApiResponse,
+        RequestImportHelpApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/help`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.importId}`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["imports"],
       }),
       listSeries: build.query<ListSeriesApiResponse, ListSeriesApiArg>({
         query: (queryArg) => ({
@@ -1218,6 +1270,39 @@ export type DeleteOrderApiResponse = /** status 200 OK */ Order;
 export type DeleteOrderApiArg = {
   orderId: string;
 };
+export type ListImportsApiResponse = /** status 200 OK */ ImportList;
+export type ListImportsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
+export type CreateImportApiResponse =
+  /** status 200 Dry run */ ImportJob | /** status 201 Created */ ImportJob;
+export type CreateImportApiArg = {
+  dryRun?: boolean;
+  /** Of a CSV file without a byte-order mark. */
+  charset?: Charset;
+  /** Applies to the rows that do not say. */
+  pricesIncludeVat?: boolean;
+  /** Defaults to the company's. */
+  language?: Language;
+  body: {
+    file: Blob;
+  };
+};
+export type RequestImportHelpApiResponse = unknown;
+export type RequestImportHelpApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type GetImportApiResponse = /** status 200 OK */ ImportJob;
+export type GetImportApiArg = {
+  importId: string;
+  /** Defaults to the company's. */
+  language?: Language;
+};
 export type ListSeriesApiResponse = /** status 200 OK */ SeriesList;
 export type ListSeriesApiArg = {
   relationId: string;
@@ -1862,7 +1947,83 @@ export type OrderPatch = {
   vatRate?: number;
   gAccountPercent?: number | null;
 };
+export type ImportSummary = {
+  id: string;
+  fileName: string;
+  rows: number;
+  created: number;
+  rejected: number;
+  createdAt: string;
+};
+export type ImportList = {
+  items: ImportSummary[];
+  nextCursor: string | null;
+  /** The provider has a support address. */
+  isHelpAvailable: boolean;
+};
+export type ImportError = {
+  row: number;
+  field: string;
+  reason: string;
+  /** Empty for a CSV file. */
+  sheet: string;
+  name: string;
+  /** The cell's text, or the row or relation that it conflicts with. */
+  detail: string;
+  /** The reason in the requested language. */
+  message: string;
+};
+export type ImportNoticeCode =
+  | "ignoredSheet"
+  | "noPrice"
+  | "noFirstDate"
+  | "pastDate"
+  | "unknownEmployee"
+  | "newCategory";
+export type ImportNotice = {
+  code: ImportNoticeCode;
+  count: number;
+  examples: string[];
+};
 export type Recurrence = "none" | "day" | "week" | "month" | "weekNumbers";
+export type RecurrenceRule = {
+  recurrence: Recurrence;
+  startDate: string;
+  endDate?: string | null;
+  interval?: number;
+  weekday?: number | null;
+  weekNumbers?: number[] | null;
+  excludedWeekdays?: number[] | null;
+};
+export type ImportSampleRow = {
+  row: number;
+  name: string;
+  street: string;
+  amountCents?: number;
+  rule?: RecurrenceRule;
+};
+export type ImportContents = {
+  objectCount: number;
+  orderCount: number;
+  seriesCount: number;
+  visitCount: number;
+  /** A price depends on pricesIncludeVat. */
+  dependsOnVatChoice: boolean;
+  unrecognizedColumns: string[];
+  notices: ImportNotice[];
+  sampleRows: ImportSampleRow[];
+};
+export type ImportJob = {
+  id: string | null;
+  fileName: string;
+  rows: number;
+  created: number;
+  rejected: number;
+  errors: ImportError[];
+  createdAt: string;
+  contents?: ImportContents;
+};
+export type Charset = "utf-8" | "windows-1252";
 export type Series = {
   id: string;
   relationId: string;
@@ -1909,15 +2070,6 @@ export type SeriesPreview = {
   retainedCount: number;
   /** The rule's next date in week 53 when that is too far away to be generated. */
   deferredWeek53Date: string | null;
-};
-export type RecurrenceRule = {
-  recurrence: Recurrence;
-  startDate: string;
-  endDate?: string | null;
-  interval?: number;
-  weekday?: number | null;
-  weekNumbers?: number[] | null;
-  excludedWeekdays?: number[] | null;
 };
 export type SeriesPatch = {
   /** The answer is 409 when the series' updatedAt differs. */
@@ -2517,6 +2669,10 @@ export const {
   useGetOrderQuery,
   useUpdateOrderMutation,
   useDeleteOrderMutation,
+  useListImportsQuery,
+  useCreateImportMutation,
+  useRequestImportHelpMutation,
+  useGetImportQuery,
   useListSeriesQuery,
   useCreateSeriesMutation,
   usePreviewSeriesQuery,
