@@ -423,6 +423,89 @@ paths:
         default: {$ref: '#/components/responses/Error'}
 
   # Import and export
+  /imports:
+    get:
+      operationId: listImports
+      summary: Past imports, latest first
+      tags: [imports]
+      x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/ImportList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createImport
+      summary: Imports an XLSX or CSV file; a dry run writes nothing
+      tags: [imports, relations, assignments, categories]
+      x-access: admin
+      parameters:
+        - {name: dryRun, in: query, schema: {type: boolean}}
+        - {name: charset, in: query, description: Of a CSV file without a byte-order mark., schema: {$ref: '#/components/schemas/Charset'}}
+        - {name: pricesIncludeVat, in: query, description: Applies to the rows that do not say., schema: {type: boolean}}
+        - {name: language, in: query, description: Defaults to the company's., schema: {$ref: '#/components/schemas/Language'}}
+      requestBody: {required: true, content: {multipart/form-data: {schema: {type: object, required: [file], properties: {file: {type: string, format: binary}}}}}}
+      responses:
+        '200': {description: Dry run, content: {application/json: {schema: {$ref: '#/components/schemas/ImportJob'}}}}
+        '201': {description: Created, content: {application/json: {schema: {$ref: '#/components/schemas/ImportJob'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/template:
+    get:
+      operationId: downloadImportTemplate
+      summary: The empty import workbook
+      tags: [imports]
+      x-access: admin
+      parameters:
+        - {name: language, in: query, description: Defaults to the company's., schema: {$ref: '#/components/schemas/Language'}}
+      responses:
+        '200': {description: OK, content: {application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/export:
+    get:
+      operationId: downloadRelationExport
+      summary: All relations, objects, orders and running series in the template's columns
+      tags: [relations]
+      x-access: admin
+      parameters:
+        - {name: language, in: query, description: Defaults to the company's., schema: {$ref: '#/components/schemas/Language'}}
+      responses:
+        '200': {description: OK, content: {application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/help:
+    post:
+      operationId: requestImportHelp
+      summary: E-mails a file to the provider's support address
+      tags: [imports]
+      x-access: admin
+      requestBody: {required: true, content: {multipart/form-data: {schema: {type: object, required: [file], properties: {file: {type: string, format: binary}}}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/{importId}:
+    parameters: [{name: importId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getImport
+      summary: A past import with its errors
+      tags: [imports]
+      x-access: admin
+      parameters:
+        - {name: language, in: query, description: Defaults to the company's., schema: {$ref: '#/components/schemas/Language'}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/ImportJob'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /imports/{importId}/rejected-rows:
+    parameters: [{name: importId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: downloadRejectedRows
+      summary: The rejected rows with their reasons, to correct and import again
+      tags: [imports]
+      x-access: admin
+      parameters:
+        - {name: language, in: query, description: Defaults to the company's., schema: {$ref: '#/components/schemas/Language'}}
+      responses:
+        '200': {description: OK, content: {application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: {schema: {type: string, format: binary}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Series
   /series:
@@ -692,17 +775,74 @@ paths:
       responses:
         '204': {description: No content}
         default: {$ref: '#/components/responses/Error'}
-  /setup-progress:
+  /planning-status:
     get:
-      operationId: getSetupProgress
-      summary: Which first steps the company has taken
+      operationId: getPlanningStatus
+      summary: The sizes of the overdue and replan lists, and which first steps the company has taken
       tags: [company, relations, assignments]
       x-access: admin
       responses:
-        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/SetupProgress'}}}}
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/PlanningStatus'}}}}
         default: {$ref: '#/components/responses/Error'}
 
   # Work list and live updates
+  # GET /events is a WebSocket, which OpenAPI cannot describe: see docs/rules/offline.md.
+  /work-list:
+    get:
+      operationId: listOwnWork
+      summary: The caller's work of this week and next, their overdue work, and older work that they closed today
+      tags: [assignments]
+      x-access: member
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/AssignmentList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /overdue-counts:
+    get:
+      operationId: listOverdueCounts
+      summary: The overdue count at each of the next seven 08:00 reminders, if no more work is finished
+      tags: [assignments]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/OverdueCountList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+  /refused-work:
+    get:
+      operationId: listRefusedWork
+      summary: Refused Done reports that await a decision, oldest first
+      tags: [refusedWork, assignments]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/RefusedWorkList'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: reportRefusedWork
+      summary: Keeps a refused Done for an assignment that is or was the caller's
+      tags: [refusedWork]
+      x-access: member
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefusedWorkInput'}}}}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /refused-work/{refusedWorkId}:
+    parameters: [{name: refusedWorkId, in: path, required: true, schema: {type: string, format: uuid}}]
+    delete:
+      operationId: dismissRefusedWork
+      summary: Discards the report and leaves the planning as it is
+      tags: [refusedWork]
+      x-access: admin
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /refused-work/{refusedWorkId}/accept:
+    parameters: [{name: refusedWorkId, in: path, required: true, schema: {type: string, format: uuid}}]
+    post:
+      operationId: acceptRefusedWork
+      summary: Records the work as done, recreating a deleted assignment
+      tags: [refusedWork, assignments, relations, invoices]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Assignment'}}}}
+        default: {$ref: '#/components/responses/Error'}
 
   # Announcements
   /message-settings:
@@ -1539,6 +1679,78 @@ components:
         gAccountPercent: {type: integer, minimum: 1, maximum: 100, nullable: true}
 
     # Import and export
+    Charset: {type: string, enum: [utf-8, windows-1252]}
+    ImportJob:
+      type: object
+      description: rows and rejected count rows; created counts relations. id is null in a dry run.
+      required: [id, fileName, rows, created, rejected, errors, createdAt]
+      properties:
+        id: {type: string, format: uuid, nullable: true}
+        fileName: {type: string}
+        rows: {type: integer}
+        created: {type: integer}
+        rejected: {type: integer}
+        errors: {type: array, items: {$ref: '#/components/schemas/ImportError'}}
+        createdAt: {type: string, format: date-time}
+        contents: {$ref: '#/components/schemas/ImportContents'}
+    ImportError:
+      type: object
+      required: [row, field, reason, sheet, name, detail, message]
+      properties:
+        row: {type: integer}
+        field: {type: string}
+        reason: {type: string}
+        sheet: {type: string, description: Empty for a CSV file.}
+        name: {type: string}
+        detail: {type: string, description: 'The cell''s text, or the row or relation that it conflicts with.'}
+        message: {type: string, description: The reason in the requested language.}
+    ImportContents:
+      type: object
+      description: What the accepted rows hold. Only the response to an upload has it.
+      required: [objectCount, orderCount, seriesCount, visitCount, dependsOnVatChoice, unrecognizedColumns, notices, sampleRows]
+      properties:
+        objectCount: {type: integer}
+        orderCount: {type: integer}
+        seriesCount: {type: integer}
+        visitCount: {type: integer}
+        dependsOnVatChoice: {type: boolean, description: A price depends on pricesIncludeVat.}
+        unrecognizedColumns: {type: array, items: {type: string}}
+        notices: {type: array, items: {$ref: '#/components/schemas/ImportNotice'}}
+        sampleRows: {type: array, items: {$ref: '#/components/schemas/ImportSampleRow'}}
+    ImportNoticeCode: {type: string, enum: [ignoredSheet, noPrice, noFirstDate, pastDate, unknownEmployee, newCategory]}
+    ImportNotice:
+      type: object
+      required: [code, count, examples]
+      properties:
+        code: {$ref: '#/components/schemas/ImportNoticeCode'}
+        count: {type: integer}
+        examples: {type: array, items: {type: string}}
+    ImportSampleRow:
+      type: object
+      required: [row, name, street]
+      properties:
+        row: {type: integer}
+        name: {type: string}
+        street: {type: string}
+        amountCents: {type: integer, format: int64}
+        rule: {$ref: '#/components/schemas/RecurrenceRule'}
+    ImportSummary:
+      type: object
+      required: [id, fileName, rows, created, rejected, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        fileName: {type: string}
+        rows: {type: integer}
+        created: {type: integer}
+        rejected: {type: integer}
+        createdAt: {type: string, format: date-time}
+    ImportList:
+      type: object
+      required: [items, nextCursor, isHelpAvailable]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ImportSummary'}}
+        nextCursor: {type: string, nullable: true}
+        isHelpAvailable: {type: boolean, description: The provider has a support address.}
 
     # Series
     Recurrence: {type: string, enum: [none, day, week, month, weekNumbers]}
@@ -1647,6 +1859,8 @@ components:
         completionNote: {type: string, nullable: true}
         skipReason: {type: string, nullable: true}
         doneAt: {type: string, format: date-time, nullable: true}
+        onSitePaymentMethod: {$ref: '#/components/schemas/OnSitePaymentMethod'}
+        amountToCollectCents: {type: integer, format: int64, description: 'Including VAT. Only for a relation that pays on site, in the work list and in a single assignment.'}
         updatedAt: {type: string, format: date-time}
         failedChannels: {type: array, description: Present for admins when a message about the assignment can be retried., items: {$ref: '#/components/schemas/Channel'}}
         lines: {type: array, items: {$ref: '#/components/schemas/AssignmentLine'}}
@@ -1664,6 +1878,7 @@ components:
       properties:
         orderId: {type: string, format: uuid}
         description: {type: string}
+        amountToCollectCents: {type: integer, format: int64, description: The line's share of the assignment's amount if it is performed.}
         performed: {type: boolean}
         waived: {type: boolean}
         amountCents: {type: integer, format: int64}
@@ -1688,6 +1903,8 @@ components:
         note: {type: string, maxLength: 2000, nullable: true}
         orderIds: {type: array, minItems: 1, maxItems: 100, uniqueItems: true, items: {type: string, format: uuid}}
         doneAt: {type: string, format: date-time}
+        unperformedOrderIds: {type: array, maxItems: 100, items: {type: string, format: uuid}, example: [], description: The unticked lines; all others are performed. Ids that are not on the assignment are ignored.}
+        onSitePaymentMethod: {$ref: '#/components/schemas/OnSitePaymentMethod'}
         skipReason: {type: string, maxLength: 500, nullable: true}
         completionNote: {type: string, maxLength: 2000, nullable: true}
         status: {type: string, enum: [planned, done, skipped]}
@@ -1815,15 +2032,60 @@ components:
         startDate: {type: string, format: date}
         endDate: {type: string, format: date}
         reason: {type: string, maxLength: 100, nullable: true}
-    SetupProgress:
+    PlanningStatus:
       type: object
-      required: [hasCompanyDetails, hasRelations, hasAssignments]
+      required: [overdueCount, replanCount, hasCompanyDetails, hasRelations, hasAssignments]
       properties:
+        overdueCount: {type: integer}
+        replanCount: {type: integer}
         hasCompanyDetails: {type: boolean}
         hasRelations: {type: boolean}
         hasAssignments: {type: boolean}
 
     # Work list and live updates
+    OverdueCount:
+      type: object
+      required: [remindAt, count]
+      properties:
+        remindAt: {type: string, format: date-time}
+        count: {type: integer}
+    OverdueCountList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/OverdueCount'}}
+        nextCursor: {type: string, nullable: true}
+    OnSitePaymentMethod: {type: string, enum: [cash, card]}
+    RefusedWorkInput:
+      type: object
+      description: relationName and address identify the work if its relation has been deleted.
+      required: [assignmentId, relationName, address, doneAt]
+      properties:
+        assignmentId: {type: string, format: uuid}
+        relationName: {type: string, minLength: 1, maxLength: 200}
+        address: {type: string, minLength: 1, maxLength: 400}
+        doneAt: {type: string, format: date-time}
+        completionNote: {type: string, maxLength: 2000, nullable: true}
+        unperformedOrderIds: {type: array, maxItems: 100, items: {type: string, format: uuid}, example: []}
+        onSitePaymentMethod: {$ref: '#/components/schemas/OnSitePaymentMethod'}
+    RefusedWork:
+      type: object
+      required: [id, employeeName, relationName, address, doneAt, completionNote, assignmentState]
+      properties:
+        id: {type: string, format: uuid}
+        employeeName: {type: string}
+        relationName: {type: string}
+        address: {type: string}
+        doneAt: {type: string, format: date-time}
+        completionNote: {type: string, nullable: true}
+        onSitePaymentMethod: {$ref: '#/components/schemas/OnSitePaymentMethod'}
+        assignmentState: {type: string, enum: [open, done, invoiced, deleted, ordersDeleted]}
+    RefusedWorkList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/RefusedWork'}}
+        nextCursor: {type: string, nullable: true}
 
     # Announcements
     AnnouncementKind: {type: string, enum: [announcement, moved, cancelled]}

@@ -1,12 +1,16 @@
 import type { Routes } from '../routing';
 import { accountRoutes } from './account';
 import { assignmentRoutes } from './assignments';
+import { importRoutes } from './imports';
 import { invoiceRoutes } from './invoices';
+import { planningRoutes } from './planning';
 import { relationRoutes } from './relations';
 
 export const routes: Routes = {
   ...accountRoutes,
   ...assignmentRoutes,
+  ...importRoutes,
   ...invoiceRoutes,
+  ...planningRoutes,
   ...relationRoutes,
 };

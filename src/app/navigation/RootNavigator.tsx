@@ -12,7 +12,23 @@ import {
   OccurrenceEditorScreen,
 } from '../../features/assignments';
 import { SignInScreen } from '../../features/auth';
-import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
+import { ImportDetailScreen, ImportScreen } from '../../features/imports';
+import {
+  InvoiceBatchResultScreen,
+  InvoiceBatchScreen,
+  InvoiceBuilderScreen,
+  InvoiceDetailScreen,
+  InvoicePdfScreen,
+  InvoiceSendScreen,
+  PaymentReminderTemplateScreen,
+} from '../../features/invoices';
+import {
+  AbsenceEditorScreen,
+  AbsencesScreen,
+  OverdueListScreen,
+  ReplanListScreen,
+  RouteOrderScreen,
+} from '../../features/planning';
 import {
   ClientCustomersScreen,
   ObjectEditorScreen,
@@ -76,6 +92,11 @@ export function RootNavigator({ buildLinking }: RootNavigatorProps): ReactElemen
             <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
             <Stack.Screen name="OccurrenceEditor" component={OccurrenceEditorScreen} />
             {/* Planning */}
+            <Stack.Screen name="OverdueList" component={OverdueListScreen} />
+            <Stack.Screen name="ReplanList" component={ReplanListScreen} />
+            <Stack.Screen name="RouteOrder" component={RouteOrderScreen} />
+            <Stack.Screen name="Absences" component={AbsencesScreen} />
+            <Stack.Screen name="AbsenceEditor" component={AbsenceEditorScreen} />
 
             {/* Work list */}
 
@@ -86,9 +107,19 @@ export function RootNavigator({ buildLinking }: RootNavigatorProps): ReactElemen
             <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
             <Stack.Screen name="ClientCustomers" component={ClientCustomersScreen} />
             <Stack.Screen name="ObjectHistory" component={ObjectHistoryScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="ImportDetail" component={ImportDetailScreen} />
             {/* Invoices */}
             <Stack.Screen name="InvoiceBuilder" component={InvoiceBuilderScreen} />
             <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+            <Stack.Screen name="InvoicePdf" component={InvoicePdfScreen} />
+            <Stack.Screen name="InvoiceSend" component={InvoiceSendScreen} />
+            <Stack.Screen name="InvoiceBatch" component={InvoiceBatchScreen} />
+            <Stack.Screen name="InvoiceBatchResult" component={InvoiceBatchResultScreen} />
+            <Stack.Screen
+              name="PaymentReminderTemplate"
+              component={PaymentReminderTemplateScreen}
+            />
             {/* Statistics */}
 
             {/* Accounting */}

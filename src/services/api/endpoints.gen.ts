@@ -10,7 +10,9 @@ export const addTagTypes = [
   "categories",
   "relations",
   "invoices",
+  "imports",
   "absences",
+  "refusedWork",
   "messagePreview",
   "announcements",
   "invoiceTotals",
@@ -355,6 +357,57 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["relations", "assignments"],
       }),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: (queryArg) => ({
+          url: `/imports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports`,
+            method: "POST",
+            body: queryArg.body,
+            params: {
+              dryRun: queryArg.dryRun,
+              charset: queryArg.charset,
+              pricesIncludeVat: queryArg.pricesIncludeVat,
+              language: queryArg.language,
+            },
+          }),
+          invalidatesTags: [
+            "imports",
+            "relations",
+            "assignments",
+            "categories",
+          ],
+        },
+      ),
+      requestImportHelp: build.mutation<
+        RequestImportHelpApiResponse,
+        RequestImportHelpApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/help`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.importId}`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
       listSeries: build.query<ListSeriesApiResponse, ListSeriesApiArg>({
         query: (queryArg) => ({
           url: `/series`,
@@ -618,12 +671,66 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["absences"],
       }),
-      getSetupProgress: build.query<
-        GetSetupProgressApiResponse,
-        GetSetupProgressApiArg
+      getPlanningStatus: build.query<
+        GetPlanningStatusApiResponse,
+        GetPlanningStatusApiArg
       >({
-        query: () => ({ url: `/setup-progress` }),
+        query: () => ({ url: `/planning-status` }),
         providesTags: ["company", "relations", "assignments"],
+      }),
+      listOwnWork: build.query<ListOwnWorkApiResponse, ListOwnWorkApiArg>({
+        query: () => ({ url: `/work-list` }),
+        providesTags: ["assignments"],
+      }),
+      listOverdueCounts: build.query<
+        ListOverdueCountsApiResponse,
+        ListOverdueCountsApiArg
+      >({
+        query: () => ({ url: `/overdue-counts` }),
+        providesTags: ["assignments"],
+      }),
+      listRefusedWork: build.query<
+        ListRefusedWorkApiResponse,
+        ListRefusedWorkApiArg
+      >({
+        query: () => ({ url: `/refused-work` }),
+        providesTags: ["refusedWork", "assignments"],
+      }),
+      reportRefusedWork: build.mutation<
+        ReportRefusedWorkApiResponse,
+        ReportRefusedWorkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-work`,
+          method: "POST",
+          body: queryArg.refusedWorkInput,
+        }),
+        invalidatesTags: ["refusedWork"],
+      }),
+      dismissRefusedWork: build.mutation<
+        DismissRefusedWorkApiResponse,
+        DismissRefusedWorkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-work/${queryArg.refusedWorkId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["refusedWork"],
+      }),
+      acceptRefusedWork: build.mutation<
+        AcceptRefusedWorkApiResponse,
+        AcceptRefusedWorkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-work/${queryArg.refusedWorkId}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: [
+          "refusedWork",
+          "assignments",
+          "relations",
+          "invoices",
+        ],
       }),
       getMessageSettings: build.query<
         GetMessageSettingsApiResponse,
@@ -1163,6 +1270,39 @@ export type DeleteOrderApiResponse = /** status 200 OK */ Order;
 export type DeleteOrderApiArg = {
   orderId: string;
 };
+export type ListImportsApiResponse = /** status 200 OK */ ImportList;
+export type ListImportsApiArg = {
+  /** The nextCursor of the previous page. */
+  cursor?: string;
+  /** The maximum item count of a page. */
+  limit?: number;
+};
+export type CreateImportApiResponse =
+  /** status 200 Dry run */ ImportJob | /** status 201 Created */ ImportJob;
+export type CreateImportApiArg = {
+  dryRun?: boolean;
+  /** Of a CSV file without a byte-order mark. */
+  charset?: Charset;
+  /** Applies to the rows that do not say. */
+  pricesIncludeVat?: boolean;
+  /** Defaults to the company's. */
+  language?: Language;
+  body: {
+    file: Blob;
+  };
+};
+export type RequestImportHelpApiResponse = unknown;
+export type RequestImportHelpApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type GetImportApiResponse = /** status 200 OK */ ImportJob;
+export type GetImportApiArg = {
+  importId: string;
+  /** Defaults to the company's. */
+  language?: Language;
+};
 export type ListSeriesApiResponse = /** status 200 OK */ SeriesList;
 export type ListSeriesApiArg = {
   relationId: string;
@@ -1294,8 +1434,27 @@ export type DeleteAbsenceApiResponse = unknown;
 export type DeleteAbsenceApiArg = {
   absenceId: string;
 };
-export type GetSetupProgressApiResponse = /** status 200 OK */ SetupProgress;
-export type GetSetupProgressApiArg = void;
+export type GetPlanningStatusApiResponse = /** status 200 OK */ PlanningStatus;
+export type GetPlanningStatusApiArg = void;
+export type ListOwnWorkApiResponse = /** status 200 OK */ AssignmentList;
+export type ListOwnWorkApiArg = void;
+export type ListOverdueCountsApiResponse =
+  /** status 200 OK */ OverdueCountList;
+export type ListOverdueCountsApiArg = void;
+export type ListRefusedWorkApiResponse = /** status 200 OK */ RefusedWorkList;
+export type ListRefusedWorkApiArg = void;
+export type ReportRefusedWorkApiResponse = unknown;
+export type ReportRefusedWorkApiArg = {
+  refusedWorkInput: RefusedWorkInput;
+};
+export type DismissRefusedWorkApiResponse = unknown;
+export type DismissRefusedWorkApiArg = {
+  refusedWorkId: string;
+};
+export type AcceptRefusedWorkApiResponse = /** status 200 OK */ Assignment;
+export type AcceptRefusedWorkApiArg = {
+  refusedWorkId: string;
+};
 export type GetMessageSettingsApiResponse =
   /** status 200 OK */ MessageSettings;
 export type GetMessageSettingsApiArg = void;
@@ -1788,7 +1947,83 @@ export type OrderPatch = {
   vatRate?: number;
   gAccountPercent?: number | null;
 };
+export type ImportSummary = {
+  id: string;
+  fileName: string;
+  rows: number;
+  created: number;
+  rejected: number;
+  createdAt: string;
+};
+export type ImportList = {
+  items: ImportSummary[];
+  nextCursor: string | null;
+  /** The provider has a support address. */
+  isHelpAvailable: boolean;
+};
+export type ImportError = {
+  row: number;
+  field: string;
+  reason: string;
+  /** Empty for a CSV file. */
+  sheet: string;
+  name: string;
+  /** The cell's text, or the row or relation that it conflicts with. */
+  detail: string;
+  /** The reason in the requested language. */
+  message: string;
+};
+export type ImportNoticeCode =
+  | "ignoredSheet"
+  | "noPrice"
+  | "noFirstDate"
+  | "pastDate"
+  | "unknownEmployee"
+  | "newCategory";
+export type ImportNotice = {
+  code: ImportNoticeCode;
+  count: number;
+  examples: string[];
+};
 export type Recurrence = "none" | "day" | "week" | "month" | "weekNumbers";
+export type RecurrenceRule = {
+  recurrence: Recurrence;
+  startDate: string;
+  endDate?: string | null;
+  interval?: number;
+  weekday?: number | null;
+  weekNumbers?: number[] | null;
+  excludedWeekdays?: number[] | null;
+};
+export type ImportSampleRow = {
+  row: number;
+  name: string;
+  street: string;
+  amountCents?: number;
+  rule?: RecurrenceRule;
+};
+export type ImportContents = {
+  objectCount: number;
+  orderCount: number;
+  seriesCount: number;
+  visitCount: number;
+  /** A price depends on pricesIncludeVat. */
+  dependsOnVatChoice: boolean;
+  unrecognizedColumns: string[];
+  notices: ImportNotice[];
+  sampleRows: ImportSampleRow[];
+};
+export type ImportJob = {
+  id: string | null;
+  fileName: string;
+  rows: number;
+  created: number;
+  rejected: number;
+  errors: ImportError[];
+  createdAt: string;
+  contents?: ImportContents;
+};
+export type Charset = "utf-8" | "windows-1252";
 export type Series = {
   id: string;
   relationId: string;
@@ -1836,15 +2071,6 @@ export type SeriesPreview = {
   /** The rule's next date in week 53 when that is too far away to be generated. */
   deferredWeek53Date: string | null;
 };
-export type RecurrenceRule = {
-  recurrence: Recurrence;
-  startDate: string;
-  endDate?: string | null;
-  interval?: number;
-  weekday?: number | null;
-  weekNumbers?: number[] | null;
-  excludedWeekdays?: number[] | null;
-};
 export type SeriesPatch = {
   /** The answer is 409 when the series' updatedAt differs. */
   expectedUpdatedAt?: string;
@@ -1860,10 +2086,13 @@ export type SeriesPatch = {
   weekNumbers?: number[] | null;
   excludedWeekdays?: number[] | null;
 };
+export type OnSitePaymentMethod = "cash" | "card";
 export type Channel = "email" | "sms";
 export type AssignmentLine = {
   orderId: string;
   description: string;
+  /** The line's share of the assignment's amount if it is performed. */
+  amountToCollectCents?: number;
   performed: boolean;
   waived?: boolean;
   amountCents?: number;
@@ -1889,6 +2118,9 @@ export type Assignment = {
   completionNote: string | null;
   skipReason: string | null;
   doneAt: string | null;
+  onSitePaymentMethod?: OnSitePaymentMethod;
+  /** Including VAT. Only for a relation that pays on site, in the work list and in a single assignment. */
+  amountToCollectCents?: number;
   updatedAt: string;
   /** Present for admins when a message about the assignment can be retried. */
   failedChannels?: Channel[];
@@ -1918,6 +2150,9 @@ export type AssignmentPatch = {
   note?: string | null;
   orderIds?: string[];
   doneAt?: string;
+  /** The unticked lines; all others are performed. Ids that are not on the assignment are ignored. */
+  unperformedOrderIds?: string[];
+  onSitePaymentMethod?: OnSitePaymentMethod;
   skipReason?: string | null;
   completionNote?: string | null;
   status?: "planned" | "done" | "skipped";
@@ -2011,10 +2246,43 @@ export type AbsencePatch = {
   endDate?: string;
   reason?: string | null;
 };
-export type SetupProgress = {
+export type PlanningStatus = {
+  overdueCount: number;
+  replanCount: number;
   hasCompanyDetails: boolean;
   hasRelations: boolean;
   hasAssignments: boolean;
+};
+export type OverdueCount = {
+  remindAt: string;
+  count: number;
+};
+export type OverdueCountList = {
+  items: OverdueCount[];
+  nextCursor: string | null;
+};
+export type RefusedWork = {
+  id: string;
+  employeeName: string;
+  relationName: string;
+  address: string;
+  doneAt: string;
+  completionNote: string | null;
+  onSitePaymentMethod?: OnSitePaymentMethod;
+  assignmentState: "open" | "done" | "invoiced" | "deleted" | "ordersDeleted";
+};
+export type RefusedWorkList = {
+  items: RefusedWork[];
+  nextCursor: string | null;
+};
+export type RefusedWorkInput = {
+  assignmentId: string;
+  relationName: string;
+  address: string;
+  doneAt: string;
+  completionNote?: string | null;
+  unperformedOrderIds?: string[];
+  onSitePaymentMethod?: OnSitePaymentMethod;
 };
 export type MessageTexts = {
   emailSubject: string;
@@ -2401,6 +2669,10 @@ export const {
   useGetOrderQuery,
   useUpdateOrderMutation,
   useDeleteOrderMutation,
+  useListImportsQuery,
+  useCreateImportMutation,
+  useRequestImportHelpMutation,
+  useGetImportQuery,
   useListSeriesQuery,
   useCreateSeriesMutation,
   usePreviewSeriesQuery,
@@ -2426,7 +2698,13 @@ export const {
   useGetAbsenceQuery,
   useUpdateAbsenceMutation,
   useDeleteAbsenceMutation,
-  useGetSetupProgressQuery,
+  useGetPlanningStatusQuery,
+  useListOwnWorkQuery,
+  useListOverdueCountsQuery,
+  useListRefusedWorkQuery,
+  useReportRefusedWorkMutation,
+  useDismissRefusedWorkMutation,
+  useAcceptRefusedWorkMutation,
   useGetMessageSettingsQuery,
   useUpdateMessageSettingsMutation,
   usePreviewMessageQuery,
