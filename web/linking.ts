@@ -26,9 +26,15 @@ const SCREEN_PATHS: Record<ScreenName, string> = {
   ObjectHistory: 'objects/:objectId/visits',
   OrderEditor: 'objects/:objectId/order',
   Import: 'import',
+  ImportDetail: 'import/:importId',
 
   InvoiceBuilder: 'invoices/new',
   InvoiceDetail: 'invoices/:invoiceId',
+  InvoicePdf: 'invoices/:invoiceId/pdf',
+  InvoiceSend: 'invoices/:invoiceId/send',
+  InvoiceBatch: 'invoices/batch',
+  InvoiceBatchResult: 'invoices/batch/:batchId',
+  PaymentReminderTemplate: 'invoices/reminder-text',
 
   Statistics: 'statistics',
   Accounting: 'accounting',
@@ -47,8 +53,8 @@ const SCREEN_PATHS: Record<ScreenName, string> = {
 const RELATION_TAB_PATHS = {
   Contact: 'contact',
   Objects: 'objects',
-  Invoices: 'invoices',
-  Payments: 'payments',
+  RelationInvoices: 'invoices',
+  RelationPayments: 'payments',
 };
 const ADMIN_TAB_PATHS = {
   Planning: 'planning',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PlanningScreen } from '../../features/planning';
 import type { AdminTabParamList, ScreenProps } from '../../shared/navigation/routes';
 import { HomeTabBar } from './HomeTabBar';
-import { ListTab } from './listPanes';
+import { ListTab } from './listTabs';
 import { ADMIN_TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator<AdminTabParamList>();

@@ -1,15 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { RelationInvoicesTab, RelationPaymentsTab } from '../../features/invoices';
 import { RelationContactTab, RelationHeader, RelationObjectsTab } from '../../features/relations';
-import { Screen } from '../../shared/components';
+import { Row, Screen } from '../../shared/components';
+import { useIsWideLayout } from '../../shared/hooks';
 import type { RelationTabParamList, ScreenProps } from '../../shared/navigation/routes';
+import { colors, spacing } from '../../theme';
 import { TabBar } from './TabBar';
 import { RELATION_TABS } from './tabs';
+import { TopTabs } from './TopTabs';
 
 const Tabs = createBottomTabNavigator<RelationTabParamList>();
 
 export function RelationTabs({ route }: ScreenProps<'RelationDetail'>): ReactElement {
+  const isWide = useIsWideLayout();
   const { relationId } = route.params;
   return (
     <Screen>
@@ -17,8 +22,20 @@ export function RelationTabs({ route }: ScreenProps<'RelationDetail'>): ReactEle
       <Tabs.Navigator
         initialRouteName="Objects"
         backBehavior="none"
-        screenOptions={{ headerShown: false }}
-        tabBar={props => <TabBar {...props} tabs={RELATION_TABS} />}
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'top' : 'bottom' }}
+        tabBar={props =>
+          isWide ? (
+            <Row style={styles.topTabs}>
+              <TopTabs
+                tabs={RELATION_TABS}
+                selectedTab={props.state.routes[props.state.index].name}
+                onSelectTab={name => props.navigation.navigate(name)}
+              />
+            </Row>
+          ) : (
+            <TabBar {...props} tabs={RELATION_TABS} />
+          )
+        }
       >
         <Tabs.Screen name="Contact">
           {() => <RelationContactTab relationId={relationId} />}
@@ -36,3 +53,12 @@ export function RelationTabs({ route }: ScreenProps<'RelationDetail'>): ReactEle
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  topTabs: {
+    paddingHorizontal: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.card,
+  },
+});

@@ -3,24 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProfile } from '../../services/session';
-import { AppText, Avatar, Button, Icon, Logo, Row, Touchable } from '../../shared/components';
-import { colors, sizes, spacing } from '../../theme';
-import type { TabAppearance } from './tabs';
+import { AppText, Avatar, Button, Logo, Row } from '../../shared/components';
+import { colors, sizes } from '../../theme';
+import { TopTabs, type TopTabsProps } from './TopTabs';
 
-interface Props {
-  tabs: Record<string, TabAppearance>;
-  selectedTab: string;
-  onSelectTab(name: string): void;
+interface Props extends TopTabsProps {
   onAddAssignment?(): void;
 }
 
 /** Replaces the tab bar in the wide layout. */
-export function TopNavigationBar({
-  tabs,
-  selectedTab,
-  onSelectTab,
-  onAddAssignment,
-}: Props): ReactElement {
+export function TopNavigationBar({ onAddAssignment, ...tabProps }: Props): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
   const insets = useSafeAreaInsets();
@@ -31,27 +23,7 @@ export function TopNavigationBar({
           <Logo size={sizes.pill} />
           <AppText variant="heading">Zeemplan</AppText>
         </Row>
-        <Row role="tablist" gap="xs" stretch>
-          {Object.entries(tabs).map(([name, { labelKey, icon, selectedIcon }]) => {
-            const isSelected = name === selectedTab;
-            const color = isSelected ? 'brand' : 'textOnTrack';
-            return (
-              <Touchable
-                key={name}
-                role="tab"
-                aria-label={t(labelKey)}
-                aria-selected={isSelected}
-                onPress={() => onSelectTab(name)}
-                style={[styles.tab, isSelected && styles.selectedTab]}
-              >
-                <Icon name={isSelected ? selectedIcon : icon} color={colors[color]} />
-                <AppText variant="action" color={color}>
-                  {t(labelKey)}
-                </AppText>
-              </Touchable>
-            );
-          })}
-        </Row>
+        <TopTabs {...tabProps} />
         {onAddAssignment && (
           <Button icon="plus" label={t('assignments.new')} onPress={onAddAssignment} />
         )}
@@ -68,15 +40,10 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.card,
   },
-  content: { width: '100%', maxWidth: sizes.pageMaxWidth, paddingHorizontal: sizes.gutter },
-  tab: {
+  content: {
     height: sizes.listRow,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderBottomWidth: sizes.stripe,
-    borderBottomColor: colors.transparent,
+    width: '100%',
+    maxWidth: sizes.pageMaxWidth,
+    paddingHorizontal: sizes.gutter,
   },
-  selectedTab: { borderBottomColor: colors.brand },
 });

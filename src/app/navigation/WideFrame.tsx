@@ -9,9 +9,9 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProfile } from '../../services/session';
 import { useIsWideLayout } from '../../shared/hooks';
-import { OpenDetailContext } from '../../shared/navigation/openDetail';
 import { colors, sizes } from '../../theme';
-import { findListPane } from './listPanes';
+import { ListPane } from './ListPane';
+import { findListTab } from './listTabs';
 import { ADMIN_TABS, EMPLOYEE_TABS } from './tabs';
 import { TopNavigationBar } from './TopNavigationBar';
 
@@ -36,7 +36,7 @@ export function WideFrame({ state, children }: Props): ReactElement {
   const tabs = isAdmin ? ADMIN_TABS : EMPLOYEE_TABS;
   const [homeRoute, detailRoute] = state.routes;
   const selectedTab = getFocusedRouteNameFromRoute(homeRoute) ?? Object.keys(tabs)[0];
-  const List = isFramed && isAdmin ? findListPane(selectedTab)?.List : undefined;
+  const List = isFramed && isAdmin ? findListTab(selectedTab)?.List : undefined;
   // Only the planning has a use for the whole width.
   const isColumn = isFramed && !List && (!isAdmin || detailRoute !== undefined);
 
@@ -55,11 +55,9 @@ export function WideFrame({ state, children }: Props): ReactElement {
       <SafeAreaInsetsContext value={paneInsets}>
         <View style={[styles.panes, isColumn && styles.column]}>
           {List && (
-            <View style={styles.listPane}>
-              <OpenDetailContext value={detailRoute}>
-                <List />
-              </OpenDetailContext>
-            </View>
+            <ListPane state={state}>
+              <List />
+            </ListPane>
           )}
           <View style={styles.detailPane}>{children}</View>
         </View>
@@ -83,6 +81,5 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderColor: colors.border,
   },
-  listPane: { width: sizes.listPaneWidth, borderRightWidth: 1, borderRightColor: colors.border },
   detailPane: { flex: 1 },
 });

@@ -7,14 +7,14 @@ import { MoreScreen } from '../../features/settings';
 import { EmptyState, type IconName } from '../../shared/components';
 import { useIsWideLayout } from '../../shared/hooks';
 
-interface ListPane {
+interface ListTabContent {
   List: ComponentType;
   icon: IconName;
   promptKey: ParseKeys;
 }
 
 /** The admin's tabs that, in the wide layout, stay beside the screens that they open. */
-export const LIST_PANES = {
+export const LIST_TABS = {
   Relations: {
     List: RelationListScreen,
     icon: 'account-group-outline',
@@ -26,15 +26,15 @@ export const LIST_PANES = {
     promptKey: 'common.pane.chooseInvoice',
   },
   More: { List: MoreScreen, icon: 'tune-variant', promptKey: 'common.pane.chooseSubject' },
-} satisfies Record<string, ListPane>;
+} satisfies Record<string, ListTabContent>;
 
-export function findListPane(tabName: string): ListPane | undefined {
-  return (LIST_PANES as Record<string, ListPane>)[tabName];
+export function findListTab(tabName: string): ListTabContent | undefined {
+  return (LIST_TABS as Record<string, ListTabContent>)[tabName];
 }
 
 /** A tab's content: its list on a phone, and a prompt when WideFrame shows that list beside it. */
-export function ListTab({ route }: { route: { name: keyof typeof LIST_PANES } }): ReactElement {
+export function ListTab({ route }: { route: { name: keyof typeof LIST_TABS } }): ReactElement {
   const { t } = useTranslation();
-  const { List, icon, promptKey } = LIST_PANES[route.name];
+  const { List, icon, promptKey } = LIST_TABS[route.name];
   return useIsWideLayout() ? <EmptyState icon={icon} title={t(promptKey)} /> : <List />;
 }
