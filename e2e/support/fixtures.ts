@@ -10,6 +10,8 @@ export const TODAY = '2027-01-08';
 interface Fixtures {
   /** The instant at which the server and the browser start; null is the real time. */
   now: string | null;
+  /** False against the production binary, which has no control routes. */
+  hasFakeClock: boolean;
   app: AppPage;
   company: TestCompany;
 }
@@ -17,9 +19,13 @@ interface Fixtures {
 export const test = base.extend<Fixtures & { setClocks: void }>({
   now: [`${TODAY}T09:00:00Z`, { option: true }],
 
+  hasFakeClock: [true, { option: true }],
+
   setClocks: [
-    async ({ context, now }, provide) => {
-      await setServerClock(now);
+    async ({ context, now, hasFakeClock }, provide) => {
+      if (hasFakeClock) {
+        await setServerClock(now);
+      }
       if (now) {
         await context.clock.setSystemTime(now);
       }
