@@ -11,7 +11,14 @@ import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import { api, ApiClient } from '../services/api';
 import type { Environment } from '../services/device';
 import { cacheTokens, sessionSlice, signedOut } from '../services/session';
-import { cachePersistConfig } from '../services/sync';
+import {
+  cachePersistConfig,
+  queueSlice,
+  reduceCache,
+  scheduleOverdueReminders,
+  syncOnce,
+  type SyncDispatch,
+} from '../services/sync';
 
 const rootReducer = combineReducers({
   // A timeout of 0 waits for slow storage; the default gives up and overwrites what was stored.
@@ -19,7 +26,8 @@ const rootReducer = combineReducers({
     { key: 'session', version: 1, storage: AsyncStorage, timeout: 0 },
     sessionSlice.reducer,
   ),
-  api: persistReducer({ ...cachePersistConfig, timeout: 0 }, api.reducer),
+  api: persistReducer({ ...cachePersistConfig, timeout: 0 }, reduceCache),
+  queue: queueSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -32,7 +40,15 @@ export interface Runtime {
   environment: Environment;
 }
 
-/** Called once by each entry point. */
+export function waitForRehydration(persistor: Persistor): Promise<void> {
+  return new Promise(resolve => {
+    const resolveWhenReady = () => persistor.getState().bootstrapped && resolve();
+    persistor.subscribe(resolveWhenReady);
+    resolveWhenReady();
+  });
+}
+
+/** Called once by each entry point. Android's headless task uses the same store. */
 export function createStore({ device, apiUrl }: Environment): Runtime {
   const environment = {
     apiUrl,
@@ -44,7 +60,11 @@ export function createStore({ device, apiUrl }: Environment): Runtime {
     actionCreator: signedOut,
     effect: async (_action, { dispatch }) => {
       dispatch(api.util.resetApiState());
-      await environment.device.tokenStorage.clearTokens();
+      await Promise.all([
+        persistor.flush(),
+        environment.device.tokenStorage.clearTokens(),
+        (dispatch as SyncDispatch)(scheduleOverdueReminders([])),
+      ]);
     },
   });
 
@@ -61,5 +81,13 @@ export function createStore({ device, apiUrl }: Environment): Runtime {
         .concat(api.middleware),
   });
 
-  return { store, persistor: persistStore(store), environment };
+  const persistor = persistStore(store);
+
+  device.backgroundScheduler?.registerTask(async () => {
+    await waitForRehydration(persistor);
+    await store.dispatch(syncOnce());
+    await persistor.flush();
+  });
+
+  return { store, persistor, environment };
 }

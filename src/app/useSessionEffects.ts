@@ -1,17 +1,20 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { chooseLanguage, i18n } from '../i18n';
+import { i18n } from '../i18n';
 import { useGetProfileQuery } from '../services/api';
 import { useDevice } from '../services/device';
-import { profileLoaded, selectLanguage, useProfile } from '../services/session';
+import { profileLoaded, resolveLanguage, selectLanguage, useProfile } from '../services/session';
+import { useSync } from './useSync';
 
-/** Keeps the language, the stored profile and the crash reporter in step with the session. */
+/** Keeps the language, the stored profile, syncing and the crash reporter in step with the session. */
 export function useSessionEffects(): void {
   const dispatch = useDispatch();
   const device = useDevice();
   const userId = useProfile()?.id ?? null;
-  const language = useSelector(selectLanguage) ?? chooseLanguage(device.getPreferredLanguages());
+  const language = resolveLanguage(useSelector(selectLanguage), device);
   const { currentData: loadedProfile } = useGetProfileQuery(undefined, { skip: userId === null });
+
+  useSync(userId);
 
   useLayoutEffect(() => {
     i18n.changeLanguage(language);

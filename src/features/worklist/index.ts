@@ -1,1 +1,3 @@
+export { OwnWorkScreen } from './screens/OwnWorkScreen';
+export { RefusedWorkScreen } from './screens/RefusedWorkScreen';
 export { WorkListScreen } from './screens/WorkListScreen';

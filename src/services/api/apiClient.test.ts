@@ -79,8 +79,10 @@ test('loaded data is available after a restart', async () => {
   const firstRun = await createSignedInRuntime(server);
   await firstRun.store.dispatch(listRelations.initiate({}));
   await firstRun.persistor.flush();
+  server.failRequests('*', 'offline');
 
   const { store } = await createRuntime(server);
+  await store.dispatch(listRelations.initiate({}));
 
   expect(listRelations.select({})(store.getState()).data?.items).toEqual(server.fixtures.relations);
 });

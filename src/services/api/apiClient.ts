@@ -14,6 +14,13 @@ export interface ApiRequest extends Omit<FetchArgs, 'headers'> {
 
 const UNAUTHORIZED = 401;
 
+const SESSION_ENDED: ApiFailure = {
+  kind: 'refused',
+  status: UNAUTHORIZED,
+  code: 'invalid_refresh_token',
+  fields: [],
+};
+
 /** Sends requests with the access token, refreshing it when needed. One instance serves a store. */
 export class ApiClient {
   private readonly fetchQuery: ReturnType<typeof fetchBaseQuery>;
@@ -75,8 +82,13 @@ export class ApiClient {
       ...api,
       signal: new AbortController().signal,
     });
+    const { tokenStorage } = this.environment.device;
+    if ((await tokenStorage.loadTokens()) !== tokens) {
+      // The user signed out meanwhile, so this answer concerns a session that has ended.
+      return { error: SESSION_ENDED };
+    }
     if (!result.error) {
-      await this.environment.device.tokenStorage.saveTokens(result.data as Tokens);
+      await tokenStorage.saveTokens(result.data as Tokens);
     } else if (
       result.error.status === UNAUTHORIZED ||
       (!tokens && result.error.kind === 'refused')

@@ -1,9 +1,9 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { REHYDRATE } from 'redux-persist';
 import type { ApiClient, ApiRequest, ApiResult } from './apiClient';
 import type { ApiFailure } from './apiFailure';
 
-const CACHE_LIFETIME_SECONDS = 7 * 24 * 60 * 60;
+// After this an unused entry moves to the size-bounded offline cache of the sync service.
+const CACHE_LIFETIME_SECONDS = 10 * 60;
 
 interface EndpointOptions {
   /** Follows nextCursor and returns every item as one list. */
@@ -49,10 +49,5 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   refetchOnFocus: true,
-  extractRehydrationInfo(action, { reducerPath }) {
-    if (action.type === REHYDRATE && action.key === reducerPath) {
-      return action.payload as never;
-    }
-  },
   endpoints: () => ({}),
 });

@@ -53,11 +53,36 @@ export interface CrashReporter {
   setUserId(userId: string | null): void;
 }
 
+export interface Reminder {
+  timestamp: number;
+  title: string;
+  body: string;
+}
+
+export interface Notifications {
+  /** Shows the system's question if it is still open. */
+  requestPermission(): Promise<void>;
+  isBlocked(): Promise<boolean>;
+  openSettings(): Promise<void>;
+  /** Cancels every scheduled reminder and schedules these. channelName appears in Android's settings. */
+  replaceReminders(reminders: Reminder[], channelName: string): Promise<void>;
+  /** Also reports the press that launched the app. Returns the function that unsubscribes. */
+  subscribeToPresses(listener: () => void): () => void;
+}
+
+export interface BackgroundScheduler {
+  /** Lets the system run task while the app is closed. Call it while the bundle loads. */
+  registerTask(task: () => Promise<void>): Promise<void>;
+}
+
 /** What only a device provides. Each entry point passes its own. */
 export interface DeviceServices {
   tokenStorage: TokenStorage;
   files: FileServices;
   crashReporter: CrashReporter;
+  /** Absent in a desktop browser, which can do neither of these while its tab is closed. */
+  notifications?: Notifications;
+  backgroundScheduler?: BackgroundScheduler;
   PdfView: ComponentType<PdfViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** Language codes such as "nl", most preferred first. */

@@ -1,42 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createTransform, type PersistConfig } from 'redux-persist';
-import type { api } from '../api';
+import { limitQueries, type Queries } from './cacheBound';
+import type { CacheState } from './cacheRetention';
 
-type ApiState = ReturnType<typeof api.reducer>;
-type Queries = ApiState['queries'];
+/** Raise this when a response changes in a way that the screens cannot read from an old cache. */
+const CACHE_VERSION = 1;
+const WRITE_THROTTLE_MS = 250;
 
-// Android reads at most 2 MB per stored value.
-const MAX_CACHE_CHARACTER_COUNT = 1_500_000;
-const WRITE_THROTTLE_MS = 500;
-
-/** Returns the loaded queries that fit the size bound, most recently loaded first. */
-export function selectPersistedQueries(queries: Queries): Queries {
-  const loadedEntries = Object.entries(queries)
-    .filter(
-      ([, query]) => query?.data !== undefined && !/^(preview|download)/.test(query.endpointName),
-    )
-    .sort(([, a], [, b]) => (b?.fulfilledTimeStamp ?? 0) - (a?.fulfilledTimeStamp ?? 0));
-  let characterCount = 0;
-  const keptEntries = loadedEntries
-    .filter(([, query]) => {
-      characterCount += JSON.stringify(query).length;
-      return characterCount <= MAX_CACHE_CHARACTER_COUNT;
-    })
-    .map(([key, query]) => [key, { ...query, status: 'fulfilled', error: undefined }]);
-  return Object.fromEntries(keptEntries);
+function selectStoredQueries(queries: Queries, _key: unknown, state: CacheState): Queries {
+  return limitQueries({ ...state.retainedQueries, ...limitQueries(queries) });
 }
 
-export const cachePersistConfig: PersistConfig<ApiState> = {
+export const cachePersistConfig: PersistConfig<CacheState> = {
   key: 'api',
-  version: 1,
+  version: CACHE_VERSION,
   storage: AsyncStorage,
   throttle: WRITE_THROTTLE_MS,
-  whitelist: ['queries', 'mutations', 'provided'],
-  // The api reducer merges the stored state itself, through extractRehydrationInfo.
+  whitelist: ['queries'],
+  // reduceCache merges the stored state itself.
   stateReconciler: false,
-  transforms: [
-    createTransform(selectPersistedQueries, null, { whitelist: ['queries'] }),
-    // Mutation results include tokens.
-    createTransform(() => ({}), null, { whitelist: ['mutations'] }),
-  ],
+  transforms: [createTransform(selectStoredQueries, null, { whitelist: ['queries'] })],
+  // The server can refill a cache, so one of another version is dropped.
+  migrate: async stored => (stored?._persist.version === CACHE_VERSION ? stored : undefined),
 };

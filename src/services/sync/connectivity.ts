@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
-import { api } from '../api';
+import type { SyncState } from './types';
 
 type Dispatch = Parameters<typeof setupListeners>[0];
 
@@ -34,9 +34,16 @@ export function watchConnectivity(dispatch: Dispatch, apiUrl: string): () => voi
   });
 }
 
-export function useIsOnline(): boolean {
+function selectIsOnline(state: SyncState): boolean {
   // React Native has no navigator.onLine, so the flag starts undefined there.
-  return useSelector(
-    (state: { api: ReturnType<typeof api.reducer> }) => state.api.config.online !== false,
-  );
+  return state.api.config.online !== false;
+}
+
+/** Reports whether the app is both online and in the foreground. */
+export function selectIsActive(state: SyncState): boolean {
+  return selectIsOnline(state) && state.api.config.focused;
+}
+
+export function useIsOnline(): boolean {
+  return useSelector(selectIsOnline);
 }

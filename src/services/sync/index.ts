@@ -1,2 +1,12 @@
+export * from './applyChanges';
+export * from './backgroundSync';
 export * from './cachePersistence';
+export * from './cacheRetention';
 export * from './connectivity';
+export * from './liveUpdates';
+export * from './overdueReminders';
+export * from './queueActions';
+export * from './queueSlice';
+export type * from './types';
+export * from './useSyncDispatch';
+export * from './watchQueue';

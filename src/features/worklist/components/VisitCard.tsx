@@ -1,91 +1,46 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useUpdateAssignmentMutation, type Assignment } from '../../../services/api';
-import {
-  AppText,
-  Banner,
-  Button,
-  Card,
-  Column,
-  ListItem,
-  SendButton,
-  Tile,
-} from '../../../shared/components';
-import { useAction } from '../../../shared/hooks';
-import { formatTime } from '../../../shared/utils/dates';
-import { formatMinutes, joinDetails } from '../../../shared/utils/text';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Assignment } from '../../../services/api';
 import { spacing } from '../../../theme';
 import { isUnfinished } from '../../assignments';
+import { ClosedVisit } from './ClosedVisit';
+import { CollapsedVisit } from './CollapsedVisit';
+import { ExpandedVisit } from './ExpandedVisit';
+import type { VisitSheet } from './VisitSheets';
 
 interface Props {
-  assignment: Assignment;
+  visit: Assignment;
   routeNumber: number;
+  isOverdue: boolean;
+  isExpanded: boolean;
+  /** A change to this visit has not reached the server. */
+  isPending: boolean;
+  onExpand(assignmentId: string): void;
+  onOpenSheet(sheet: VisitSheet): void;
 }
 
-export function VisitCard({ assignment, routeNumber }: Props): ReactElement {
-  const { t } = useTranslation();
-  const runAction = useAction();
-  const [updateAssignment, { isLoading }] = useUpdateAssignmentMutation();
-  const setStatus = (status: 'done' | 'planned') =>
-    runAction(() =>
-      updateAssignment({ assignmentId: assignment.id, assignmentPatch: { status } }).unwrap(),
-    );
-
-  if (!isUnfinished(assignment)) {
-    return (
-      <Card style={styles.card}>
-        <ListItem
-          leading={
-            assignment.doneAt ? (
-              <Tile tone="success" icon="check" />
-            ) : (
-              <Tile tone="warning" icon="close" />
-            )
-          }
-          title={assignment.relationName}
-          subtitle={
-            assignment.doneAt
-              ? t('worklist.doneAt', { time: formatTime(assignment.doneAt) })
-              : joinDetails(t('common.status.skipped'), assignment.skipReason)
-          }
-          trailing={
-            <Button variant="link" label={t('common.undo')} onPress={() => setStatus('planned')} />
-          }
-        />
-      </Card>
-    );
-  }
+function VisitCardContent({ isExpanded, isPending, onExpand, ...props }: Props): ReactElement {
+  const { visit, onOpenSheet } = props;
   return (
-    <Card style={styles.card}>
-      <ListItem
-        leading={<Tile text={String(routeNumber)} />}
-        title={assignment.address}
-        subtitle={joinDetails(
-          assignment.relationName,
-          assignment.objectLabel,
-          formatMinutes(assignment.minutes),
-        )}
-      />
-      <Column gap="sm" padding="md">
-        {assignment.lines.map(line => (
-          <AppText key={line.orderId}>{line.description}</AppText>
-        ))}
-        {assignment.objectNotes && (
-          <Banner tone="warning" icon="key-outline" text={assignment.objectNotes} />
-        )}
-        <SendButton
-          variant="success"
-          icon="check"
-          label={t('worklist.done')}
-          isLoading={isLoading}
-          onPress={() => setStatus('done')}
-        />
-      </Column>
-    </Card>
+    <View style={styles.card}>
+      {!isUnfinished(visit) ? (
+        <ClosedVisit visit={visit} isPending={isPending} onOpenSheet={onOpenSheet} />
+      ) : isExpanded ? (
+        <ExpandedVisit {...props} />
+      ) : (
+        <CollapsedVisit {...props} onExpand={onExpand} />
+      )}
+    </View>
   );
 }
 
+// Applying the queue creates a new object for each visit in it, so the props are compared by value.
+// The callbacks, which JSON leaves out, are state setters and never change.
+export const VisitCard = memo(
+  VisitCardContent,
+  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+);
+
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.sm },
+  card: { paddingBottom: spacing.sm },
 });

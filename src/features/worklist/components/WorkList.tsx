@@ -1,0 +1,101 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, EmptyState, ListHeading, QueryList } from '../../../shared/components';
+import { useToday } from '../../../shared/hooks';
+import { formatDate } from '../../../shared/utils/dates';
+import { capitalizeText } from '../../../shared/utils/text';
+import { isUnfinished } from '../../assignments';
+import { useOwnWork } from '../hooks/useOwnWork';
+import { buildSections, OVERDUE_SECTION, type WorkPeriod } from '../visitSections';
+import { buildRows, findFoldableIds } from '../workListRows';
+import { RefusalBanners } from './RefusalBanners';
+import { SyncBanner } from './SyncBanner';
+import { VisitCard } from './VisitCard';
+import { VisitSheets, type VisitSheet } from './VisitSheets';
+import { WorkMetrics } from './WorkMetrics';
+
+interface Props {
+  period: WorkPeriod;
+  periodControl?: ReactNode;
+}
+
+export function WorkList({ period, periodControl }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { query, assignments, queue } = useOwnWork();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const [sheet, setSheet] = useState<VisitSheet | null>(null);
+
+  const sections = buildSections(assignments ?? [], period, today);
+  const visits = sections.flatMap(section => section.visits);
+  const openVisits = visits.filter(isUnfinished);
+  const nextVisit = period === 'day' ? openVisits[0] : undefined;
+  const expandedVisit = openVisits.find(visit => visit.id === chosenId) ?? nextVisit;
+  const foldableIds = findFoldableIds(visits);
+  const hasHeadings = period !== 'day' || sections[0]?.key === OVERDUE_SECTION;
+  const pendingIds = new Set(queue.pending.map(change => change.assignmentId));
+
+  function getHeading(sectionKey: string): string {
+    if (sectionKey === OVERDUE_SECTION) {
+      return t('common.status.overdue');
+    }
+    return sectionKey === today
+      ? t('common.today')
+      : capitalizeText(formatDate(sectionKey, 'weekdayDayMonth'));
+  }
+
+  return (
+    <>
+      <QueryList
+        query={query}
+        data={buildRows(sections, isUnfolded ? new Set() : foldableIds, hasHeadings)}
+        keyExtractor={row => row.key}
+        getItemType={row => row.type}
+        header={
+          <>
+            <WorkMetrics visits={assignments && visits}>{periodControl}</WorkMetrics>
+            <RefusalBanners refused={queue.refused} />
+            {visits.length > 0 && openVisits.length === 0 && (
+              <Banner tone="success" icon="check-all" text={t('worklist.allClosed')} />
+            )}
+            {foldableIds.size > 0 && (
+              <Button
+                variant="secondary"
+                icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
+                label={t(isUnfolded ? 'worklist.hideEarlier' : 'worklist.showEarlier', {
+                  count: foldableIds.size,
+                })}
+                onPress={() => setIsUnfolded(!isUnfolded)}
+              />
+            )}
+          </>
+        }
+        staleBanner={<SyncBanner query={query} pendingCount={queue.pending.length} />}
+        emptyState={
+          <EmptyState
+            icon="weather-sunny"
+            title={t('worklist.emptyTitle')}
+            message={t('worklist.emptyMessage')}
+          />
+        }
+        renderItem={({ item: row }) =>
+          row.type === 'heading' ? (
+            <ListHeading title={getHeading(row.key)} />
+          ) : (
+            <VisitCard
+              visit={row.visit}
+              routeNumber={row.routeNumber}
+              isOverdue={row.visit.date < today}
+              isExpanded={row.key === expandedVisit?.id}
+              isPending={pendingIds.has(row.key)}
+              onExpand={setChosenId}
+              onOpenSheet={setSheet}
+            />
+          )
+        }
+      />
+      {sheet && <VisitSheets {...sheet} onClose={() => setSheet(null)} />}
+    </>
+  );
+}

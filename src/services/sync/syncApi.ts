@@ -1,0 +1,45 @@
+import { api, type RefusedWorkInput } from '../api';
+import { forgetAcceptedChanges } from './queueActions';
+import type { QueuedChange } from './queueSlice';
+import type { SyncDispatch, SyncState } from './types';
+
+/** The queue's requests. They invalidate nothing, so a long replay reloads once, at its end. */
+export const syncApi = api
+  .enhanceEndpoints({
+    endpoints: {
+      listOwnWork: {
+        // Only a request that started after a change was accepted is sure to include it.
+        async onQueryStarted(_argument, { dispatch, getState, queryFulfilled }) {
+          const changeIds = (getState() as SyncState).queue.accepted.map(change => change.id);
+          try {
+            await queryFulfilled;
+            if (changeIds.length > 0) {
+              await (dispatch as SyncDispatch)(forgetAcceptedChanges(changeIds));
+            }
+          } catch {
+            // The changes stay on top of the cached list until a later reload succeeds.
+          }
+        },
+      },
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      sendQueuedChange: build.mutation<unknown, QueuedChange>({
+        query: ({ id, assignmentId, patch }) => ({
+          url: `/assignments/${assignmentId}`,
+          method: 'PATCH',
+          headers: { 'Idempotency-Key': id },
+          body: patch,
+        }),
+      }),
+      sendRefusedDone: build.mutation<unknown, { changeId: string; report: RefusedWorkInput }>({
+        query: ({ changeId, report }) => ({
+          url: '/refused-work',
+          method: 'POST',
+          headers: { 'Idempotency-Key': `${changeId}:refused` },
+          body: report,
+        }),
+      }),
+    }),
+  });
