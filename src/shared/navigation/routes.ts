@@ -17,6 +17,8 @@ export type EmployeeTabParamList = {
 export type RelationTabParamList = {
   Contact: undefined;
   Objects: undefined;
+  RelationInvoices: undefined;
+  RelationPayments: undefined;
 };
 
 /** Params are strings only, so that every screen can have an address. */
@@ -49,10 +51,16 @@ export type RootStackParamList = {
   ObjectEditor: { relationId: string; objectId?: string };
   OrderEditor: { objectId: string; orderId?: string };
   Import: undefined;
+  ImportDetail: { importId: string };
 
   // Invoices
   InvoiceBuilder: { relationId?: string };
   InvoiceDetail: { invoiceId: string };
+  InvoicePdf: { invoiceId: string };
+  InvoiceSend: { invoiceId: string };
+  InvoiceBatch: undefined;
+  InvoiceBatchResult: { batchId: string };
+  PaymentReminderTemplate: undefined;
 
   // Statistics
   Statistics: undefined;
