@@ -19,6 +19,14 @@ export function createFakeDevice(): DeviceServices {
       pickFile: jest.fn(async () => null),
     },
     crashReporter: { recordError: jest.fn(), setUserId: jest.fn() },
+    notifications: {
+      requestPermission: jest.fn(async () => {}),
+      isBlocked: jest.fn(async () => false),
+      openSettings: jest.fn(async () => {}),
+      replaceReminders: jest.fn(async () => {}),
+      subscribeToPresses: jest.fn(() => () => {}),
+    },
+    backgroundScheduler: { registerTask: jest.fn(async () => {}) },
     PdfView: ({ label }) => <View aria-label={label} />,
     DatePicker: ({ value, onChange }) => (
       <TextInput testID="date-picker" value={value} onChangeText={onChange} />

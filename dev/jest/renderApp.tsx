@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/app/App';
-import { createStore, type Runtime } from '../../src/app/store';
+import { createStore, waitForRehydration, type Runtime } from '../../src/app/store';
 import { profileLoaded } from '../../src/services/session';
 import type { MemoryApi } from '../memoryApi/MemoryApi';
 import { createFakeDevice } from './fakeDevice';
@@ -12,9 +12,7 @@ export async function createRuntime(
 ): Promise<Runtime> {
   globalThis.fetch = server.fetch as typeof fetch;
   const runtime = createStore({ device, apiUrl: 'http://api.test' });
-  await new Promise<void>(resolve =>
-    runtime.persistor.subscribe(() => runtime.persistor.getState().bootstrapped && resolve()),
-  );
+  await waitForRehydration(runtime.persistor);
   return runtime;
 }
 

@@ -1,5 +1,8 @@
 require('@shopify/flash-list/jestSetup');
 const { configure } = require('@testing-library/react-native');
+const { FakeWebSocket } = require('./FakeWebSocket');
+
+global.WebSocket = FakeWebSocket;
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -16,6 +19,7 @@ jest.mock(
 
 // Fake timers fix the date and drop pending timers, such as cache expiry, when a test ends.
 beforeEach(async () => {
+  FakeWebSocket.instances = [];
   jest.useFakeTimers({ now: new Date('2027-01-08T09:00:00Z'), advanceTimers: true });
   await require('@react-native-async-storage/async-storage').default.clear();
 });

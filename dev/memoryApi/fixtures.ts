@@ -3,7 +3,9 @@ import type {
   Category,
   Company,
   Invoice,
+  OverdueCount,
   Profile,
+  RefusedWork,
   Relation,
   User,
   WorkObject,
@@ -20,6 +22,8 @@ export interface Fixtures {
   relations: Relation[];
   objects: WorkObject[];
   assignments: Assignment[];
+  overdueCounts: OverdueCount[];
+  refusedWork: RefusedWork[];
   invoices: Invoice[];
 }
 
@@ -33,6 +37,8 @@ export function createFixtures(): Fixtures {
     relations: [],
     objects: [],
     assignments: [],
+    overdueCounts: [],
+    refusedWork: [],
     invoices: [],
   };
 }

@@ -122,10 +122,12 @@ BEGIN
     RETURN OLD;
 END $$;
 -- +goose StatementEnd
+-- A work list reaches at most 14 days ahead, so no phone holds later work.
 CREATE TRIGGER record_deleted BEFORE DELETE ON assignments
-    FOR EACH ROW EXECUTE FUNCTION record_former_assignment();
+    FOR EACH ROW WHEN (OLD.date <= current_date + 14) EXECUTE FUNCTION record_former_assignment();
 CREATE TRIGGER record_reassigned AFTER UPDATE OF employee_id ON assignments
-    FOR EACH ROW WHEN (OLD.employee_id <> NEW.employee_id) EXECUTE FUNCTION record_former_assignment();
+    FOR EACH ROW WHEN (OLD.employee_id <> NEW.employee_id AND OLD.date <= current_date + 14)
+    EXECUTE FUNCTION record_former_assignment();
 
 -- A Done that the server refused, until an admin accepts or dismisses it.
 CREATE TABLE refused_work (

@@ -5,6 +5,7 @@ import { importRoutes } from './imports';
 import { invoiceRoutes } from './invoices';
 import { planningRoutes } from './planning';
 import { relationRoutes } from './relations';
+import { workListRoutes } from './workList';
 
 export const routes: Routes = {
   ...accountRoutes,
@@ -13,4 +14,5 @@ export const routes: Routes = {
   ...invoiceRoutes,
   ...planningRoutes,
   ...relationRoutes,
+  ...workListRoutes,
 };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlanningScreen } from '../../features/planning';
 import type { AdminTabParamList, ScreenProps } from '../../shared/navigation/routes';
+import { useOverdueReminders } from '../useOverdueReminders';
 import { HomeTabBar } from './HomeTabBar';
 import { ListTab } from './listPanes';
 import { ADMIN_TABS } from './tabs';
@@ -11,6 +12,7 @@ const Tabs = createBottomTabNavigator<AdminTabParamList>();
 
 export function AdminTabs({ navigation }: ScreenProps<'AdminHome'>): ReactElement {
   const { t } = useTranslation();
+  useOverdueReminders();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -41,6 +41,7 @@ import {
   ProfileScreen,
   SampleInvoiceScreen,
 } from '../../features/settings';
+import { OwnWorkScreen, RefusedWorkScreen } from '../../features/worklist';
 import { useProfile } from '../../services/session';
 import type { RootStackParamList } from '../../shared/navigation/routes';
 import { colors } from '../../theme';
@@ -84,7 +85,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AbsenceEditor" component={AbsenceEditorScreen} />
 
             {/* Work list */}
-
+            <Stack.Screen name="WorkList" component={OwnWorkScreen} />
+            <Stack.Screen name="RefusedWork" component={RefusedWorkScreen} />
             {/* Relations and import */}
             <Stack.Screen name="RelationDetail" component={RelationTabs} />
             <Stack.Screen name="RelationEditor" component={RelationEditorScreen} />

@@ -9,6 +9,7 @@ import { EmployeeOccupancyCard } from './EmployeeOccupancyCard';
 import { MonthCalendar } from './MonthCalendar';
 import { PeriodPanel } from './PeriodPanel';
 import { PlanningAlerts } from './PlanningAlerts';
+import { RefusedWorkBanner } from './RefusedWorkBanner';
 import { WeekStrip } from './WeekStrip';
 
 interface Props {
@@ -24,6 +25,7 @@ export function PlanningOverview({ view, data: { days, status }, isWide }: Props
   return (
     <>
       <PeriodPanel view={view} days={days} />
+      <RefusedWorkBanner />
       {isWide ? (
         <Row gap="xxxl">
           <Column stretch>{filter}</Column>

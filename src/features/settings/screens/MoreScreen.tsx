@@ -16,6 +16,7 @@ import {
 } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks';
 import { AdminMenu } from '../components/AdminMenu';
+import { BlockedRemindersBanner } from '../components/BlockedRemindersBanner';
 import { SignOutButton } from '../components/SignOutButton';
 
 export function MoreScreen(): ReactElement {
@@ -40,6 +41,7 @@ export function MoreScreen(): ReactElement {
             />
           </Card>
         )}
+        {isAdmin && <BlockedRemindersBanner />}
         {isAdmin && <AdminMenu />}
         <Card>
           <ListItem

@@ -31,6 +31,7 @@ export const errors = {
     invitation_closed: 'This invitation has been accepted or withdrawn.',
     last_admin: 'Your company needs at least one owner who can sign in.',
     invalid_refresh_token: 'Please sign in again.',
+    orders_deleted: 'The orders of this work have been deleted.',
     already_invoiced: 'This work has already been invoiced.',
     all_finished: 'This work has been finished in the meantime.',
     changed_since_reschedule: 'Some of this work has changed since, so the move was not undone.',

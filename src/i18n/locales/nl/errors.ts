@@ -35,6 +35,7 @@ export const errors: typeof english = {
     invitation_closed: 'Deze uitnodiging is geaccepteerd of ingetrokken.',
     last_admin: 'Je bedrijf heeft minstens één eigenaar nodig die kan inloggen.',
     invalid_refresh_token: 'Log opnieuw in.',
+    orders_deleted: 'De orders van dit werk zijn verwijderd.',
     already_invoiced: 'Dit werk is al gefactureerd.',
     all_finished: 'Dit werk is intussen afgerond.',
     changed_since_reschedule: 'Een deel van dit werk is intussen gewijzigd. Er is niets hersteld.',

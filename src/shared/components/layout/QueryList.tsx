@@ -22,6 +22,8 @@ interface Props<Item> extends Pick<
   query: ListQuery;
   /** Scrolls with the list, above its rows. */
   header?: ReactNode;
+  /** Replaces the banner that says how old the data is. */
+  staleBanner?: ReactElement;
   /** Shown when the query has loaded and data is empty. */
   emptyState?: ReactElement;
 }
@@ -30,6 +32,7 @@ interface Props<Item> extends Pick<
 export function QueryList<Item>({
   query,
   header,
+  staleBanner,
   emptyState,
   ...listProps
 }: Props<Item>): ReactElement {
@@ -45,7 +48,7 @@ export function QueryList<Item>({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <StaleDataBanner query={query} />
+          {staleBanner ?? <StaleDataBanner query={query} />}
           <View />
         </View>
       }

@@ -14,6 +14,8 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** The button that leaves the screen. A tab has none, and a larger title. */
   leading?: 'back' | 'close';
+  /** Shown before the title. */
+  avatar?: ReactNode;
   /** IconButtons. */
   actions?: ReactNode;
   onBrand?: boolean;
@@ -25,6 +27,7 @@ export function ScreenHeader({
   title,
   subtitle,
   leading,
+  avatar,
   actions,
   onBrand,
   children,
@@ -49,6 +52,7 @@ export function ScreenHeader({
             onPress={navigation.goBack}
           />
         )}
+        {avatar}
         <Column stretch>
           <AppText
             role="heading"
