@@ -1,0 +1,2 @@
+export { MessageLogScreen } from './screens/MessageLogScreen';
+export { MessageSettingsScreen } from './screens/MessageSettingsScreen';
