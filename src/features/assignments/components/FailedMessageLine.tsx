@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Assignment } from '../../../services/api';
+import { AppText, Icon, Touchable } from '../../../shared/components';
+import { sizes, spacing, tones } from '../../../theme';
+
+/** Names the channels on which the customer was not reached, and opens the log to send again. */
+export function FailedMessageLine({ assignment }: { assignment: Assignment }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, failedChannels } = assignment;
+  if (!failedChannels?.length) {
+    return null;
+  }
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('MessageLog', { assignmentId: id })}
+      style={styles.line}
+    >
+      <Icon name="message-alert-outline" size="iconSmall" color={tones.danger.text} />
+      <AppText variant="label" tone="danger" stretch>
+        {t(`messages.failedChannels.${failedChannels.length > 1 ? 'both' : failedChannels[0]}`)}
+      </AppText>
+      <AppText variant="label" tone="danger">
+        {t('common.retry')}
+      </AppText>
+      <Icon name="chevron-right" size="iconSmall" color={tones.danger.text} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    backgroundColor: tones.danger.fill,
+  },
+});
