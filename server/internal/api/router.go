@@ -14,6 +14,8 @@ import (
 	"zeemplan/server/internal/billing"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/events"
+	"zeemplan/server/internal/journal"
 	"zeemplan/server/internal/planning"
 	"zeemplan/server/internal/ratelimit"
 	"zeemplan/server/internal/relation"
@@ -28,11 +30,13 @@ type Services struct {
 	Statistics    *statistics.Service
 
 	Database  *database.Database
+	Events    *events.Hub
 	Accounts  *account.Service
 	Limiter   *ratelimit.Limiter
 	Relations *relation.Service
 	Planning  *planning.Service
 	Billing   *billing.Service
+	Journal   *journal.Service
 }
 
 type handlers struct{ Services }
@@ -52,6 +56,7 @@ func NewRouter(services Services, logger *slog.Logger) *echo.Echo {
 		authorizeRole,
 		newIdempotencyMiddleware(services.Database),
 	)
+	router.GET("/events", echo.WrapHandler(services.Events))
 	contract.RegisterHandlers(router, contract.NewStrictHandler(handlers{services}, []contract.StrictMiddlewareFunc{newValidationMiddleware(), moveRefreshTokenToCookie}))
 	return router
 }

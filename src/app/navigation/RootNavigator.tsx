@@ -1,9 +1,28 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { AssignmentEditorScreen } from '../../features/assignments';
+import {
+  AssignmentDetailScreen,
+  AssignmentEditorScreen,
+  OccurrenceEditorScreen,
+} from '../../features/assignments';
 import { SignInScreen } from '../../features/auth';
-import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
+import {
+  InvoiceBatchResultScreen,
+  InvoiceBatchScreen,
+  InvoiceBuilderScreen,
+  InvoiceDetailScreen,
+  InvoicePdfScreen,
+  InvoiceSendScreen,
+  PaymentReminderTemplateScreen,
+} from '../../features/invoices';
+import {
+  AbsenceEditorScreen,
+  AbsencesScreen,
+  OverdueListScreen,
+  ReplanListScreen,
+  RouteOrderScreen,
+} from '../../features/planning';
 import {
   ClientCustomersScreen,
   ObjectEditorScreen,
@@ -54,7 +73,14 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AdminHome" component={AdminTabs} />
             {/* Assignments */}
             <Stack.Screen name="AssignmentEditor" component={AssignmentEditorScreen} />
+            <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
+            <Stack.Screen name="OccurrenceEditor" component={OccurrenceEditorScreen} />
             {/* Planning */}
+            <Stack.Screen name="OverdueList" component={OverdueListScreen} />
+            <Stack.Screen name="ReplanList" component={ReplanListScreen} />
+            <Stack.Screen name="RouteOrder" component={RouteOrderScreen} />
+            <Stack.Screen name="Absences" component={AbsencesScreen} />
+            <Stack.Screen name="AbsenceEditor" component={AbsenceEditorScreen} />
 
             {/* Work list */}
 
@@ -68,6 +94,14 @@ export function RootNavigator(): ReactElement {
             {/* Invoices */}
             <Stack.Screen name="InvoiceBuilder" component={InvoiceBuilderScreen} />
             <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+            <Stack.Screen name="InvoicePdf" component={InvoicePdfScreen} />
+            <Stack.Screen name="InvoiceSend" component={InvoiceSendScreen} />
+            <Stack.Screen name="InvoiceBatch" component={InvoiceBatchScreen} />
+            <Stack.Screen name="InvoiceBatchResult" component={InvoiceBatchResultScreen} />
+            <Stack.Screen
+              name="PaymentReminderTemplate"
+              component={PaymentReminderTemplateScreen}
+            />
             {/* Statistics */}
 
             {/* Accounting */}

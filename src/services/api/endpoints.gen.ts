@@ -11,9 +11,11 @@ export const addTagTypes = [
   "relations",
   "invoices",
   "absences",
+  "refusedWork",
   "messagePreview",
   "announcements",
   "invoiceTotals",
+  "ledgerCodes",
   "paymentReminderTemplate",
 ] as const;
 const injectedRtkApi = api
@@ -617,12 +619,66 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["absences"],
       }),
-      getSetupProgress: build.query<
-        GetSetupProgressApiResponse,
-        GetSetupProgressApiArg
+      getPlanningStatus: build.query<
+        GetPlanningStatusApiResponse,
+        GetPlanningStatusApiArg
       >({
-        query: () => ({ url: `/setup-progress` }),
+        query: () => ({ url: `/planning-status` }),
         providesTags: ["company", "relations", "assignments"],
+      }),
+      listOwnWork: build.query<ListOwnWorkApiResponse, ListOwnWorkApiArg>({
+        query: () => ({ url: `/work-list` }),
+        providesTags: ["assignments"],
+      }),
+      listOverdueCounts: build.query<
+        ListOverdueCountsApiResponse,
+        ListOverdueCountsApiArg
+      >({
+        query: () => ({ url: `/overdue-counts` }),
+        providesTags: ["assignments"],
+      }),
+      listRefusedWork: build.query<
+        ListRefusedWorkApiResponse,
+        ListRefusedWorkApiArg
+      >({
+        query: () => ({ url: `/refused-work` }),
+        providesTags: ["refusedWork", "assignments"],
+      }),
+      reportRefusedWork: build.mutation<
+        ReportRefusedWorkApiResponse,
+        ReportRefusedWorkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-work`,
+          method: "POST",
+          body: queryArg.refusedWorkInput,
+        }),
+        invalidatesTags: ["refusedWork"],
+      }),
+      dismissRefusedWork: build.mutation<
+        DismissRefusedWorkApiResponse,
+        DismissRefusedWorkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-work/${queryArg.refusedWorkId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["refusedWork"],
+      }),
+      acceptRefusedWork: build.mutation<
+        AcceptRefusedWorkApiResponse,
+        AcceptRefusedWorkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/refused-work/${queryArg.refusedWorkId}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: [
+          "refusedWork",
+          "assignments",
+          "relations",
+          "invoices",
+        ],
       }),
       getMessageSettings: build.query<
         GetMessageSettingsApiResponse,
@@ -862,6 +918,37 @@ const injectedRtkApi = api
           providesTags: ["assignments", "invoices", "categories"],
         },
       ),
+      getAccountingSummary: build.query<
+        GetAccountingSummaryApiResponse,
+        GetAccountingSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounting/summary`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["invoices"],
+      }),
+      getLedgerCodes: build.query<
+        GetLedgerCodesApiResponse,
+        GetLedgerCodesApiArg
+      >({
+        query: () => ({ url: `/accounting/ledger-codes` }),
+        providesTags: ["ledgerCodes", "company"],
+      }),
+      saveLedgerCodes: build.mutation<
+        SaveLedgerCodesApiResponse,
+        SaveLedgerCodesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounting/ledger-codes`,
+          method: "PUT",
+          body: queryArg.ledgerCodes,
+        }),
+        invalidatesTags: ["ledgerCodes"],
+      }),
       listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
         query: (queryArg) => ({
           url: `/payments`,
@@ -1262,8 +1349,27 @@ export type DeleteAbsenceApiResponse = unknown;
 export type DeleteAbsenceApiArg = {
   absenceId: string;
 };
-export type GetSetupProgressApiResponse = /** status 200 OK */ SetupProgress;
-export type GetSetupProgressApiArg = void;
+export type GetPlanningStatusApiResponse = /** status 200 OK */ PlanningStatus;
+export type GetPlanningStatusApiArg = void;
+export type ListOwnWorkApiResponse = /** status 200 OK */ AssignmentList;
+export type ListOwnWorkApiArg = void;
+export type ListOverdueCountsApiResponse =
+  /** status 200 OK */ OverdueCountList;
+export type ListOverdueCountsApiArg = void;
+export type ListRefusedWorkApiResponse = /** status 200 OK */ RefusedWorkList;
+export type ListRefusedWorkApiArg = void;
+export type ReportRefusedWorkApiResponse = unknown;
+export type ReportRefusedWorkApiArg = {
+  refusedWorkInput: RefusedWorkInput;
+};
+export type DismissRefusedWorkApiResponse = unknown;
+export type DismissRefusedWorkApiArg = {
+  refusedWorkId: string;
+};
+export type AcceptRefusedWorkApiResponse = /** status 200 OK */ Assignment;
+export type AcceptRefusedWorkApiArg = {
+  refusedWorkId: string;
+};
 export type GetMessageSettingsApiResponse =
   /** status 200 OK */ MessageSettings;
 export type GetMessageSettingsApiArg = void;
@@ -1382,6 +1488,18 @@ export type GetStatisticsApiArg = {
   relationId?: string;
   /** The number of relations to name; defaults to 20. */
   relationLimit?: number;
+};
+export type GetAccountingSummaryApiResponse =
+  /** status 200 OK */ AccountingSummary;
+export type GetAccountingSummaryApiArg = {
+  from: string;
+  to: string;
+};
+export type GetLedgerCodesApiResponse = /** status 200 OK */ LedgerCodes;
+export type GetLedgerCodesApiArg = void;
+export type SaveLedgerCodesApiResponse = /** status 200 OK */ LedgerCodes;
+export type SaveLedgerCodesApiArg = {
+  ledgerCodes: LedgerCodes;
 };
 export type ListPaymentsApiResponse = /** status 200 OK */ PaymentList;
 export type ListPaymentsApiArg = {
@@ -1816,10 +1934,13 @@ export type SeriesPatch = {
   weekNumbers?: number[] | null;
   excludedWeekdays?: number[] | null;
 };
+export type OnSitePaymentMethod = "cash" | "card";
 export type Channel = "email" | "sms";
 export type AssignmentLine = {
   orderId: string;
   description: string;
+  /** The line's share of the assignment's amount if it is performed. */
+  amountToCollectCents?: number;
   performed: boolean;
   waived?: boolean;
   amountCents?: number;
@@ -1845,6 +1966,9 @@ export type Assignment = {
   completionNote: string | null;
   skipReason: string | null;
   doneAt: string | null;
+  onSitePaymentMethod?: OnSitePaymentMethod;
+  /** Including VAT. Only for a relation that pays on site, in the work list and in a single assignment. */
+  amountToCollectCents?: number;
   updatedAt: string;
   /** Present for admins when a message about the assignment can be retried. */
   failedChannels?: Channel[];
@@ -1874,6 +1998,9 @@ export type AssignmentPatch = {
   note?: string | null;
   orderIds?: string[];
   doneAt?: string;
+  /** The unticked lines; all others are performed. Ids that are not on the assignment are ignored. */
+  unperformedOrderIds?: string[];
+  onSitePaymentMethod?: OnSitePaymentMethod;
   skipReason?: string | null;
   completionNote?: string | null;
   status?: "planned" | "done" | "skipped";
@@ -1967,10 +2094,43 @@ export type AbsencePatch = {
   endDate?: string;
   reason?: string | null;
 };
-export type SetupProgress = {
+export type PlanningStatus = {
+  overdueCount: number;
+  replanCount: number;
   hasCompanyDetails: boolean;
   hasRelations: boolean;
   hasAssignments: boolean;
+};
+export type OverdueCount = {
+  remindAt: string;
+  count: number;
+};
+export type OverdueCountList = {
+  items: OverdueCount[];
+  nextCursor: string | null;
+};
+export type RefusedWork = {
+  id: string;
+  employeeName: string;
+  relationName: string;
+  address: string;
+  doneAt: string;
+  completionNote: string | null;
+  onSitePaymentMethod?: OnSitePaymentMethod;
+  assignmentState: "open" | "done" | "invoiced" | "deleted" | "ordersDeleted";
+};
+export type RefusedWorkList = {
+  items: RefusedWork[];
+  nextCursor: string | null;
+};
+export type RefusedWorkInput = {
+  assignmentId: string;
+  relationName: string;
+  address: string;
+  doneAt: string;
+  completionNote?: string | null;
+  unperformedOrderIds?: string[];
+  onSitePaymentMethod?: OnSitePaymentMethod;
 };
 export type MessageTexts = {
   emailSubject: string;
@@ -2163,6 +2323,8 @@ export type CreditInvoiceInput = {
 export type InvoiceEmail = {
   subject: string;
   message: string;
+  /** Belgian law requires delivery of the UBL file over Peppol. */
+  requiresEInvoice: boolean;
 };
 export type UninvoicedMonth = {
   firstDate: string;
@@ -2236,6 +2398,25 @@ export type Statistics = {
 };
 export type StatisticsPeriod = "year" | "month" | "week" | "day";
 export type TurnoverBasis = "invoiceDate" | "workDate";
+export type AccountingSummary = {
+  invoiceCount: number;
+  paymentCount: number;
+  netCents: number;
+  vatCents: number;
+  paidCents: number;
+};
+export type LedgerCodes = {
+  receivables: string;
+  revenue: string;
+  revenueReverseCharge: string;
+  vatPayable: string;
+  bank: string;
+  cash: string;
+  card: string;
+  gAccount: string;
+  withholding: string;
+  creditBalance: string;
+};
 export type Payment = {
   id: string;
   invoiceId: string;
@@ -2361,7 +2542,13 @@ export const {
   useGetAbsenceQuery,
   useUpdateAbsenceMutation,
   useDeleteAbsenceMutation,
-  useGetSetupProgressQuery,
+  useGetPlanningStatusQuery,
+  useListOwnWorkQuery,
+  useListOverdueCountsQuery,
+  useListRefusedWorkQuery,
+  useReportRefusedWorkMutation,
+  useDismissRefusedWorkMutation,
+  useAcceptRefusedWorkMutation,
   useGetMessageSettingsQuery,
   useUpdateMessageSettingsMutation,
   usePreviewMessageQuery,
@@ -2385,6 +2572,9 @@ export const {
   useCreateInvoiceBatchMutation,
   useGetInvoiceBatchQuery,
   useGetStatisticsQuery,
+  useGetAccountingSummaryQuery,
+  useGetLedgerCodesQuery,
+  useSaveLedgerCodesMutation,
   useListPaymentsQuery,
   useCreatePaymentMutation,
   useGetPaymentQuery,

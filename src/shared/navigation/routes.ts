@@ -17,6 +17,8 @@ export type EmployeeTabParamList = {
 export type RelationTabParamList = {
   Contact: undefined;
   Objects: undefined;
+  RelationInvoices: undefined;
+  RelationPayments: undefined;
 };
 
 /** Params are strings only, so that every screen can have an address. */
@@ -28,11 +30,12 @@ export type RootStackParamList = {
   // Assignments
   AssignmentEditor: { relationId?: string; objectId?: string; date?: string; seriesId?: string };
   AssignmentDetail: { assignmentId: string };
+  OccurrenceEditor: { assignmentId: string };
 
   // Planning
   OverdueList: undefined;
   ReplanList: undefined;
-  Absences: { employeeId?: string };
+  Absences: { employeeId?: string; movingAbsenceId?: string };
   AbsenceEditor: { absenceId?: string; employeeId?: string; date?: string };
   RouteOrder: { date: string; employeeId?: string };
 
@@ -52,6 +55,11 @@ export type RootStackParamList = {
   // Invoices
   InvoiceBuilder: { relationId?: string };
   InvoiceDetail: { invoiceId: string };
+  InvoicePdf: { invoiceId: string };
+  InvoiceSend: { invoiceId: string };
+  InvoiceBatch: undefined;
+  InvoiceBatchResult: { batchId: string };
+  PaymentReminderTemplate: undefined;
 
   // Statistics
   Statistics: undefined;
