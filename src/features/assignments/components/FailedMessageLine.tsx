@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Assignment } from '../../../services/api';
-import { AppText, Icon, Touchable } from '../../../shared/components';
+import { AppText, Column, Icon, Touchable } from '../../../shared/components';
 import { sizes, spacing, tones } from '../../../theme';
+import { FailedChannelsText } from './FailedChannelsText';
 
 /** Names the channels on which the customer was not reached, and opens the log to send again. */
 export function FailedMessageLine({ assignment }: { assignment: Assignment }): ReactElement | null {
@@ -20,9 +21,9 @@ export function FailedMessageLine({ assignment }: { assignment: Assignment }): R
       style={styles.line}
     >
       <Icon name="message-alert-outline" size="iconSmall" color={tones.danger.text} />
-      <AppText variant="label" tone="danger" stretch>
-        {t(`messages.failedChannels.${failedChannels.length > 1 ? 'both' : failedChannels[0]}`)}
-      </AppText>
+      <Column stretch>
+        <FailedChannelsText assignment={assignment} />
+      </Column>
       <AppText variant="label" tone="danger">
         {t('common.retry')}
       </AppText>

@@ -27,7 +27,6 @@ export const messages = {
   restoreDefault: 'Restore the default text',
   checkTemplate: 'Check this text: {{name}}',
   to: 'To {{to}}',
-  failedChannels: { email: 'E-mail failed', sms: 'SMS failed', both: 'E-mail and SMS failed' },
   preview: {
     title: 'What the customer reads',
     length_one: '{{count}} character',

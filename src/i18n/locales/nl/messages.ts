@@ -33,7 +33,6 @@ export const messages: typeof english = {
   restoreDefault: 'Standaardtekst herstellen',
   checkTemplate: 'Controleer deze tekst: {{name}}',
   to: 'Aan {{to}}',
-  failedChannels: { email: 'E-mail mislukt', sms: 'Sms mislukt', both: 'E-mail en sms mislukt' },
   preview: {
     title: 'Wat de klant leest',
     length_one: '{{count}} teken',
