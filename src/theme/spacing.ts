@@ -11,6 +11,8 @@ export const sizes = {
   stripe: 3,
   dot: 6,
   bar: 6,
+  chart: 168,
+  chartAxis: 44,
   stepMarker: 28,
   sheetHandle: 40,
   raisedButton: 56,

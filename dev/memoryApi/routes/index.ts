@@ -4,6 +4,7 @@ import { assignmentRoutes } from './assignments';
 import { importRoutes } from './imports';
 import { invoiceRoutes } from './invoices';
 import { planningRoutes } from './planning';
+import { messageRoutes } from './messages';
 import { relationRoutes } from './relations';
 
 export const routes: Routes = {
@@ -12,5 +13,6 @@ export const routes: Routes = {
   ...importRoutes,
   ...invoiceRoutes,
   ...planningRoutes,
+  ...messageRoutes,
   ...relationRoutes,
 };

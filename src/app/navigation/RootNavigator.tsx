@@ -17,6 +17,7 @@ import {
   InvoiceSendScreen,
   PaymentReminderTemplateScreen,
 } from '../../features/invoices';
+import { MessageLogScreen, MessageSettingsScreen } from '../../features/messages';
 import {
   AbsenceEditorScreen,
   AbsencesScreen,
@@ -31,6 +32,7 @@ import {
   OrderEditorScreen,
   RelationEditorScreen,
 } from '../../features/relations';
+import { StatisticsScreen } from '../../features/statistics';
 import {
   CategoryEditorScreen,
   CategoryListScreen,
@@ -106,7 +108,7 @@ export function RootNavigator(): ReactElement {
               component={PaymentReminderTemplateScreen}
             />
             {/* Statistics */}
-
+            <Stack.Screen name="Statistics" component={StatisticsScreen} />
             {/* Accounting */}
 
             {/* Settings */}
@@ -118,6 +120,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
 
             {/* Messages */}
+            <Stack.Screen name="MessageSettings" component={MessageSettingsScreen} />
+            <Stack.Screen name="MessageLog" component={MessageLogScreen} />
           </Stack.Group>
         )}
         {role !== undefined && (

@@ -2,6 +2,8 @@ import type { LocalFile } from '../device';
 import type { ApiClient } from './apiClient';
 import {
   generatedApi,
+  type AnnouncementList,
+  type ListAnnouncementsApiArg,
   type InvoiceList,
   type ListInvoicesApiArg,
   type ListObjectVisitsApiArg,
@@ -35,6 +37,17 @@ export const api = generatedApi
   })
   .injectEndpoints({
     endpoints: build => ({
+      listAnnouncementPages: build.infiniteQuery<AnnouncementList, ListAnnouncementsApiArg, string>(
+        {
+          infiniteQueryOptions,
+          query: ({ queryArg, pageParam }) => ({
+            url: '/announcements',
+            params: { ...queryArg, cursor: pageParam || undefined },
+          }),
+          providesTags: ['announcements', 'assignments'],
+        },
+      ),
+
       listRelationPages: build.infiniteQuery<RelationList, ListRelationsApiArg, string>({
         infiniteQueryOptions,
         query: ({ queryArg, pageParam }) => ({
@@ -91,6 +104,7 @@ export const api = generatedApi
 export const {
   useDownloadFileQuery,
   useLazyDownloadFileQuery,
+  useListAnnouncementPagesInfiniteQuery,
   useListInvoicePagesInfiniteQuery,
   useListPaymentPagesInfiniteQuery,
   useListObjectVisitPagesInfiniteQuery,

@@ -50,7 +50,10 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
   }, [saved]);
 
   function showFailure({ fields, ...apiFailure }: ApiFailure): void {
-    const formFields = fields.filter(({ field }) => field in form.getValues());
+    const formFields = fields.filter(
+      ({ field }) =>
+        field in form.getValues() || form.getValues(field as Path<Input>) !== undefined,
+    );
     formFields.forEach(({ field, reason }, index) =>
       form.setError(field as Path<Input>, { message: reason }, { shouldFocus: index === 0 }),
     );

@@ -4,6 +4,7 @@ import { Avatar, ChoiceRow, Column, ListItem, StatusBadge } from '../../../share
 import { formatMinutes, getFirstName, joinDetails } from '../../../shared/utils/text';
 import { isFinished } from '../assignmentStatus';
 import { FailedChannelsText } from './FailedChannelsText';
+import { FailedMessageLine } from './FailedMessageLine';
 
 interface Props {
   assignment: Assignment;
@@ -28,18 +29,21 @@ export function AssignmentRow({
   const status = (
     <Column gap="xs" align="flex-end">
       <StatusBadge status={assignment.status} />
-      <FailedChannelsText assignment={assignment} />
+      {isSelected !== undefined && <FailedChannelsText assignment={assignment} />}
     </Column>
   );
   return isSelected === undefined ? (
-    <ListItem
-      leading={<Avatar name={assignment.employeeName} />}
-      title={assignment.relationName}
-      subtitle={details}
-      trailing={status}
-      onPress={onPress}
-      onLongPress={onLongPress}
-    />
+    <>
+      <ListItem
+        leading={<Avatar name={assignment.employeeName} />}
+        title={assignment.relationName}
+        subtitle={details}
+        trailing={status}
+        onPress={onPress}
+        onLongPress={onLongPress}
+      />
+      <FailedMessageLine assignment={assignment} />
+    </>
   ) : (
     <ChoiceRow
       role="checkbox"
