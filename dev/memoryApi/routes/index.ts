@@ -4,7 +4,9 @@ import { assignmentRoutes } from './assignments';
 import { importRoutes } from './imports';
 import { invoiceRoutes } from './invoices';
 import { planningRoutes } from './planning';
+import { messageRoutes } from './messages';
 import { relationRoutes } from './relations';
+import { workListRoutes } from './workList';
 
 export const routes: Routes = {
   ...accountRoutes,
@@ -12,5 +14,7 @@ export const routes: Routes = {
   ...importRoutes,
   ...invoiceRoutes,
   ...planningRoutes,
+  ...messageRoutes,
   ...relationRoutes,
+  ...workListRoutes,
 };

@@ -22,6 +22,7 @@ import {
   InvoiceSendScreen,
   PaymentReminderTemplateScreen,
 } from '../../features/invoices';
+import { MessageLogScreen, MessageSettingsScreen } from '../../features/messages';
 import {
   AbsenceEditorScreen,
   AbsencesScreen,
@@ -36,6 +37,7 @@ import {
   OrderEditorScreen,
   RelationEditorScreen,
 } from '../../features/relations';
+import { StatisticsScreen } from '../../features/statistics';
 import {
   CategoryEditorScreen,
   CategoryListScreen,
@@ -46,6 +48,7 @@ import {
   ProfileScreen,
   SampleInvoiceScreen,
 } from '../../features/settings';
+import { OwnWorkScreen, RefusedWorkScreen } from '../../features/worklist';
 import type { Role } from '../../services/api';
 import { useProfile } from '../../services/session';
 import type { RootStackParamList } from '../../shared/navigation/routes';
@@ -99,7 +102,8 @@ export function RootNavigator({ buildLinking }: RootNavigatorProps): ReactElemen
             <Stack.Screen name="AbsenceEditor" component={AbsenceEditorScreen} />
 
             {/* Work list */}
-
+            <Stack.Screen name="WorkList" component={OwnWorkScreen} />
+            <Stack.Screen name="RefusedWork" component={RefusedWorkScreen} />
             {/* Relations and import */}
             <Stack.Screen name="RelationDetail" component={RelationTabs} />
             <Stack.Screen name="RelationEditor" component={RelationEditorScreen} />
@@ -121,7 +125,7 @@ export function RootNavigator({ buildLinking }: RootNavigatorProps): ReactElemen
               component={PaymentReminderTemplateScreen}
             />
             {/* Statistics */}
-
+            <Stack.Screen name="Statistics" component={StatisticsScreen} />
             {/* Accounting */}
 
             {/* Settings */}
@@ -133,6 +137,8 @@ export function RootNavigator({ buildLinking }: RootNavigatorProps): ReactElemen
             <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
 
             {/* Messages */}
+            <Stack.Screen name="MessageSettings" component={MessageSettingsScreen} />
+            <Stack.Screen name="MessageLog" component={MessageLogScreen} />
           </Stack.Group>
         )}
         {role !== undefined && (
