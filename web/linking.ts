@@ -38,6 +38,7 @@ const SCREEN_PATHS: Record<ScreenName, string> = {
 
   Statistics: 'statistics',
   Accounting: 'accounting',
+  LedgerCodes: 'accounting/ledger-codes',
   CompanySettings: 'company',
   SampleInvoice: 'company/sample-invoice/:layout',
   Employees: 'employees',

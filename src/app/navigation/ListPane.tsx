@@ -3,6 +3,7 @@ import {
   NavigationContext,
   useNavigation,
   type NavigationState,
+  type PartialState,
 } from '@react-navigation/native';
 import { useMemo, type ContextType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,25 +19,26 @@ interface Props {
 /** Holds a list beside the stack. What the list opens replaces the open detail instead of covering it. */
 export function ListPane({ state, children }: Props): ReactElement {
   const rootNavigation = useNavigation();
+  const [homeRoute, detailRoute] = state.routes;
   const navigation = useMemo(() => {
     function replaceDetail(name: string, params?: object): void {
-      rootNavigation.dispatch(({ routes, ...stack }) =>
-        CommonActions.reset({
-          ...stack,
+      rootNavigation.dispatch({
+        ...CommonActions.reset({
           index: 1,
-          routes: [routes[0], { name, params }],
-        } as NavigationState),
-      );
+          routes: [homeRoute as PartialState<NavigationState>['routes'][number], { name, params }],
+        }),
+        target: state.key,
+      });
     }
     return { ...rootNavigation, navigate: replaceDetail } as unknown as ContextType<
       typeof NavigationContext
     >;
-  }, [rootNavigation]);
+  }, [rootNavigation, homeRoute, state.key]);
 
   return (
     <View style={styles.pane}>
       <NavigationContext value={navigation}>
-        <OpenDetailContext value={state.routes[1]}>{children}</OpenDetailContext>
+        <OpenDetailContext value={detailRoute}>{children}</OpenDetailContext>
       </NavigationContext>
     </View>
   );
