@@ -74,6 +74,14 @@ func (c canvas) drawSingleLine(area column, y float64, style textStyle, text str
 	c.drawCell(area, y, style, text)
 }
 
+// truncateParagraph returns the first line of paragraph, with an ellipsis when there are more.
+func (c canvas) truncateParagraph(area column, text paragraph) paragraph {
+	if lines := c.wrapParagraph(area, text); len(lines) > 1 {
+		text.text = lines[0] + "…"
+	}
+	return text
+}
+
 func (c canvas) drawRule(area column, y, thickness float64, fill color) {
 	c.SetFillColor(fill.red, fill.green, fill.blue)
 	c.Rect(area.x, y, area.width, thickness, "F")

@@ -8,6 +8,7 @@ import (
 
 	"codeberg.org/go-pdf/fpdf"
 
+	"zeemplan/server/internal/businessid"
 	"zeemplan/server/internal/invoiceterms"
 	"zeemplan/server/internal/model"
 )
@@ -54,7 +55,7 @@ func (r *renderer) drawLetterhead() float64 {
 	return max(brandBottom, r.drawParagraphs(rightColumn, y,
 		paragraph{captionStyle, seller.Street},
 		paragraph{captionStyle, seller.Postcode + " " + seller.City},
-		paragraph{captionStyle, seller.Phone},
+		paragraph{captionStyle, businessid.FormatPhone(seller.Phone)},
 		paragraph{captionStyle, seller.Email}))
 }
 

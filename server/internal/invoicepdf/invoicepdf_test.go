@@ -49,7 +49,7 @@ func buildCustomerLine(customerName string) model.InvoiceLine {
 func TestRenderInvoice_PrintsTheLegallyRequiredDetails(t *testing.T) {
 	assertContainsAll(t, renderText(t, invoicefixture.NewDutch()),
 		"Factuur F0042", "Factuurdatum 2 maart 2027", "Vervaldatum 16 maart 2027",
-		"Glazenwasserij Hélder Industrieweg 12 8013 PM Zwolle", "Bouwbedrijf Kroes & Zn. T.a.v. M. Kroes Havenkade 8 8011 AB Zwolle",
+		"Glazenwasserij Hélder Industrieweg 12 8013 PM Zwolle +31 38 123 4567", "Bouwbedrijf Kroes & Zn. T.a.v. M. Kroes Havenkade 8 8011 AB Zwolle",
 		"KvK 69599084", "Btw NL004495445B01", "IBAN NL91 ABNA 0417 1643 00", "Totaal € 145,20")
 }
 

@@ -74,7 +74,7 @@ func (r *renderer) drawTransferDetails(area column, transfer invoiceterms.Transf
 		{amountDueStyle, r.formatCents(transfer.AmountCents)},
 		{captionStyle, accountLabel},
 		{boldStyle, businessid.FormatIBAN(transfer.IBAN)},
-		{bodyStyle, r.labels.accountHolder + " " + r.Parties.Seller.Name},
+		r.truncateParagraph(area, paragraph{captionStyle, r.labels.accountHolder + " " + r.Parties.Seller.Name}),
 		{bodyStyle, r.labels.paymentReference + " " + cmp.Or(transfer.Reference, r.labels.draftReference)},
 	} {
 		r.drawSingleLine(area, y, line.style, line.text)
