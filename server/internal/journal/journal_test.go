@@ -40,7 +40,7 @@ func createLinkedCompany(server *testserver.Server) testserver.Company {
 }
 
 // exportRows returns the journal without its header.
-func exportRows(t require.TestingT, company testserver.Company, query string) [][]string {
+func exportRows(t *testing.T, company testserver.Company, query string) [][]string {
 	reader := csv.NewReader(bytes.NewReader(company.Admin.Get("/accounting/journal" + query).RequireSuccess().Body))
 	reader.Comma = ';'
 	rows, err := reader.ReadAll()
