@@ -1,0 +1,33 @@
+import { readFile } from 'node:fs/promises';
+import type { Invoice } from '../../src/services/api';
+import type { AppPage } from '../support/AppPage';
+import { expect, test, TODAY } from '../support/fixtures';
+
+async function downloadExport(app: AppPage, buttonName: string): Promise<string> {
+  const download = app.page.waitForEvent('download');
+  await app.pressButton(buttonName);
+  return readFile(await (await download).path(), 'utf8');
+}
+
+test('the owner switches the link on, changes a ledger code and exports', async ({
+  app,
+  company,
+}) => {
+  const { t } = app;
+  const assignment = await company.createDoneAssignment(await company.createCustomer(), TODAY);
+  const draft = await company.sendRequest<Invoice>('POST', '/invoices', {
+    assignmentIds: [assignment.id],
+  });
+  await company.sendRequest('POST', `/invoices/${draft.id}/issue`, {});
+  await app.signIn(company.admin);
+  await app.openTab(t('settings.more'));
+  await app.pressButton(new RegExp(t('accounting.title')));
+
+  await app.getControl('switch', t('accounting.journal.link')).click();
+  await app.pressButton(new RegExp(t('accounting.ledger.title')));
+  await app.fillFields({ [t('accounting.ledger.accounts.revenue')]: '8100' });
+  await app.pressButton(t('accounting.ledger.save'));
+
+  expect(await downloadExport(app, t('accounting.journal.export'))).toContain(';8100;0,00;40,00;');
+  expect(await downloadExport(app, t('accounting.archive.export'))).toContain('F0001.pdf');
+});

@@ -1,0 +1,2 @@
+export { AccountingScreen } from './screens/AccountingScreen';
+export { LedgerCodesScreen } from './screens/LedgerCodesScreen';

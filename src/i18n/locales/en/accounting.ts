@@ -1,0 +1,63 @@
+export const accounting = {
+  title: 'Accounting',
+  period: {
+    title: 'Period',
+    month: 'Month',
+    quarter: 'Quarter',
+    year: 'Year',
+    custom: 'Custom',
+    quarterOfYear: 'Quarter {{quarter}}, {{year}}',
+    from: 'From',
+    to: 'Through',
+    previous: 'Previous period',
+    next: 'Next period',
+  },
+  revenue: 'Invoiced, excluding VAT',
+  vat: 'VAT charged',
+  received: 'Received',
+  invoiceCount_one: '{{count}} invoice',
+  invoiceCount_other: '{{count}} invoices',
+  paymentCount_one: '{{count}} payment',
+  paymentCount_other: '{{count}} payments',
+  empty: 'No invoices or payments in this period. Choose another period to export.',
+  journal: {
+    title: 'Journal',
+    link: 'Accounting link',
+    description: 'Invoices and payments as a CSV file for your accounting package.',
+    export: 'Export journal',
+    fileName: 'journal-{{from}}-{{to}}.csv',
+  },
+  archive: {
+    title: 'Invoice files',
+    description:
+      'One ZIP file with the PDF of every invoice, plus the e-invoice (UBL) for businesses.',
+    export: 'Export invoices',
+    fileName: 'invoices-{{from}}-{{to}}.zip',
+  },
+  ledger: {
+    title: 'Ledger codes',
+    description: 'Match them to your books',
+    introduction:
+      'The journal posts to these accounts. Your bookkeeper knows which codes your package uses.',
+    sales: 'Sales',
+    payments: 'Payments',
+    save: 'Save codes',
+    accounts: {
+      receivables: 'Receivables',
+      revenue: 'Turnover',
+      revenueReverseCharge: 'Turnover, VAT reverse-charged',
+      vatPayable: 'VAT payable',
+      bank: 'Bank',
+      cash: 'Cash',
+      card: 'Card payments',
+      gAccount: 'G-account',
+      withholding: 'Withheld by the customer (Belgium)',
+      creditBalance: 'Moved credit balances',
+    },
+  },
+  ubl: {
+    export: 'Export UBL',
+    peppolNotice:
+      'The e-invoice (UBL) is attached. Belgian law expects you to also deliver it through your Peppol provider; Zeemplan does not do that.',
+  },
+};
