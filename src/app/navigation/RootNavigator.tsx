@@ -7,7 +7,17 @@ import {
   OccurrenceEditorScreen,
 } from '../../features/assignments';
 import { SignInScreen } from '../../features/auth';
-import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
+import { ImportDetailScreen, ImportScreen } from '../../features/imports';
+import {
+  InvoiceBatchResultScreen,
+  InvoiceBatchScreen,
+  InvoiceBuilderScreen,
+  InvoiceDetailScreen,
+  InvoicePdfScreen,
+  InvoiceSendScreen,
+  PaymentReminderTemplateScreen,
+} from '../../features/invoices';
+import { MessageLogScreen, MessageSettingsScreen } from '../../features/messages';
 import {
   AbsenceEditorScreen,
   AbsencesScreen,
@@ -22,6 +32,7 @@ import {
   OrderEditorScreen,
   RelationEditorScreen,
 } from '../../features/relations';
+import { StatisticsScreen } from '../../features/statistics';
 import {
   CategoryEditorScreen,
   CategoryListScreen,
@@ -32,6 +43,7 @@ import {
   ProfileScreen,
   SampleInvoiceScreen,
 } from '../../features/settings';
+import { OwnWorkScreen, RefusedWorkScreen } from '../../features/worklist';
 import { useProfile } from '../../services/session';
 import type { RootStackParamList } from '../../shared/navigation/routes';
 import { colors } from '../../theme';
@@ -75,7 +87,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AbsenceEditor" component={AbsenceEditorScreen} />
 
             {/* Work list */}
-
+            <Stack.Screen name="WorkList" component={OwnWorkScreen} />
+            <Stack.Screen name="RefusedWork" component={RefusedWorkScreen} />
             {/* Relations and import */}
             <Stack.Screen name="RelationDetail" component={RelationTabs} />
             <Stack.Screen name="RelationEditor" component={RelationEditorScreen} />
@@ -83,11 +96,21 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
             <Stack.Screen name="ClientCustomers" component={ClientCustomersScreen} />
             <Stack.Screen name="ObjectHistory" component={ObjectHistoryScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="ImportDetail" component={ImportDetailScreen} />
             {/* Invoices */}
             <Stack.Screen name="InvoiceBuilder" component={InvoiceBuilderScreen} />
             <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+            <Stack.Screen name="InvoicePdf" component={InvoicePdfScreen} />
+            <Stack.Screen name="InvoiceSend" component={InvoiceSendScreen} />
+            <Stack.Screen name="InvoiceBatch" component={InvoiceBatchScreen} />
+            <Stack.Screen name="InvoiceBatchResult" component={InvoiceBatchResultScreen} />
+            <Stack.Screen
+              name="PaymentReminderTemplate"
+              component={PaymentReminderTemplateScreen}
+            />
             {/* Statistics */}
-
+            <Stack.Screen name="Statistics" component={StatisticsScreen} />
             {/* Accounting */}
 
             {/* Settings */}
@@ -99,6 +122,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
 
             {/* Messages */}
+            <Stack.Screen name="MessageSettings" component={MessageSettingsScreen} />
+            <Stack.Screen name="MessageLog" component={MessageLogScreen} />
           </Stack.Group>
         )}
         {role !== undefined && (

@@ -2,10 +2,14 @@ import type { LocalFile } from '../device';
 import type { ApiClient } from './apiClient';
 import {
   generatedApi,
+  type AnnouncementList,
+  type ListAnnouncementsApiArg,
   type InvoiceList,
   type ListInvoicesApiArg,
   type ListObjectVisitsApiArg,
+  type ListPaymentsApiArg,
   type ListRelationsApiArg,
+  type PaymentList,
   type ObjectVisitList,
   type RelationList,
 } from './endpoints.gen';
@@ -33,6 +37,17 @@ export const api = generatedApi
   })
   .injectEndpoints({
     endpoints: build => ({
+      listAnnouncementPages: build.infiniteQuery<AnnouncementList, ListAnnouncementsApiArg, string>(
+        {
+          infiniteQueryOptions,
+          query: ({ queryArg, pageParam }) => ({
+            url: '/announcements',
+            params: { ...queryArg, cursor: pageParam || undefined },
+          }),
+          providesTags: ['announcements', 'assignments'],
+        },
+      ),
+
       listRelationPages: build.infiniteQuery<RelationList, ListRelationsApiArg, string>({
         infiniteQueryOptions,
         query: ({ queryArg, pageParam }) => ({
@@ -60,6 +75,15 @@ export const api = generatedApi
         providesTags: ['invoices'],
       }),
 
+      listPaymentPages: build.infiniteQuery<PaymentList, ListPaymentsApiArg, string>({
+        infiniteQueryOptions,
+        query: ({ queryArg, pageParam }) => ({
+          url: '/payments',
+          params: { ...queryArg, cursor: pageParam || undefined },
+        }),
+        providesTags: ['invoices'],
+      }),
+
       downloadFile: build.query<LocalFile, DownloadRequest>({
         keepUnusedDataFor: 0,
         async queryFn({ path, params, fileName }, { extra }, _options, sendRequest) {
@@ -80,7 +104,9 @@ export const api = generatedApi
 export const {
   useDownloadFileQuery,
   useLazyDownloadFileQuery,
+  useListAnnouncementPagesInfiniteQuery,
   useListInvoicePagesInfiniteQuery,
+  useListPaymentPagesInfiniteQuery,
   useListObjectVisitPagesInfiniteQuery,
   useListRelationPagesInfiniteQuery,
 } = api;
