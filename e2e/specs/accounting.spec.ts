@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import type { Invoice } from '../../src/services/api';
 import type { AppPage } from '../support/AppPage';
+import { openBelgianInvoiceMenu } from '../support/eInvoices';
 import { expect, test, TODAY } from '../support/fixtures';
+import { issueInvoice } from '../support/invoices';
 
 async function downloadExport(app: AppPage, buttonName: string): Promise<string> {
   const download = app.page.waitForEvent('download');
@@ -14,11 +15,7 @@ test('the owner switches the link on, changes a ledger code and exports', async 
   company,
 }) => {
   const { t } = app;
-  const assignment = await company.createDoneAssignment(await company.createCustomer(), TODAY);
-  const draft = await company.sendRequest<Invoice>('POST', '/invoices', {
-    assignmentIds: [assignment.id],
-  });
-  await company.sendRequest('POST', `/invoices/${draft.id}/issue`, {});
+  await issueInvoice(company, await company.createCustomer(), TODAY);
   await app.signIn(company.admin);
   await app.openTab(t('settings.more'));
   await app.pressButton(new RegExp(t('accounting.title')));
@@ -30,4 +27,12 @@ test('the owner switches the link on, changes a ledger code and exports', async 
 
   expect(await downloadExport(app, t('accounting.journal.export'))).toContain(';8100;0,00;40,00;');
   expect(await downloadExport(app, t('accounting.archive.export'))).toContain('F0001.pdf');
+});
+
+test('an invoice to a business is exported as UBL', async ({ app }) => {
+  await openBelgianInvoiceMenu(app);
+
+  expect(await downloadExport(app, app.t('accounting.ubl.export'))).toContain(
+    '<cbc:ID>F0001</cbc:ID>',
+  );
 });

@@ -58,6 +58,6 @@ export const accounting = {
   ubl: {
     export: 'Export UBL',
     peppolNotice:
-      'The e-invoice (UBL) is attached. Belgian law expects you to also deliver it through your Peppol provider; Zeemplan does not do that.',
+      'Belgian law expects delivery through your Peppol provider. The UBL file for that goes with the e-mail.',
   },
 };

@@ -60,6 +60,6 @@ export const accounting: typeof english = {
   ubl: {
     export: 'UBL exporteren',
     peppolNotice:
-      'De e-factuur (UBL) gaat mee als bijlage. De Belgische wet verwacht dat je die ook via je Peppol-aanbieder bezorgt; dat doet Zeemplan niet.',
+      'De Belgische wet verwacht bezorging via je Peppol-aanbieder. Het UBL-bestand daarvoor gaat mee met de e-mail.',
   },
 };
