@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import type { Assignment } from '../../../src/services/api';
+import type { Assignment, Series } from '../../../src/services/api';
 import { getToday } from '../../../src/shared/utils/dates';
 
 export function buildAssignment(overrides: Partial<Assignment> = {}): Assignment {
@@ -25,6 +25,30 @@ export function buildAssignment(overrides: Partial<Assignment> = {}): Assignment
     doneAt: null,
     updatedAt: '2027-01-01T10:00:00Z',
     lines: [{ orderId: 'order-1', description: 'Windows, outside', performed: true }],
+    ...overrides,
+  };
+}
+
+/** The weekly series of buildAssignment. */
+export function buildSeries(overrides: Partial<Series> = {}): Series {
+  return {
+    id: 'series-1',
+    relationId: 'relation-1',
+    objectId: 'object-1',
+    employeeId: 'user-1',
+    employeeName: 'Marit Kuipers',
+    orderIds: ['order-1'],
+    recurrence: 'week',
+    interval: 1,
+    weekday: 2,
+    weekNumbers: [],
+    excludedWeekdays: [],
+    startDate: '2027-01-05',
+    endDate: null,
+    nextDate: getToday(),
+    minutes: 30,
+    note: null,
+    updatedAt: '2027-01-01T10:00:00Z',
     ...overrides,
   };
 }

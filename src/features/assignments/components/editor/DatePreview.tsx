@@ -32,7 +32,9 @@ export function DatePreview({
   const { dates, retainedCount, deferredWeek53Date } = preview;
   const today = getToday();
   const pastCount = dates.filter(date => date < today).length;
-  const firstDates = dates.slice(0, INLINE_DATE_COUNT).map(date => formatDate(date, 'dayMonth'));
+  const firstDates = dates
+    .slice(0, INLINE_DATE_COUNT)
+    .map(date => formatDate(date, 'dayMonthShort'));
   const notices = [
     deferredWeek53Date &&
       t('assignments.week53Deferred', { date: formatDate(deferredWeek53Date, 'dayMonthYear') }),

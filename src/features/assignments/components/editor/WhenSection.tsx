@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Recurrence } from '../../../../services/api';
 import { Column, DateField, Row, Segments, TitledSection } from '../../../../shared/components';
 import { describeReason, FormDateField } from '../../../../shared/forms';
 import { parseDate, type IsoDate } from '../../../../shared/utils/dates';
+import { sizes } from '../../../../theme';
 import { RECURRENCES, USER_CHANGE, type RuleValues } from '../../formSchemas';
 import type { RulePreview } from '../../hooks/useRulePreview';
 import { DatePreview, PreviewFailure } from './DatePreview';
@@ -62,22 +64,26 @@ export function WhenSection({ preview, mustRepeat }: Props): ReactElement {
           <IntervalField key={recurrence} unit={recurrence} />
         )}
         {recurrence === 'day' && <IncludedWeekdaysField />}
-        <Row gap="sm" align="flex-start">
-          <DateField
-            label={t(isRepeating ? 'assignments.startDate' : 'assignments.date')}
-            value={startDate}
-            error={startDateReason && describeReason(startDateReason)}
-            onChange={date => date && changeStartDate(date)}
-            stretch
-          />
-          {isRepeating && (
-            <FormDateField
-              control={control}
-              name="endDate"
-              label={t('assignments.endDate')}
-              emptyLabel={t('assignments.noEndDate')}
+        <Row gap="sm" align="flex-start" style={styles.dates}>
+          <Row style={styles.date}>
+            <DateField
+              label={t(isRepeating ? 'assignments.startDate' : 'assignments.date')}
+              value={startDate}
+              error={startDateReason && describeReason(startDateReason)}
+              onChange={date => date && changeStartDate(date)}
               stretch
             />
+          </Row>
+          {isRepeating && (
+            <Row style={styles.date}>
+              <FormDateField
+                control={control}
+                name="endDate"
+                label={t('assignments.endDate')}
+                emptyLabel={t('assignments.noEndDate')}
+                stretch
+              />
+            </Row>
           )}
         </Row>
       </Column>
@@ -88,3 +94,9 @@ export function WhenSection({ preview, mustRepeat }: Props): ReactElement {
     </TitledSection>
   );
 }
+
+const styles = StyleSheet.create({
+  // The two dates stack when the screen is too narrow to show them in full.
+  dates: { flexWrap: 'wrap' },
+  date: { flexGrow: 1, flexBasis: sizes.touchTarget * 3 },
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useListUsersQuery } from '../../../../services/api';
 import {
   Avatar,
-  Banner,
+  Badge,
   BottomSheet,
   Card,
   ChoiceRow,
@@ -50,7 +50,12 @@ export function WhoSection({ date, replacedWork }: Props): ReactElement {
         <ListItem
           leading={employee && <Avatar name={employee.name} />}
           title={employee?.name ?? t('assignments.employee')}
-          subtitle={occupancy?.isOverCapacity ? undefined : occupancy?.text}
+          subtitle={occupancy?.text}
+          trailing={
+            occupancy?.isOverCapacity ? (
+              <Badge tone="danger" label={t('assignments.overCapacity')} />
+            ) : undefined
+          }
           onPress={() => setIsPicking(true)}
         />
         <BottomSheet
@@ -83,9 +88,6 @@ export function WhoSection({ date, replacedWork }: Props): ReactElement {
       </>
       <Column gap="md" padding="md">
         {reason ? <FieldError text={describeReason(reason)} /> : null}
-        {occupancy?.isOverCapacity && (
-          <Banner tone="danger" icon="alert-outline" text={occupancy.text} />
-        )}
         <FormTextField
           control={control}
           name="minutes"

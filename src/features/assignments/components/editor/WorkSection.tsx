@@ -82,7 +82,9 @@ export function WorkSection({ initialRelationId }: { initialRelationId?: string 
         )}
         {objectReason && !hasSeveralObjects && (
           <Column padding="md">
-            <FieldError text={describeReason(objectReason)} />
+            <FieldError
+              text={relationId ? describeReason(objectReason) : t('assignments.relationRequired')}
+            />
           </Column>
         )}
         {object && <OrderChoices objectId={object.id} orders={object.orders} />}
