@@ -7,7 +7,16 @@ import {
   OccurrenceEditorScreen,
 } from '../../features/assignments';
 import { SignInScreen } from '../../features/auth';
-import { InvoiceBuilderScreen, InvoiceDetailScreen } from '../../features/invoices';
+import { ImportDetailScreen, ImportScreen } from '../../features/imports';
+import {
+  InvoiceBatchResultScreen,
+  InvoiceBatchScreen,
+  InvoiceBuilderScreen,
+  InvoiceDetailScreen,
+  InvoicePdfScreen,
+  InvoiceSendScreen,
+  PaymentReminderTemplateScreen,
+} from '../../features/invoices';
 import {
   AbsenceEditorScreen,
   AbsencesScreen,
@@ -83,9 +92,19 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="OrderEditor" component={OrderEditorScreen} />
             <Stack.Screen name="ClientCustomers" component={ClientCustomersScreen} />
             <Stack.Screen name="ObjectHistory" component={ObjectHistoryScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="ImportDetail" component={ImportDetailScreen} />
             {/* Invoices */}
             <Stack.Screen name="InvoiceBuilder" component={InvoiceBuilderScreen} />
             <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+            <Stack.Screen name="InvoicePdf" component={InvoicePdfScreen} />
+            <Stack.Screen name="InvoiceSend" component={InvoiceSendScreen} />
+            <Stack.Screen name="InvoiceBatch" component={InvoiceBatchScreen} />
+            <Stack.Screen name="InvoiceBatchResult" component={InvoiceBatchResultScreen} />
+            <Stack.Screen
+              name="PaymentReminderTemplate"
+              component={PaymentReminderTemplateScreen}
+            />
             {/* Statistics */}
 
             {/* Accounting */}
