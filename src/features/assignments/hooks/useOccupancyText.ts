@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { useGetOccupancyQuery } from '../../../services/api';
 import { formatDate, type IsoDate } from '../../../shared/utils/dates';
+import { calculateOccupancyPercent } from '../../../shared/utils/occupancy';
 
 interface OccupancyText {
   text: string;
@@ -29,7 +30,7 @@ export function useOccupancyText(
       capacityMinutes === 0
         ? t(absent ? 'assignments.absent' : 'assignments.noCapacity', { date: dateText })
         : t('assignments.occupied', {
-            percent: Math.round((plannedMinutes / capacityMinutes) * 100),
+            percent: calculateOccupancyPercent(plannedMinutes, capacityMinutes),
             date: dateText,
           });
     return { text, isOverCapacity: plannedMinutes > capacityMinutes };

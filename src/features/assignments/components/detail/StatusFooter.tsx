@@ -22,6 +22,7 @@ export function StatusFooter({ assignment, onSkip, onReschedule }: Props): React
   const runAction = useAction();
   const [updateAssignment, isSaving] = useAssignmentUpdate(assignment.id);
   const { status, invoiceId, relationId } = assignment;
+  const markDone = () => runAction(() => updateAssignment({ status: 'done' }));
 
   if (invoiceId) {
     return (
@@ -36,6 +37,15 @@ export function StatusFooter({ assignment, onSkip, onReschedule }: Props): React
     );
   }
 
+  // "Connect to send" needs the full width, and stands for every status change.
+  if (!isOnline) {
+    return (
+      <FormFooter>
+        <SendButton label={t('assignments.markDone')} onPress={markDone} stretch />
+      </FormFooter>
+    );
+  }
+
   if (status === 'done' || status === 'skipped') {
     const canInvoice = status === 'done' && assignment.lines.some(isBillable);
     return (
@@ -44,7 +54,6 @@ export function StatusFooter({ assignment, onSkip, onReschedule }: Props): React
           variant="secondary"
           label={t('assignments.reopen')}
           isLoading={isSaving}
-          disabled={!isOnline}
           onPress={() => runAction(() => updateAssignment({ status: 'planned' }))}
           stretch={status === 'done' && !canInvoice}
         />
@@ -64,18 +73,13 @@ export function StatusFooter({ assignment, onSkip, onReschedule }: Props): React
 
   return (
     <FormFooter>
-      <Button
-        variant="secondary"
-        label={t('assignments.skip')}
-        disabled={!isOnline}
-        onPress={onSkip}
-      />
+      <Button variant="secondary" label={t('assignments.skip')} onPress={onSkip} />
       <SendButton
         variant="success"
         icon="check"
         label={t('assignments.markDone')}
         isLoading={isSaving}
-        onPress={() => runAction(() => updateAssignment({ status: 'done' }))}
+        onPress={markDone}
         stretch
       />
     </FormFooter>
