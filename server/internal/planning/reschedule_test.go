@@ -166,6 +166,17 @@ func TestPreviewReschedule_ReportsTheOccupancyWithoutMovingWork(t *testing.T) {
 	assert.Equal(t, []string{monday}, fixture.reloadDates(visit))
 }
 
+func TestPreviewReschedule_CountsAnnouncedCustomersOnlyWhenTheDateChanges(t *testing.T) {
+	fixture := startPlanningFixture(t)
+	announced, planned := fixture.planVisit(monday, 30), fixture.planVisit(monday, 30)
+	require.NoError(t, fixture.server.Database.WithContext(t.Context()).Exec("UPDATE assignments SET status = 'announced' WHERE id = ?", announced.ID).Error)
+
+	moved := fixture.previewReschedule(testserver.JSON{"date": tuesday}, announced, planned)
+	reassigned := fixture.previewReschedule(testserver.JSON{"employeeId": fixture.Seed.Admin.ID}, announced, planned)
+
+	assert.Equal(t, []int{1, 0}, []int{moved.AnnouncedCustomerCount, reassigned.AnnouncedCustomerCount})
+}
+
 func TestUndoReschedule_RestoresPlannedAndSkippedWork(t *testing.T) {
 	fixture := startPlanningFixture(t)
 	planned, skipped := fixture.planVisit(monday, 30), fixture.planVisit(monday, 30)

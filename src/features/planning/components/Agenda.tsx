@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -11,7 +11,7 @@ import {
   QueryList,
   Tile,
 } from '../../../shared/components';
-import type { IsoDate } from '../../../shared/utils/dates';
+import { getPeriodRange, type IsoDate } from '../../../shared/utils/dates';
 import { buildAgendaRows, type AgendaRow } from '../agendaRows';
 import type { PlanningData } from '../hooks/usePlanningData';
 import type { PlanningView } from '../hooks/usePlanningView';
@@ -42,6 +42,12 @@ export function Agenda({
     () => assignments && buildAgendaRows(assignments, view.date),
     [assignments, view.date],
   );
+
+  // The header's arrows stay within reach while the list is scrolled.
+  const periodStart = getPeriodRange(view.date, view.unit).from;
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }, [periodStart]);
 
   function renderRow({ item: row }: { item: AgendaRow }): ReactElement {
     switch (row.type) {

@@ -66,5 +66,5 @@ export function DayMenuButton({ date, onPress }: { date: IsoDate; onPress(): voi
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 0 },
   controls: { marginRight: -spacing.md },
-  overbooked: { marginTop: -spacing.sm, marginBottom: spacing.sm },
+  overbooked: { marginTop: -spacing.xs, marginBottom: spacing.sm },
 });

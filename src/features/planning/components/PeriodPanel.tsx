@@ -8,6 +8,15 @@ import type { PlanningView } from '../hooks/usePlanningView';
 import { formatOccupancy, sumOccupancy } from '../occupancy';
 import { UnitSegments } from './UnitSegments';
 
+const MIN_SHORTENED_CENTS = 10_000_000;
+
+/** From € 100,000 an amount is shortened to thousands, so that four tiles fit a small phone. */
+function formatTileAmount(cents: number): string {
+  return cents < MIN_SHORTENED_CENTS
+    ? formatWholeEuros(cents)
+    : `${formatWholeEuros(cents / 1000)}k`;
+}
+
 interface Props {
   view: PlanningView;
   days: DayOccupancy[] | undefined;
@@ -23,7 +32,7 @@ export function PeriodPanel({ view, days }: Props): ReactElement {
       metrics={[
         { label: t('planning.planned'), value: totals && formatInteger(totals.assignmentCount) },
         { label: t('planning.done'), value: totals && formatInteger(totals.doneCount) },
-        { label: t('planning.value'), value: totals && formatWholeEuros(totals.netCents) },
+        { label: t('planning.value'), value: totals && formatTileAmount(totals.netCents) },
         {
           label: t('planning.occupancy'),
           value: totals?.capacityMinutes ? formatOccupancy(totals) : undefined,

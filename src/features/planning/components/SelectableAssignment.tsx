@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** A press opens the assignment, or toggles it in selection mode; a long press starts that mode. */
-export const SelectableAssignment = memo(function SelectableAssignment({
+function SelectableAssignmentView({
   assignment,
   isSelected,
   isInGrid,
@@ -31,4 +31,6 @@ export const SelectableAssignment = memo(function SelectableAssignment({
       onLongPress={toggleSelection}
     />
   );
-});
+}
+
+export const SelectableAssignment = memo(SelectableAssignmentView);

@@ -39,6 +39,15 @@ test('a company without assignments sees the first-run checklist', async () => {
   expect(await screen.findByText('Plan the first visit')).toBeOnTheScreen();
 });
 
+test('a card names the channel on which the announcement failed', async () => {
+  const server = new MemoryApi();
+  server.fixtures.assignments = [buildAssignment({ failedChannels: ['sms'] })];
+
+  await renderSignedInApp(server);
+
+  expect(await screen.findByText('SMS failed')).toBeOnTheScreen();
+});
+
 test('the year view requests no assignments', async () => {
   const server = await openPlanning();
   const expectedRequestCount = server.listRequests('GET /assignments').length;
@@ -111,7 +120,7 @@ test('saving a route sends the objects in their edited order', async () => {
   await pressControl('button', /^Actions for/);
   await chooseSheetAction('Change route order');
   await pressControl('button', 'Move Fam. Kok up');
-  await pressControl('button', /Fam\. Smit.*Kerkstraat/);
+  await pressControl('button', 'Fam. Smit');
   await pressControl('radio', 'First');
 
   await pressControl('button', 'Save order');

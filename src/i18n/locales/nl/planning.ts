@@ -58,8 +58,8 @@ export const planning: typeof english = {
   move: {
     title_one: '{{count}} opdracht verplaatsen',
     title_other: '{{count}} opdrachten verplaatsen',
-    source_one: 'Van {{date}} · afgerond werk blijft staan',
-    source_other: 'Van {{count}} dagen · afgerond werk blijft staan',
+    source_one: 'Van {{date}} · afgerond werk blijft',
+    source_other: 'Van {{count}} dagen · afgerond werk blijft',
     spread: 'Verdelen over week {{week}}',
     sameDates: 'Datum behouden',
     otherDate: 'Andere datum',
