@@ -17,6 +17,7 @@ import {
   InvoiceSendScreen,
   PaymentReminderTemplateScreen,
 } from '../../features/invoices';
+import { MessageLogScreen, MessageSettingsScreen } from '../../features/messages';
 import {
   AbsenceEditorScreen,
   AbsencesScreen,
@@ -31,6 +32,7 @@ import {
   OrderEditorScreen,
   RelationEditorScreen,
 } from '../../features/relations';
+import { StatisticsScreen } from '../../features/statistics';
 import {
   CategoryEditorScreen,
   CategoryListScreen,
@@ -41,6 +43,7 @@ import {
   ProfileScreen,
   SampleInvoiceScreen,
 } from '../../features/settings';
+import { OwnWorkScreen, RefusedWorkScreen } from '../../features/worklist';
 import { useProfile } from '../../services/session';
 import type { RootStackParamList } from '../../shared/navigation/routes';
 import { colors } from '../../theme';
@@ -84,7 +87,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AbsenceEditor" component={AbsenceEditorScreen} />
 
             {/* Work list */}
-
+            <Stack.Screen name="WorkList" component={OwnWorkScreen} />
+            <Stack.Screen name="RefusedWork" component={RefusedWorkScreen} />
             {/* Relations and import */}
             <Stack.Screen name="RelationDetail" component={RelationTabs} />
             <Stack.Screen name="RelationEditor" component={RelationEditorScreen} />
@@ -106,7 +110,7 @@ export function RootNavigator(): ReactElement {
               component={PaymentReminderTemplateScreen}
             />
             {/* Statistics */}
-
+            <Stack.Screen name="Statistics" component={StatisticsScreen} />
             {/* Accounting */}
 
             {/* Settings */}
@@ -118,6 +122,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
 
             {/* Messages */}
+            <Stack.Screen name="MessageSettings" component={MessageSettingsScreen} />
+            <Stack.Screen name="MessageLog" component={MessageLogScreen} />
           </Stack.Group>
         )}
         {role !== undefined && (
