@@ -7,6 +7,7 @@ import type {
   Profile,
   RefusedWork,
   Relation,
+  Series,
   User,
   WorkObject,
 } from '../../src/services/api';
@@ -21,6 +22,7 @@ export interface Fixtures {
   categories: Category[];
   relations: Relation[];
   objects: WorkObject[];
+  series: Series[];
   assignments: Assignment[];
   overdueCounts: OverdueCount[];
   refusedWork: RefusedWork[];
@@ -36,6 +38,7 @@ export function createFixtures(): Fixtures {
     categories: [],
     relations: [],
     objects: [],
+    series: [],
     assignments: [],
     overdueCounts: [],
     refusedWork: [],

@@ -2,6 +2,7 @@ import { i18n } from '../../i18n';
 import type { DayOccupancy, EmployeeOccupancy } from '../../services/api';
 import { groupItems, sumItems } from '../../shared/utils/collections';
 import { getPeriodRange, type IsoDate } from '../../shared/utils/dates';
+import { calculateOccupancyPercent } from '../../shared/utils/occupancy';
 import { formatMinutes, joinDetails } from '../../shared/utils/text';
 
 export type Workload = Pick<DayOccupancy, 'plannedMinutes' | 'capacityMinutes'>;
@@ -33,13 +34,12 @@ export function getFilledFraction(workload: Workload): number {
   return isOverCapacity(workload) ? 1 : workload.plannedMinutes / (workload.capacityMinutes || 1);
 }
 
-/** Returns "82%" or "no capacity". Over capacity it rounds up, so that a red bar never says 100%. */
+/** Returns "82%" or "no capacity". */
 export function formatOccupancy(workload: Workload): string {
   if (workload.capacityMinutes === 0) {
     return i18n.t('planning.noCapacity');
   }
-  const percent = (workload.plannedMinutes * 100) / workload.capacityMinutes;
-  return `${isOverCapacity(workload) ? Math.ceil(percent) : Math.round(percent)}%`;
+  return `${calculateOccupancyPercent(workload.plannedMinutes, workload.capacityMinutes)}%`;
 }
 
 /** Returns formatOccupancy with the excess time, such as "112% · 2 h 50 over". */
