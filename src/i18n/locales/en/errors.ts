@@ -66,7 +66,6 @@ export const errors = {
     invalid_phone: 'Enter a full phone number.',
     unsupported_number: 'SMS only goes to Dutch and Belgian numbers.',
     sms_not_configured: 'SMS is not set up.',
-    unknown_placeholder: 'Use only {relation}, {date}, {week} and {object}.',
     invalid_postcode: 'Use 1234 AB for the Netherlands or 1234 for Belgium.',
     invalid_vat_number: 'This VAT number is not correct. Start with the country code.',
     invalid_chamber_number: 'This registration number is not correct.',

@@ -70,7 +70,6 @@ export const errors: typeof english = {
     invalid_phone: 'Vul een volledig telefoonnummer in.',
     unsupported_number: 'Sms gaat alleen naar Nederlandse en Belgische nummers.',
     sms_not_configured: 'Sms is niet ingesteld.',
-    unknown_placeholder: 'Gebruik alleen {relation}, {date}, {week} en {object}.',
     invalid_postcode: 'Gebruik 1234 AB voor Nederland of 1234 voor België.',
     invalid_vat_number: 'Dit btw-nummer klopt niet. Begin met de landcode.',
     invalid_chamber_number: 'Dit KvK- of ondernemingsnummer klopt niet.',
