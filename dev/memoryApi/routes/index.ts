@@ -6,6 +6,7 @@ import { invoiceRoutes } from './invoices';
 import { planningRoutes } from './planning';
 import { messageRoutes } from './messages';
 import { relationRoutes } from './relations';
+import { workListRoutes } from './workList';
 
 export const routes: Routes = {
   ...accountRoutes,
@@ -15,4 +16,5 @@ export const routes: Routes = {
   ...planningRoutes,
   ...messageRoutes,
   ...relationRoutes,
+  ...workListRoutes,
 };
