@@ -52,6 +52,9 @@ test('message log', async ({ app, company }) => {
   });
   await exhaustSmsAttempts(company, `${TODAY}T09:00:00Z`);
   await app.signIn(company.admin);
+  await app
+    .getText(t('planning.failed.sms'))
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
   await captureScreen(app, 'planning-failed-message');
   await openSettings(app);
   await captureStates(app, 'message-log', /\/announcements$/, () =>

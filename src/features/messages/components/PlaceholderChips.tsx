@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Touchable } from '../../../shared/components';
+import { AppText, Touchable } from '../../../shared/components';
 import { colors, radius, sizes, spacing } from '../../../theme';
 
 const PLACEHOLDER_NAMES = ['relation', 'date', 'week', 'object'] as const;
@@ -22,9 +22,8 @@ export function PlaceholderChips({ onSelect }: Props): ReactElement {
           style={styles.target}
         >
           <View style={styles.chip}>
-            <Icon name="plus" size="iconSmall" color={colors.brandDark} />
             <AppText variant="label" color="brandDark">
-              {t(`messages.placeholders.${name}`)}
+              +{t(`messages.placeholders.${name}`)}
             </AppText>
           </View>
         </Touchable>
@@ -35,14 +34,12 @@ export function PlaceholderChips({ onSelect }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { flexGrow: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: sizes.pill,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xxs,
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.sm,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.brandTint,
   },

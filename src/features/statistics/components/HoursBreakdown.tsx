@@ -10,7 +10,7 @@ import { Card, Column, QueryView } from '../../../shared/components';
 import { groupItems, sumItems } from '../../../shared/utils/collections';
 import { getPeriodRange, type DateRange } from '../../../shared/utils/dates';
 import { formatInteger } from '../../../shared/utils/money';
-import { formatMinutes, joinDetails } from '../../../shared/utils/text';
+import { formatMinutes } from '../../../shared/utils/text';
 import { colors } from '../../../theme';
 import { getPosition } from '../chartScale';
 import { formatInterval, getIntervalUnit } from '../labels';
@@ -22,12 +22,19 @@ interface Hours {
   capacityMinutes: number;
 }
 
+const MAX_EXACT_MINUTES = 10 * 60;
+
 function sumHours(name: string, days: DayOccupancy[]): Hours {
   return {
     name,
     plannedMinutes: sumItems(days, day => day.plannedMinutes),
     capacityMinutes: sumItems(days, day => day.capacityMinutes),
   };
+}
+
+/** Rounds long durations to whole hours. */
+function formatHours(minutes: number): string {
+  return formatMinutes(minutes > MAX_EXACT_MINUTES ? Math.round(minutes / 60) * 60 : minutes);
 }
 
 function getBarMinutes({ plannedMinutes, capacityMinutes }: Hours): number {
@@ -77,19 +84,22 @@ function HoursRow({ hours, maxMinutes }: { hours: Hours; maxMinutes: number }): 
   const { t } = useTranslation();
   const { name, plannedMinutes, capacityMinutes } = hours;
   const getLength = (minutes: number) => getPosition(minutes, { min: 0, max: maxMinutes });
-  const capacityText =
+  const planned = formatHours(plannedMinutes);
+  const values =
     capacityMinutes === 0
-      ? t('statistics.hours.noCapacity')
-      : joinDetails(
-          t('statistics.hours.ofCapacity', { capacity: formatMinutes(capacityMinutes) }),
-          `${formatInteger(Math.round((plannedMinutes / capacityMinutes) * 100))}%`,
-        );
+      ? { value: planned, secondaryValue: t('statistics.hours.noCapacity') }
+      : {
+          value: `${formatInteger(Math.round((plannedMinutes / capacityMinutes) * 100))}%`,
+          secondaryValue: t('statistics.hours.ofCapacity', {
+            planned,
+            capacity: formatHours(capacityMinutes),
+          }),
+        };
   return (
     <View accessible>
       <BarRow
         name={name}
-        value={formatMinutes(plannedMinutes)}
-        secondaryValue={capacityText}
+        {...values}
         segments={[
           { color: colors.track, start: 0, length: getLength(capacityMinutes) },
           {

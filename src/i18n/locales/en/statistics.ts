@@ -28,7 +28,11 @@ export const statistics = {
   showMore: 'Show more relations',
   relationOnly: 'Only this relation',
   showAllRelations: 'Show all relations',
-  hours: { total: 'Planned', ofCapacity: 'of {{capacity}}', noCapacity: '· no capacity' },
+  hours: {
+    total: 'Planned',
+    ofCapacity: '{{planned}} of {{capacity}}',
+    noCapacity: '· no capacity',
+  },
   emptyTitle: 'No turnover in this period',
   emptyMessage: 'Planned work and sent invoices appear here. Choose another period or plan work.',
 };

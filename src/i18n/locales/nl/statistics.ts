@@ -30,7 +30,11 @@ export const statistics: typeof english = {
   showMore: 'Meer relaties tonen',
   relationOnly: 'Alleen deze relatie',
   showAllRelations: 'Alle relaties tonen',
-  hours: { total: 'Gepland', ofCapacity: 'van {{capacity}}', noCapacity: '· geen capaciteit' },
+  hours: {
+    total: 'Gepland',
+    ofCapacity: '{{planned}} van {{capacity}}',
+    noCapacity: '· geen capaciteit',
+  },
   emptyTitle: 'Geen omzet in deze periode',
   emptyMessage:
     'Hier verschijnen gepland werk en verstuurde facturen. Kies een andere periode of plan werk in.',
