@@ -1,4 +1,5 @@
 import type {
+  AccountingSummary,
   Assignment,
   Category,
   Company,
@@ -16,6 +17,7 @@ import { buildCompany, buildProfile } from './builders/account';
 /** The data that the routes serve. A test arranges it before it renders. */
 export interface Fixtures {
   accessToken: string;
+  accountingSummary: AccountingSummary;
   profile: Profile;
   company: Company;
   users: User[];
@@ -32,6 +34,7 @@ export interface Fixtures {
 export function createFixtures(): Fixtures {
   return {
     accessToken: 'access-1',
+    accountingSummary: { invoiceCount: 0, paymentCount: 0, netCents: 0, vatCents: 0, paidCents: 0 },
     profile: buildProfile(),
     company: buildCompany(),
     users: [],

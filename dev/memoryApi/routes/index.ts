@@ -1,5 +1,6 @@
 import type { Routes } from '../routing';
 import { accountRoutes } from './account';
+import { accountingRoutes } from './accounting';
 import { assignmentRoutes } from './assignments';
 import { importRoutes } from './imports';
 import { invoiceRoutes } from './invoices';
@@ -10,6 +11,7 @@ import { workListRoutes } from './workList';
 
 export const routes: Routes = {
   ...accountRoutes,
+  ...accountingRoutes,
   ...assignmentRoutes,
   ...importRoutes,
   ...invoiceRoutes,

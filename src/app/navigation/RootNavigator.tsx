@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AccountingScreen, LedgerCodesScreen } from '../../features/accounting';
 import {
   AssignmentDetailScreen,
   AssignmentEditorScreen,
@@ -112,7 +113,8 @@ export function RootNavigator(): ReactElement {
             {/* Statistics */}
             <Stack.Screen name="Statistics" component={StatisticsScreen} />
             {/* Accounting */}
-
+            <Stack.Screen name="Accounting" component={AccountingScreen} />
+            <Stack.Screen name="LedgerCodes" component={LedgerCodesScreen} />
             {/* Settings */}
             <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
             <Stack.Screen name="SampleInvoice" component={SampleInvoiceScreen} />

@@ -18,6 +18,8 @@ export interface DownloadRequest {
   path: string;
   params?: Record<string, string | undefined>;
   fileName: string;
+  /** In milliseconds; defaults to the timeout of every request. */
+  timeout?: number;
 }
 
 /** An empty cursor requests the first page. */
@@ -86,10 +88,11 @@ export const api = generatedApi
 
       downloadFile: build.query<LocalFile, DownloadRequest>({
         keepUnusedDataFor: 0,
-        async queryFn({ path, params, fileName }, { extra }, _options, sendRequest) {
+        async queryFn({ path, params, fileName, timeout }, { extra }, _options, sendRequest) {
           const result = await sendRequest({
             url: path,
             params,
+            timeout,
             responseHandler: response => (response.ok ? response.blob() : response.json()),
           });
           const { files } = (extra as ApiClient).environment.device;

@@ -67,6 +67,7 @@ export type RootStackParamList = {
 
   // Accounting
   Accounting: undefined;
+  LedgerCodes: undefined;
 
   // Settings
   CompanySettings: undefined;

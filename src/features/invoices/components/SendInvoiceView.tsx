@@ -23,7 +23,7 @@ import {
 import { FormTextField, LeaveGuard } from '../../../shared/forms';
 import { sizes, spacing } from '../../../theme';
 import { useSendInvoice } from '../hooks/useSendInvoice';
-import { buildInvoicePdfRequest } from '../hooks/useSharePdf';
+import { buildInvoicePdfRequest } from '../invoicePdfRequest';
 import { getInvoiceTitle } from '../invoiceText';
 import { FailureBanner } from './FailureBanner';
 import { MissingDetails } from './MissingDetails';
@@ -97,6 +97,9 @@ function SendInvoiceForm({
             actionLabel={t('invoices.send.addEmail')}
             onPress={() => setIsAddingEmail(true)}
           />
+        )}
+        {defaultEmail.requiresEInvoice && (
+          <Banner tone="warning" icon="file-code-outline" text={t('accounting.ubl.peppolNotice')} />
         )}
         {failure && (
           <MissingDetails

@@ -11,7 +11,8 @@ import {
 } from '../../../services/api';
 import { useSnackbar } from '../../../shared/components';
 import { requiredText, useApiForm, type ApiForm } from '../../../shared/forms';
-import { buildInvoicePdfRequest, useSharePdf } from './useSharePdf';
+import { useFileExport } from '../../../shared/hooks';
+import { buildInvoicePdfRequest } from '../invoicePdfRequest';
 
 const schema = z.object({ subject: requiredText, message: requiredText });
 
@@ -36,7 +37,7 @@ export function useSendInvoice(
   const showSnackbar = useSnackbar();
   const [sendInvoice, sendResult] = useSendInvoiceMutation();
   const [issueInvoice, issueResult] = useIssueInvoiceMutation();
-  const [sharePdf] = useSharePdf();
+  const { exportFile } = useFileExport();
   const [isSharing, setIsSharing] = useState(false);
   const error = issueResult.error ?? sendResult.error;
 
@@ -66,7 +67,7 @@ export function useSendInvoice(
     const { data: issued } = await issueInvoice({ invoiceId: invoice.id });
     if (issued) {
       showSnackbar({ text: t('invoices.send.issued', { number: issued.number }) });
-      await sharePdf(buildInvoicePdfRequest(issued));
+      await exportFile(buildInvoicePdfRequest(issued));
       onFinished();
     }
     setIsSharing(false);

@@ -12,10 +12,10 @@ import {
   SendButton,
   Skeleton,
 } from '../../../shared/components';
+import { useFileExport } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { BatchItemRow } from '../components/batch/BatchItemRow';
 import { BatchProgress, countItems } from '../components/batch/BatchProgress';
-import { useSharePdf } from '../hooks/useSharePdf';
 
 const RUNNING_POLL_INTERVAL_MS = 700;
 /** Deliveries can still fail after the last invoice is issued. */
@@ -37,7 +37,7 @@ export function InvoiceBatchResultScreen({
       skipPollingIfUnfocused: true,
     },
   );
-  const [sharePdf, isDownloading] = useSharePdf();
+  const { exportFile, isExporting } = useFileExport();
   const items = batch?.items ?? [];
   const printableCount = countItems(batch, 'printable');
   const canPrint = isFinished && printableCount > 0;
@@ -74,9 +74,9 @@ export function InvoiceBatchResultScreen({
           <SendButton
             icon="printer-outline"
             label={t('invoices.batch.print', { count: printableCount })}
-            isLoading={isDownloading}
+            isLoading={isExporting}
             onPress={() =>
-              sharePdf({
+              exportFile({
                 path: `/invoice-batches/${batchId}/pdf`,
                 fileName: `${t('invoices.title')}.pdf`,
               })

@@ -12,7 +12,7 @@ import {
 } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { buildInvoicePdfRequest } from '../hooks/useSharePdf';
+import { buildInvoicePdfRequest } from '../invoicePdfRequest';
 import { getInvoiceTitle } from '../invoiceText';
 
 export function InvoicePdfScreen({ route }: ScreenProps<'InvoicePdf'>): ReactElement {

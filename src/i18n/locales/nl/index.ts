@@ -1,3 +1,4 @@
+export * from './accounting';
 export * from './assignments';
 export * from './auth';
 export * from './common';

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, IconButton } from '../../../../shared/components';
-import { buildInvoicePdfRequest, useSharePdf } from '../../hooks/useSharePdf';
+import { useFileExport } from '../../../../shared/hooks';
+import { buildInvoicePdfRequest } from '../../invoicePdfRequest';
 import { getInvoiceTitle } from '../../invoiceText';
 import type { InvoiceActionProps } from './InvoiceDialogs';
 
@@ -10,7 +11,7 @@ import type { InvoiceActionProps } from './InvoiceDialogs';
 export function InvoiceMenu({ invoice, onOpenDialog }: InvoiceActionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [sharePdf] = useSharePdf();
+  const { exportFile } = useFileExport();
   const [isOpen, setIsOpen] = useState(false);
   const isDraft = invoice.status === 'draft';
   return (
@@ -29,7 +30,16 @@ export function InvoiceMenu({ invoice, onOpenDialog }: InvoiceActionProps): Reac
           !isDraft && {
             icon: 'share-variant-outline',
             label: t('invoices.share'),
-            onPress: () => sharePdf(buildInvoicePdfRequest(invoice)),
+            onPress: () => exportFile(buildInvoicePdfRequest(invoice)),
+          },
+          !isDraft && {
+            icon: 'file-code-outline',
+            label: t('accounting.ubl.export'),
+            onPress: () =>
+              exportFile({
+                path: `/invoices/${invoice.id}/ubl`,
+                fileName: `${invoice.number}.xml`,
+              }),
           },
           !isDraft && {
             icon: 'email-outline',
