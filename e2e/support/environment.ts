@@ -18,7 +18,7 @@ export const SERVER_OPTIONS = {
   gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
 } as const;
 
-function findChromium(): string {
+export function findChromium(): string {
   return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
 }
 
