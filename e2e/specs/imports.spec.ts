@@ -22,5 +22,5 @@ test('acceptance 11: ten rows of which two lack a postcode give 8 created and 2 
   await app.pressButton('Download rejected rows');
   expect((await download).suggestedFilename()).toBe('zeemplan-rejected-rows.xlsx');
   await app.pressButton('View relations');
-  await expect(app.getControl('button', /Fam. Aalders.*next 2 Feb/)).toBeVisible();
+  await expect(app.getControl('button', /Fam. Aalders.*next 2\sFeb/)).toBeVisible();
 });

@@ -80,7 +80,11 @@ func (s *demoSeeder) seedRelations(ctx context.Context) error {
 			return err
 		}
 	}
-	return nil
+	// A customer with an order and nothing planned.
+	_, err = s.Relations.CreateRelation(ctx, s.actor, contract.RelationInput{
+		Name: "Fam. Bijlsma", Street: "Kerkstraat 33", Postcode: "8013 AC", City: "Zwolle", AmountCents: new(int64(2250)), PriceIncludesVAT: new(true),
+	})
+	return err
 }
 
 func (s *demoSeeder) seedCustomer(ctx context.Context, customer demoCustomer, index, weekday int, clientID uuid.UUID) error {
@@ -93,6 +97,9 @@ func (s *demoSeeder) seedCustomer(ctx context.Context, customer demoCustomer, in
 	}
 	if index%12 != 11 {
 		input.Email = new(fmt.Sprintf("%s%d@example.com", mailbox, index))
+	}
+	if !customer.isHousehold {
+		input.CocNumber = new(fmt.Sprintf("5012%04d", index))
 	}
 	if customer.hasClient {
 		input.ParentClientID = &clientID

@@ -12,6 +12,7 @@ import (
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/planning"
+	"zeemplan/server/internal/recurrence"
 	"zeemplan/server/internal/relation"
 	"zeemplan/server/internal/textnorm"
 )
@@ -30,6 +31,8 @@ type batch struct {
 	objects    []model.Object
 	orders     []model.Order
 	series     []planning.NewSeries
+	// visitCount is the number of assignments that the series generate.
+	visitCount int
 
 	orderIDByKey     map[workKey]uuid.UUID
 	seriesIndexByKey map[workKey]int
@@ -54,7 +57,7 @@ func buildBatch(groups []rowGroup, existing directory, actor model.Actor, today 
 			}
 			objectID := result.addObject(member.work.object, owner, objectIndexByKey)
 			if member.work.order != nil {
-				result.addWork(member.work, objectID)
+				result.addWork(member.work, objectID, owner.Active)
 			}
 		}
 	}
@@ -88,7 +91,7 @@ func (b *batch) addObject(object model.Object, owner model.Relation, indexByKey 
 
 // addWork adds a row's order and series. Rows with the same schedule share one series, and rows
 // with the same order and different schedules share one order.
-func (b *batch) addWork(source work, objectID uuid.UUID) {
+func (b *batch) addWork(source work, objectID uuid.UUID, isActive bool) {
 	if source.series == nil {
 		b.addOrder(source, objectID)
 		return
@@ -101,6 +104,9 @@ func (b *batch) addWork(source work, objectID uuid.UUID) {
 		series := *source.series
 		series.ID, series.ObjectID, series.EmployeeID = database.NewID(), objectID, b.findEmployeeID(source.employeeName)
 		b.series = append(b.series, planning.NewSeries{Series: series, FirstDate: b.today})
+		if rule := planning.BuildRule(series); isActive {
+			b.visitCount += len(recurrence.ExpandOccurrences(rule, b.today, recurrence.CalculateHorizon(rule, b.today)))
+		}
 	}
 	orderID, exists := b.orderIDByKey[workKey{objectID, source.orderKey}]
 	if !exists || slices.Contains(b.series[index].OrderIDs, orderID) {

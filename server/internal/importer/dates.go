@@ -43,7 +43,7 @@ func indexNames(groups ...string) map[string]int {
 }
 
 // prepareDates rewrites serial dates as YYYY-MM-DD, which also keeps the download of rejected
-// rows readable, and sets hasMonthFirstDates.
+// rows readable, and notes which order of day and month the dates prove.
 func (t *table) prepareDates() {
 	for _, dateColumn := range dateColumns {
 		index, exists := t.indexByColumn[dateColumn]
@@ -52,8 +52,9 @@ func (t *table) prepareDates() {
 				continue
 			}
 			data.cells[index] = convertSerialDate(data.cells[index], t.usesDate1904)
-			if parts, isOrderAssumed := splitDate(data.cells[index]); isOrderAssumed && parts.month > 12 && parts.day <= 12 {
-				t.hasMonthFirstDates = true
+			if parts, isOrderAssumed := splitDate(data.cells[index]); isOrderAssumed {
+				t.hasMonthFirstDates = t.hasMonthFirstDates || parts.month > 12 && parts.day <= 12
+				t.hasDayFirstDates = t.hasDayFirstDates || parts.day > 12 && parts.month <= 12
 			}
 		}
 	}
@@ -104,6 +105,16 @@ func splitDate(text string) (parts dateParts, isOrderAssumed bool) {
 		parts.year += minDateYear
 	}
 	return parts, isOrderAssumed
+}
+
+// hasUnprovenOrder reports whether text has slashes, as an American date does, and nothing in the
+// table shows that its day comes first.
+func (t *table) hasUnprovenOrder(text string) bool {
+	if t.hasDayFirstDates || !strings.Contains(text, "/") {
+		return false
+	}
+	parts, isOrderAssumed := splitDate(text)
+	return isOrderAssumed && parts.day != parts.month
 }
 
 // parseDate refuses 02/03/2027 in a table that also holds a date such as 02/23/2027.

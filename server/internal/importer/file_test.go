@@ -71,6 +71,7 @@ func TestParseFile_ReadsTheSameRelationFromEachSpelling(t *testing.T) {
 		"carriage returns":    testHeader + "\rCafé Zon;Dijk 1;8321 AA;Urk\r",
 		"pasted text":         testHeader + "\n\u200bCafe\u0301\u00a0 Zon ;Dijk 1;8321\u00a0AA;Urk",
 		"house number column": "Nr;Naam;Straat;Nr.;Postcode;Gemeente;E-mail\n7;Café Zon;Dijk;1;8321 AA;Urk;n.v.t.",
+		"totals":              testHeader + ";Prijs\nCafé Zon;Dijk 1;8321 AA;Urk;20\nTotaal:;;;;20",
 		"repeated header":     testHeader + "\n" + testHeader + "\nCafé Zon;Dijk 1;8321 AA;Urk",
 	} {
 		rows := mustParseFile(t, content)

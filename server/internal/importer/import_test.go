@@ -131,6 +131,19 @@ func TestImport_PreviewReportsWhatItAssumesAndWritesNothing(t *testing.T) {
 	assert.Empty(t, testserver.Decode[contract.ImportList](company.Admin.Get("/imports")).Items)
 }
 
+func TestImport_SaysThatItReadsTheDayFirstUnlessAnotherDateProvesIt(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+
+	for secondDate, expectedNotices := range map[string][]contract.ImportNotice{
+		"02/02/2027": {{Code: "dayFirst", Count: 1, Examples: []string{"04/02/2027"}}},
+		"23/02/2027": {},
+	} {
+		job := importFile(company, "dryRun=true", buildCSV(addressHeader+";Prijs;Datum", "A;Dijk 1;8321AA;Urk;20;04/02/2027", "B;Dijk 2;8321AA;Urk;20;"+secondDate))
+
+		assert.Equal(t, expectedNotices, job.Contents.Notices, secondDate)
+	}
+}
+
 func TestImport_NamesTheMatchOfADuplicateWithItsStreet(t *testing.T) {
 	company := testserver.Start(t).CreateCompany()
 	company.CreateRelation(nil)

@@ -4,8 +4,6 @@ import (
 	"slices"
 
 	"zeemplan/server/internal/contract"
-	"zeemplan/server/internal/planning"
-	"zeemplan/server/internal/recurrence"
 )
 
 const (
@@ -16,7 +14,7 @@ const (
 // buildContents describes what the batch holds, and what the user should know before confirming.
 func buildContents(tables []*table, ignoredSheetNames []string, groups []rowGroup, records *batch) contract.ImportContents {
 	contents := contract.ImportContents{
-		ObjectCount: len(records.objects), OrderCount: len(records.orders), SeriesCount: len(records.series), VisitCount: records.countVisits(),
+		ObjectCount: len(records.objects), OrderCount: len(records.orders), SeriesCount: len(records.series), VisitCount: records.visitCount,
 		UnrecognizedColumns: []string{}, Notices: []contract.ImportNotice{}, SampleRows: []contract.ImportSampleRow{},
 	}
 	for _, source := range tables {
@@ -35,6 +33,9 @@ func buildContents(tables []*table, ignoredSheetNames []string, groups []rowGrou
 		}
 		for _, member := range group {
 			contents.DependsOnVATChoice = contents.DependsOnVATChoice || member.work.dependsOnVATChoice
+			if dateText := member.getText(columnStartDate); member.table.hasUnprovenOrder(dateText) {
+				addNotice(&contents, contract.ImportNoticeCodeDayFirst, dateText)
+			}
 			for _, code := range member.work.notices {
 				addNotice(&contents, code, group[0].relation.Name)
 			}
@@ -74,13 +75,4 @@ func buildSampleRow(source *parsedRow) contract.ImportSampleRow {
 		}
 	}
 	return sample
-}
-
-func (b *batch) countVisits() int {
-	visitCount := 0
-	for _, item := range b.series {
-		rule := planning.BuildRule(item.Series)
-		visitCount += len(recurrence.ExpandOccurrences(rule, item.FirstDate, recurrence.CalculateHorizon(rule, b.today)))
-	}
-	return visitCount
 }

@@ -17,7 +17,10 @@ const (
 	maxHeaderByteCount   = 100
 )
 
-var columnByHeader = indexHeaders()
+var (
+	columnByHeader = indexHeaders()
+	totalLabels    = []string{"totaal", "subtotaal", "eindtotaal", "total", "subtotal"}
+)
 
 // table is a sheet's header with the data rows under it.
 type table struct {
@@ -26,6 +29,8 @@ type table struct {
 	indexByColumn map[column]int
 	// hasMonthFirstDates is true when a date in the table is valid only with its month first.
 	hasMonthFirstDates bool
+	// hasDayFirstDates is true when a date in the table is valid only with its day first.
+	hasDayFirstDates bool
 }
 
 func indexHeaders() map[string]column {
@@ -131,10 +136,18 @@ func buildTable(source sheet) *table {
 	}
 	header := source.rows[headerIndex].cells
 	result := &table{sheet: source, header: header, indexByColumn: mapColumns(header)}
-	// Lists that were made for printing repeat their header.
-	result.rows = slices.DeleteFunc(slices.Clone(source.rows[headerIndex+1:]), func(data row) bool { return slices.Equal(data.cells, header) })
+	result.rows = slices.DeleteFunc(slices.Clone(source.rows[headerIndex+1:]), result.isPrintLayout)
 	result.prepareDates()
 	return result
+}
+
+// isPrintLayout reports whether a row repeats the header or holds totals, as in a list made for printing.
+func (t *table) isPrintLayout(data row) bool {
+	if slices.Equal(data.cells, t.header) {
+		return true
+	}
+	reader := rowReader{table: t, row: data}
+	return reader.getText(columnPostcode) == "" && slices.Contains(totalLabels, foldKeyword(reader.getText(columnName)))
 }
 
 func (t *table) listMissingColumns() []column {

@@ -1,5 +1,4 @@
 export { RelationHeader } from './components/RelationHeader';
-export { RelationMetrics } from './components/RelationMetrics';
 export { RelationPickerSheet } from './components/RelationPickerSheet';
 export { ClientCustomersScreen } from './screens/ClientCustomersScreen';
 export { ObjectEditorScreen } from './screens/ObjectEditorScreen';

@@ -3,6 +3,7 @@ import type { Relation, RelationSummary } from '../../services/api';
 import { formatDate, type IsoDate } from '../../shared/utils/dates';
 import { joinDetails } from '../../shared/utils/text';
 
+const NO_BREAK_SPACE = '\u00a0';
 const COUNTRY_CODES = ['NL', 'BE', 'DE', 'LU', 'FR'] as const;
 
 /** Returns the countries to offer, with currentCode added when an import brought another one. */
@@ -31,18 +32,20 @@ export function formatVisitDate(date: IsoDate, today: IsoDate): string {
 /** Returns the second line of a list row. */
 export function describeRelation(relation: Relation, today: IsoDate): string {
   const { nextVisitDate, customerCount } = relation;
-  const place =
+  const subject =
     customerCount > 0 ? i18n.t('relations.paysFor', { count: customerCount }) : relation.street;
   if (nextVisitDate === today) {
-    return joinDetails(place, i18n.t('relations.nextVisitToday'));
+    return joinDetails(subject, i18n.t('relations.nextVisitToday'));
   }
   if (nextVisitDate) {
-    const date = formatVisitDate(nextVisitDate, today);
-    return joinDetails(place, i18n.t('relations.nextVisitOn', { date }));
+    const date = formatVisitDate(nextVisitDate, today).replace(' ', NO_BREAK_SPACE);
+    return joinDetails(subject, i18n.t('relations.nextVisitOn', { date }));
   }
   return joinDetails(
-    place,
-    relation.nothingPlanned ? i18n.t('relations.nothingPlanned') : relation.city,
+    subject,
+    relation.nothingPlanned
+      ? i18n.t('relations.nothingPlanned')
+      : customerCount === 0 && relation.city,
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ImportSampleRow } from '../../../services/api';
-import { AppText, Column, ListItem, Tile, TitledSection } from '../../../shared/components';
+import type { ImportSampleRow, RecurrenceRule } from '../../../services/api';
+import { TitledSection } from '../../../shared/components';
 import { formatDate } from '../../../shared/utils/dates';
 import { formatCents } from '../../../shared/utils/money';
 import { describeRecurrence } from '../../../shared/utils/recurrence';
 import { joinDetails } from '../../../shared/utils/text';
+import { HiddenRowCount, SheetRow } from './SheetRows';
 
 export function ReadyRows({
   rows,
@@ -15,30 +16,26 @@ export function ReadyRows({
   totalCount: number;
 }): ReactElement {
   const { t } = useTranslation();
+  const describeSchedule = (rule: RecurrenceRule) =>
+    joinDetails(
+      describeRecurrence(rule),
+      rule.recurrence !== 'none' &&
+        t('imports.fromDate', { date: formatDate(rule.startDate, 'dayMonthYear') }),
+    );
   return (
     <TitledSection icon="check-circle-outline" title={t('imports.ready')}>
       {rows.map(({ row, name, street, amountCents, rule }, index) => (
-        <ListItem
+        <SheetRow
           key={index}
-          leading={<Tile tone="neutral" text={String(row)} />}
-          title={name}
-          subtitle={joinDetails(
-            street,
-            amountCents !== undefined && formatCents(amountCents),
-            rule && describeRecurrence(rule),
-            rule &&
-              rule.recurrence !== 'none' &&
-              t('imports.fromDate', { date: formatDate(rule.startDate, 'dayMonthShort') }),
-          )}
+          number={row}
+          name={name}
+          lines={[
+            joinDetails(street, amountCents !== undefined && formatCents(amountCents)),
+            ...(rule ? [describeSchedule(rule)] : []),
+          ]}
         />
       ))}
-      {totalCount > rows.length && (
-        <Column padding="md">
-          <AppText variant="caption" color="textSecondary">
-            {t('imports.moreRows', { count: totalCount - rows.length })}
-          </AppText>
-        </Column>
-      )}
+      {totalCount > rows.length && <HiddenRowCount count={totalCount - rows.length} />}
     </TitledSection>
   );
 }

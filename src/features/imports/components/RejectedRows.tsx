@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportJob } from '../../../services/api';
-import { AppText, Column, Row, Tile, TitledSection } from '../../../shared/components';
+import { TitledSection } from '../../../shared/components';
 import { groupItems } from '../../../shared/utils/collections';
 import { joinDetails } from '../../../shared/utils/text';
+import { HiddenRowCount, SheetRow } from './SheetRows';
 
 // The download holds all of them.
 const MAX_SHOWN_ROW_COUNT = 50;
@@ -17,29 +18,18 @@ export function RejectedRows({ job }: { job: ImportJob }): ReactElement | null {
   const hiddenCount = rows.length - MAX_SHOWN_ROW_COUNT;
   return (
     <TitledSection icon="alert-circle-outline" title={t('imports.rejectedRows')}>
-      {rows.slice(0, MAX_SHOWN_ROW_COUNT).map(([key, errors]) => {
-        const { row, name, sheet } = errors[0];
-        return (
-          <Row key={key} accessible padding="md" testID="rejected-row">
-            <Tile tone="danger" text={String(row)} />
-            <Column stretch>
-              <AppText variant="strong">{name || t('imports.rowNumber', { row })}</AppText>
-              {errors.map(({ field, message }, index) => (
-                <AppText key={field} variant="caption" color="textSecondary">
-                  {joinDetails(index === 0 && sheet, message)}
-                </AppText>
-              ))}
-            </Column>
-          </Row>
-        );
-      })}
-      {hiddenCount > 0 && (
-        <Column padding="md">
-          <AppText variant="caption" color="textSecondary">
-            {t('imports.moreRows', { count: hiddenCount })}
-          </AppText>
-        </Column>
-      )}
+      {rows.slice(0, MAX_SHOWN_ROW_COUNT).map(([key, errors]) => (
+        <SheetRow
+          key={key}
+          isRejected
+          number={errors[0].row}
+          name={errors[0].name}
+          lines={errors.map(({ sheet, message }, index) =>
+            joinDetails(index === 0 && sheet, message),
+          )}
+        />
+      ))}
+      {hiddenCount > 0 && <HiddenRowCount count={hiddenCount} />}
     </TitledSection>
   );
 }

@@ -6,16 +6,19 @@ import { sizes, spacing } from '../../../theme';
 interface Props {
   icon: ComponentProps<typeof Icon>['name'];
   text: string;
+  opensOtherApp?: boolean;
   onPress(): void;
 }
 
 /** A compact row that opens another screen or app. */
-export function NavigationRow({ icon, text, onPress }: Props): ReactElement {
+export function NavigationRow({ icon, text, opensOtherApp, onPress }: Props): ReactElement {
   return (
     <Touchable aria-label={text} onPress={() => onPress()} style={styles.row}>
       <Icon name={icon} />
-      <AppText stretch>{text}</AppText>
-      <Icon name="chevron-right" />
+      <AppText color={opensOtherApp ? 'brand' : 'text'} stretch>
+        {text}
+      </AppText>
+      {!opensOtherApp && <Icon name="chevron-right" />}
     </Touchable>
   );
 }

@@ -91,6 +91,6 @@ function SeriesRow({ series }: { series: Series }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  address: { paddingHorizontal: spacing.md },
+  address: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   notes: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

@@ -26,11 +26,13 @@ export function ContactDetails({ relation }: Props): ReactElement {
   ];
   return (
     <TitledSection icon="card-account-details-outline" title={t(`relations.${relation.kind}`)}>
+      <DetailRow label={t('relations.name')} value={relation.name} />
       <DetailRow label={t('relations.address')} value={addressLines.join('\n')} />
       {contactPerson && <DetailRow label={t('relations.contactPerson')} value={contactPerson} />}
       {phone && (
         <NavigationRow
           icon="phone-outline"
+          opensOtherApp
           text={formatPhone(phone)}
           onPress={() => openLink(`tel:${phone}`)}
         />
@@ -38,6 +40,7 @@ export function ContactDetails({ relation }: Props): ReactElement {
       {email && (
         <NavigationRow
           icon="email-outline"
+          opensOtherApp
           text={email}
           onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)}
         />

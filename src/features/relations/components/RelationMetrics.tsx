@@ -7,7 +7,7 @@ import { formatWholeEuros } from '../../../shared/utils/money';
 import { useRelationActivation } from '../hooks/useRelationActivation';
 import { formatVisitDate } from '../relationText';
 
-/** The collapsing part of RelationHeader: the first child of each tab's content. */
+/** The collapsing part of RelationHeader: the first child of a tab's content. */
 export function RelationMetrics({ relationId }: { relationId: string }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();

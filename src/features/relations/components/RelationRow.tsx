@@ -26,7 +26,7 @@ export function RelationRow({ relation, today, onPress }: Props): ReactElement {
       return <Badge tone="neutral" label={t('relations.inactive')} />;
     }
     return relation.kind === 'client' ? (
-      <Badge tone="accent" label={t('relations.client')} />
+      <Badge tone="accent" label={t('relations.clientBadge')} />
     ) : undefined;
   }
 

@@ -59,6 +59,7 @@ export const imports = {
   unrecognizedColumns_other: 'These columns are not recognized and are left out: {{columns}}',
   notices: {
     ignoredSheet: 'Left out for lack of the required columns: sheet {{examples}}',
+    dayFirst: 'Dates such as {{examples}} are read as day/month/year.',
     noPrice: 'Orders without a price get € 0 ({{total}}×), such as at {{examples}}',
     noFirstDate:
       'An interval without a first date is not planned ({{total}}×), such as at {{examples}}',

@@ -10,6 +10,7 @@ export const relations = {
   kind: 'Kind',
   customer: 'Customer',
   client: 'Client',
+  clientBadge: 'Client',
   billedTo: 'Billed to {{name}}',
   contact: 'Contact',
   objects: 'Objects',

@@ -61,6 +61,7 @@ export const imports: typeof english = {
   unrecognizedColumns_other: 'Deze kolommen zijn niet herkend en worden overgeslagen: {{columns}}',
   notices: {
     ignoredSheet: 'Overgeslagen omdat de verplichte kolommen ontbreken: blad {{examples}}',
+    dayFirst: 'Datums zoals {{examples}} lezen we als dag/maand/jaar.',
     noPrice: 'Orders zonder prijs krijgen € 0 ({{total}}×), zoals bij {{examples}}',
     noFirstDate:
       'Een interval zonder eerste datum wordt niet gepland ({{total}}×), zoals bij {{examples}}',

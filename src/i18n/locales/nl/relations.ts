@@ -12,6 +12,7 @@ export const relations: typeof english = {
   kind: 'Soort',
   customer: 'Klant',
   client: 'Opdrachtgever',
+  clientBadge: 'Opdrachtg.',
   billedTo: 'Factuur naar {{name}}',
   contact: 'Contact',
   objects: 'Objecten',
