@@ -5,10 +5,15 @@ import { issueInvoice } from '../support/invoices';
 import { captureScreen, captureStates, DEMO_OWNER, test } from '../support/screenshots';
 import type { TestCompany } from '../support/TestCompany';
 
-const PDF_RENDER_MS = 1500;
+const PDF_RENDER_MS = 3000;
 
 function matchText(text: string): RegExp {
   return new RegExp(text.replace(/[.*+?()]/g, '\\$&'));
+}
+
+async function waitForPdf({ page }: AppPage): Promise<void> {
+  await page.locator('iframe').waitFor();
+  await page.waitForTimeout(PDF_RENDER_MS);
 }
 
 function closeSheet(app: AppPage): Promise<void> {
@@ -93,7 +98,7 @@ test.describe('with its own company', () => {
     await app.fillFields({ [t('invoices.missing.fields.vatNumber')]: 'NL002455799B11' });
     await app.pressButton(t('common.save'));
     await app.pressButton(t('invoices.builder.preview'));
-    await app.page.waitForTimeout(PDF_RENDER_MS);
+    await waitForPdf(app);
     await captureScreen(app, 'invoice-builder-send');
     await app.chooseOption(t('invoices.send.editMessage'));
     await app.page.context().setOffline(true);
@@ -138,6 +143,7 @@ test.describe('with its own company', () => {
     await captureScreen(app, 'invoice-batch-result');
     await app.pressButton(/Hoekstra/);
     await chooseMenuAction(app, t('invoices.send.submit'));
+    await waitForPdf(app);
     await captureScreen(app, 'invoice-send-no-email');
   });
 
@@ -175,6 +181,7 @@ test.describe('with its own company', () => {
     await app.getControl('button', t('invoices.viewPdf')).scrollIntoViewIfNeeded();
     await captureScreen(app, 'invoice-detail-credited');
     await app.pressButton(t('invoices.viewPdf'));
+    await waitForPdf(app);
     await captureScreen(app, 'invoice-pdf');
     await app.pressButton(t('common.back'));
     await chooseMenuAction(app, t('invoices.openRelation'));

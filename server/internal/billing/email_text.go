@@ -18,27 +18,29 @@ type emailFormats struct {
 	invoiceSubject, creditSubject string
 	invoiceIntro, creditIntro     string
 	paymentRequest, paidNotice    string
-	letter                        string
+	remainderNotice, letter       string
 }
 
 var emailFormatsByLanguage = map[contract.Language]emailFormats{
 	contract.LanguageNL: {
-		invoiceSubject: "Factuur %s van %s",
-		creditSubject:  "Creditfactuur %s van %s",
-		invoiceIntro:   "In de bijlage vindt u onze factuur van %s.",
-		creditIntro:    "In de bijlage vindt u onze creditfactuur van %s.",
-		paymentRequest: " Wilt u %s uiterlijk %s betalen? De betaalgegevens staan op de factuur.",
-		paidNotice:     " Deze factuur is al betaald; u hoeft niets te doen.",
-		letter:         "Beste %s,\n\n%s\n\nMet vriendelijke groet,\n%s",
+		invoiceSubject:  "Factuur %s van %s",
+		creditSubject:   "Creditfactuur %s van %s",
+		invoiceIntro:    "In de bijlage vindt u onze factuur van %s.",
+		creditIntro:     "In de bijlage vindt u onze creditfactuur van %s.",
+		paymentRequest:  " Wilt u dit bedrag uiterlijk %s betalen? De betaalgegevens staan op de factuur.",
+		remainderNotice: " Daarvan staat nog %s open.",
+		paidNotice:      " Deze factuur is al betaald; u hoeft niets te doen.",
+		letter:          "Beste %s,\n\n%s\n\nMet vriendelijke groet,\n%s",
 	},
 	contract.LanguageEN: {
-		invoiceSubject: "Invoice %s from %s",
-		creditSubject:  "Credit invoice %s from %s",
-		invoiceIntro:   "Please find attached our invoice for %s.",
-		creditIntro:    "Please find attached our credit invoice for %s.",
-		paymentRequest: " Please pay %s by %s. The payment details are on the invoice.",
-		paidNotice:     " This invoice has already been paid; no action is needed.",
-		letter:         "Dear %s,\n\n%s\n\nKind regards,\n%s",
+		invoiceSubject:  "Invoice %s from %s",
+		creditSubject:   "Credit invoice %s from %s",
+		invoiceIntro:    "Please find attached our invoice for %s.",
+		creditIntro:     "Please find attached our credit invoice for %s.",
+		paymentRequest:  " Please pay this amount by %s. The payment details are on the invoice.",
+		remainderNotice: " Of that, %s is still outstanding.",
+		paidNotice:      " This invoice has already been paid; no action is needed.",
+		letter:          "Dear %s,\n\n%s\n\nKind regards,\n%s",
 	},
 }
 
@@ -50,7 +52,10 @@ func composeDefaultEmail(invoice model.Invoice, parties model.InvoiceParties) co
 	case invoice.CreditedInvoiceID != nil:
 		subjectFormat, paragraph = formats.creditSubject, fmt.Sprintf(formats.creditIntro, total)
 	case getOutstandingCents(invoice) > 0:
-		paragraph += fmt.Sprintf(formats.paymentRequest, money.FormatCents(getOutstandingCents(invoice), language), invoice.DueDate.FormatLong(language))
+		if invoice.PaidCents > 0 {
+			paragraph += fmt.Sprintf(formats.remainderNotice, money.FormatCents(getOutstandingCents(invoice), language))
+		}
+		paragraph += fmt.Sprintf(formats.paymentRequest, invoice.DueDate.FormatLong(language))
 	case invoice.Status != contract.InvoiceStatusCredited:
 		paragraph += formats.paidNotice
 	}

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { BottomSheet, SendButton } from '../../../shared/components';
-import type { SubmitState } from '../../../shared/forms';
-import { DiscardDialog } from './DiscardDialog';
+import { DiscardDialog, type SubmitState } from '../../../shared/forms';
 import { FailureBanner } from './FailureBanner';
 
 interface Props {

@@ -20,7 +20,7 @@ import {
   Segments,
   SendButton,
 } from '../../../shared/components';
-import { FormTextField, LeaveGuard } from '../../../shared/forms';
+import { DiscardDialog, FormTextField, LeaveGuard } from '../../../shared/forms';
 import { sizes, spacing } from '../../../theme';
 import { useSendInvoice } from '../hooks/useSendInvoice';
 import { buildInvoicePdfRequest } from '../hooks/useSharePdf';
@@ -62,6 +62,7 @@ function SendInvoiceForm({
   const { t } = useTranslation();
   const [view, setView] = useState<'pdf' | 'email'>('pdf');
   const [isAddingEmail, setIsAddingEmail] = useState(false);
+  const [isConfirmingBack, setIsConfirmingBack] = useState(false);
   const pdfQuery = useDownloadFileQuery(buildInvoicePdfRequest(invoice));
   const { form, issueAndShare, isSharing, failure, clearFailure } = useSendInvoice(
     invoice,
@@ -145,7 +146,13 @@ function SendInvoiceForm({
           </>
         }
       >
-        {onBack && <Button variant="secondary" label={t('common.back')} onPress={onBack} />}
+        {onBack && (
+          <Button
+            variant="secondary"
+            label={t('common.back')}
+            onPress={() => (form.hasUnsavedChanges ? setIsConfirmingBack(true) : onBack())}
+          />
+        )}
         {invoice.relationEmail ? (
           <SendButton
             label={t('invoices.send.submit')}
@@ -165,11 +172,19 @@ function SendInvoiceForm({
           onClose={() => setIsAddingEmail(false)}
         />
       )}
+      <DiscardDialog
+        isVisible={isConfirmingBack}
+        onDiscard={() => {
+          setIsConfirmingBack(false);
+          onBack?.();
+        }}
+        onKeep={() => setIsConfirmingBack(false)}
+      />
       <LeaveGuard isActive={form.hasUnsavedChanges && !isSharing} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.xs },
+  controls: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
 });

@@ -162,7 +162,7 @@ export const invoices: typeof english = {
       'De e-mail kon niet worden bezorgd. We proberen het nog ongeveer een half uur.',
     failedMessage: 'De e-mail kon niet worden bezorgd. De factuur houdt haar nummer.',
     changeAddress: 'Ander adres gebruiken',
-    retry: 'Opnieuw proberen te versturen',
+    retry: 'Opnieuw proberen',
   },
   credit: {
     action: 'Factuur crediteren',
@@ -198,7 +198,7 @@ export const invoices: typeof english = {
       saved: 'Betaling geboekt',
     },
     refund: {
-      title: 'Terugbetaald',
+      title: 'Terugbetaling',
       save: 'Terugbetaling opslaan',
       saved: 'Terugbetaling geboekt',
     },

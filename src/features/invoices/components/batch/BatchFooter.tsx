@@ -56,6 +56,7 @@ export function BatchFooter({ proposals, onStarted }: Props): ReactElement {
           .join(' ')}
         confirmLabel={t('invoices.batch.confirm')}
         confirmVariant="primary"
+        requiresConnection
         onConfirm={() => runAction(startBatch)}
         onCancel={() => setIsConfirming(false)}
       />

@@ -7,7 +7,6 @@ import {
   ChoiceRow,
   DateField,
   ListItem,
-  Row,
 } from '../../../../shared/components';
 import { groupItems } from '../../../../shared/utils/collections';
 import { formatDateRange, getPeriodRange, type DateRange } from '../../../../shared/utils/dates';
@@ -91,19 +90,17 @@ function RangeFields({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row align="flex-start">
+    <>
       <DateField
         label={t('invoices.builder.from')}
         value={range.from}
         onChange={from => from && onChange({ from, to: from > range.to ? from : range.to })}
-        stretch
       />
       <DateField
         label={t('invoices.builder.to')}
         value={range.to}
         onChange={to => to && onChange({ from: to < range.from ? to : range.from, to })}
-        stretch
       />
-    </Row>
+    </>
   );
 }

@@ -12,11 +12,11 @@ import {
   SectionTitle,
   Skeleton,
 } from '../../../../shared/components';
+import { DiscardDialog } from '../../../../shared/forms';
 import { toggleValue } from '../../../../shared/utils/collections';
 import { joinDetails } from '../../../../shared/utils/text';
 import { spacing } from '../../../../theme';
 import { hasTypedInput, type InvoiceBuilder } from '../../hooks/useInvoiceBuilder';
-import { DiscardDialog } from '../DiscardDialog';
 import { SelectionHeading } from '../SelectionHeading';
 import { TotalBar } from '../TotalBar';
 import { ManualLines } from './ManualLines';
@@ -100,7 +100,7 @@ export function WorkStep({ builder, onBack, onNext }: Props): ReactElement {
         keyExtractor={row => (row === MANUAL_LINES_ROW ? row : row.assignmentId)}
         getItemType={row => (row === MANUAL_LINES_ROW ? row : 'work')}
         header={
-          <Column gap="xs">
+          <Column gap="sm">
             <PeriodCard builder={builder} />
             {builder.totals?.spansMultipleMonths && (
               <Banner

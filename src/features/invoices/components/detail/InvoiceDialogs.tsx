@@ -63,6 +63,7 @@ function DeleteDraftDialog({ invoice, onClose }: Props): ReactElement {
       title={t('invoices.deleteDraft')}
       message={t('invoices.deleteDraftMessage')}
       confirmLabel={t('common.delete')}
+      requiresConnection
       onConfirm={() => runAction(deleteDraft)}
       onCancel={onClose}
     />

@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../../services/sync';
 import { Button, FormFooter, SendButton } from '../../../../shared/components';
 import type { InvoiceActionProps } from './InvoiceDialogs';
 
 /** The next step for an invoice, if it has one. */
 export function InvoiceFooter({ invoice, onOpenDialog }: InvoiceActionProps): ReactElement | null {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const navigation = useNavigation();
   const openSendScreen = () => navigation.navigate('InvoiceSend', { invoiceId: invoice.id });
 
   if (invoice.outstandingCents > 0) {
     return (
       <FormFooter>
-        {invoice.status === 'overdue' && (
+        {isOnline && invoice.status === 'overdue' && (
           <Button
             variant="secondary"
             label={t('invoices.reminder.short')}
@@ -32,11 +34,13 @@ export function InvoiceFooter({ invoice, onOpenDialog }: InvoiceActionProps): Re
   if (invoice.outstandingCents < 0) {
     return (
       <FormFooter>
-        <Button
-          variant="secondary"
-          label={t('invoices.payment.transferShort')}
-          onPress={() => onOpenDialog('transfer')}
-        />
+        {isOnline && (
+          <Button
+            variant="secondary"
+            label={t('invoices.payment.transferShort')}
+            onPress={() => onOpenDialog('transfer')}
+          />
+        )}
         <SendButton
           label={t('invoices.payment.refund.title')}
           onPress={() => onOpenDialog('refund')}

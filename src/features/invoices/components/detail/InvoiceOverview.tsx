@@ -3,20 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '../../../../i18n';
 import type { Invoice } from '../../../../services/api';
-import {
-  ActionRow,
-  AppText,
-  Card,
-  Column,
-  DetailRow,
-  Row,
-  StatusBadge,
-} from '../../../../shared/components';
+import { ActionRow, AppText, Card, Column, DetailRow, Row } from '../../../../shared/components';
 import { useToday } from '../../../../shared/hooks';
 import { formatDate, type IsoDate } from '../../../../shared/utils/dates';
 import { formatCents } from '../../../../shared/utils/money';
 import { capitalizeText } from '../../../../shared/utils/text';
 import { describeInvoiceState, describeVatTerms } from '../../invoiceText';
+import { InvoiceBadges } from '../InvoiceBadges';
 
 function describeDelivery({ deliveryStatus, deliveryError }: Invoice): string {
   if (deliveryError !== null) {
@@ -58,7 +51,9 @@ export function InvoiceOverview({ invoice }: { invoice: Invoice }): ReactElement
             <AppText variant="strong" stretch>
               {invoice.relationName}
             </AppText>
-            <StatusBadge status={invoice.status} />
+            <Column align="flex-end" gap="xs">
+              <InvoiceBadges invoice={invoice} />
+            </Column>
           </Row>
           <AppText variant="display" tabular>
             {formatCents(invoice.totalCents)}

@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Invoice } from '../../../../services/api';
-import {
-  AppText,
-  Badge,
-  ChoiceRow,
-  Column,
-  ListItem,
-  StatusBadge,
-} from '../../../../shared/components';
+import { AppText, ChoiceRow, Column, ListItem } from '../../../../shared/components';
 import type { IsoDate } from '../../../../shared/utils/dates';
 import { formatCents } from '../../../../shared/utils/money';
 import { joinDetails } from '../../../../shared/utils/text';
 import { describeInvoiceState, describeLastReminder } from '../../invoiceText';
+import { InvoiceBadges } from '../InvoiceBadges';
 
 interface Props {
   invoice: Invoice;
@@ -24,7 +17,6 @@ interface Props {
 }
 
 export function InvoiceRow({ invoice, today, isSelected, onToggle }: Props): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isUnpaid = invoice.outstandingCents > 0;
   const details = joinDetails(
@@ -37,10 +29,7 @@ export function InvoiceRow({ invoice, today, isSelected, onToggle }: Props): Rea
       <AppText variant="strong" tabular>
         {formatCents(invoice.totalCents)}
       </AppText>
-      <StatusBadge status={invoice.status} />
-      {invoice.deliveryError !== null && (
-        <Badge tone="danger" label={t('invoices.delivery.undelivered')} />
-      )}
+      <InvoiceBadges invoice={invoice} />
     </Column>
   );
   if (isSelected !== undefined && onToggle) {

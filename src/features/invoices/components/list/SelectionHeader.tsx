@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Invoice } from '../../../../services/api';
+import { useIsOnline } from '../../../../services/sync';
 import { Button, IconButton, Row, ScreenHeader, SendButton } from '../../../../shared/components';
 import { sumItems } from '../../../../shared/utils/collections';
 import { formatCents } from '../../../../shared/utils/money';
+import { spacing } from '../../../../theme';
 import { MarkPaidSheet } from '../payments/MarkPaidSheet';
 import { ReminderSheet } from '../payments/ReminderSheet';
 
@@ -16,6 +19,7 @@ interface Props {
 /** Replaces the list's header while invoices are being selected. */
 export function SelectionHeader({ invoices, onSelectAll, onEnd }: Props): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [sheet, setSheet] = useState<'markPaid' | 'remind'>();
   const overdueInvoices = invoices.filter(({ status }) => status === 'overdue');
   const closeSheet = () => setSheet(undefined);
@@ -42,13 +46,15 @@ export function SelectionHeader({ invoices, onSelectAll, onEnd }: Props): ReactE
           </>
         }
       >
-        <Row gap="sm">
-          <Button
-            variant="secondary"
-            label={t('invoices.reminder.short')}
-            disabled={overdueInvoices.length === 0}
-            onPress={() => setSheet('remind')}
-          />
+        <Row gap="sm" style={styles.actions}>
+          {isOnline && (
+            <Button
+              variant="secondary"
+              label={t('invoices.reminder.short')}
+              disabled={overdueInvoices.length === 0}
+              onPress={() => setSheet('remind')}
+            />
+          )}
           <SendButton
             variant="success"
             label={t('invoices.payment.markPaid')}
@@ -67,3 +73,7 @@ export function SelectionHeader({ invoices, onSelectAll, onEnd }: Props): ReactE
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { paddingTop: spacing.sm },
+});

@@ -56,6 +56,7 @@ export function PaymentRow({ payment, showsInvoiceNumber }: Props): ReactElement
         title={t('invoices.payment.deleteAmount', { amount })}
         message={t('invoices.payment.deleteMessage', { number: payment.invoiceNumber })}
         confirmLabel={t('common.delete')}
+        requiresConnection
         onConfirm={confirmDelete}
         onCancel={() => setDeletingId(undefined)}
       />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../shared/components';
+import { ConfirmDialog } from '../components';
 
 interface Props {
   isVisible: boolean;
