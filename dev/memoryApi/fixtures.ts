@@ -3,8 +3,11 @@ import type {
   Category,
   Company,
   Invoice,
+  OverdueCount,
   Profile,
+  RefusedWork,
   Relation,
+  Series,
   User,
   WorkObject,
 } from '../../src/services/api';
@@ -19,7 +22,10 @@ export interface Fixtures {
   categories: Category[];
   relations: Relation[];
   objects: WorkObject[];
+  series: Series[];
   assignments: Assignment[];
+  overdueCounts: OverdueCount[];
+  refusedWork: RefusedWork[];
   invoices: Invoice[];
 }
 
@@ -32,7 +38,10 @@ export function createFixtures(): Fixtures {
     categories: [],
     relations: [],
     objects: [],
+    series: [],
     assignments: [],
+    overdueCounts: [],
+    refusedWork: [],
     invoices: [],
   };
 }
