@@ -1,3 +1,4 @@
+export * from './DiscardDialog';
 export * from './errorMessages';
 export * from './FormFields';
 export * from './FormScreen';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, SendButton } from './Button';
 import { Column } from './Stack';
 
 interface Props {
@@ -14,6 +14,8 @@ interface Props {
   confirmLabel: string;
   cancelLabel?: string;
   confirmVariant?: 'danger' | 'primary';
+  /** Disables the confirmation while offline, as SendButton does. */
+  requiresConnection?: boolean;
   onConfirm(): void;
   onCancel(): void;
 }
@@ -25,10 +27,12 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   confirmVariant = 'danger',
+  requiresConnection,
   onConfirm,
   onCancel,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const ConfirmButton = requiresConnection ? SendButton : Button;
   return (
     <Modal
       transparent
@@ -48,7 +52,7 @@ export function ConfirmDialog({
             <AppText color="textOnTrack">{message}</AppText>
           </Column>
           <Column gap="sm">
-            <Button variant={confirmVariant} label={confirmLabel} onPress={onConfirm} />
+            <ConfirmButton variant={confirmVariant} label={confirmLabel} onPress={onConfirm} />
             <Button
               variant="secondary"
               label={cancelLabel ?? t('common.cancel')}
