@@ -22,6 +22,7 @@ func arrangeRemovedWork(t *testing.T, statement string) (testserver.Company, con
 	server := testserver.Start(t)
 	company := server.CreateCompany()
 	assignment := createOnSiteAssignment(company)
+	require.Len(t, listOwnWork(company.Employee), 1)
 	require.NoError(t, server.Database.WithContext(t.Context()).Exec(statement).Error)
 	return company, assignment
 }

@@ -3,13 +3,16 @@ import { isUnfinished } from '../assignments';
 import type { VisitSection } from './visitSections';
 
 export type WorkListRow =
-  | { type: 'heading'; key: string }
+  | { type: 'heading' | 'foldToggle'; key: string }
   | { type: 'visit'; key: string; visit: Assignment; routeNumber: number };
 
-/** Returns the ids of the closed visits before the next open one, except the last, which keeps its Undo. */
+/** While work remains, closed visits fold away, except the latest, which keeps its Undo in reach. */
 export function findFoldableIds(visits: Assignment[]): Set<string> {
-  const nextIndex = visits.findIndex(isUnfinished);
-  return new Set(visits.slice(0, Math.max(0, nextIndex - 1)).map(visit => visit.id));
+  const closedVisits = visits
+    .filter(visit => !isUnfinished(visit))
+    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  const hasOpenVisits = closedVisits.length < visits.length;
+  return new Set(hasOpenVisits ? closedVisits.slice(1).map(visit => visit.id) : []);
 }
 
 export function buildRows(

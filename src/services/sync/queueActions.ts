@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import type { Assignment } from '../api';
 import { selectProfile } from '../session';
 import type { ProgressPatch, Queue } from './queueSlice';
-import { updateQueue } from './queueStorage';
+import { loadQueue, updateQueue } from './queueStorage';
 import type { SyncThunk } from './types';
 
 function updateOwnQueue(update: (queue: Queue) => Queue): SyncThunk<Promise<void>> {
@@ -39,9 +39,25 @@ export function dismissRefusals(assignmentId: string): SyncThunk<Promise<void>> 
   }));
 }
 
-export function forgetAcceptedChanges(changeIds: string[]): SyncThunk<Promise<void>> {
-  return updateOwnQueue(queue => ({
-    ...queue,
-    accepted: queue.accepted.filter(change => !changeIds.includes(change.id)),
-  }));
+/**
+ * Call this when a reload of the work list starts. Once it succeeds, the changes that were accepted
+ * before it are part of the cache and leave the queue. A later one may be missing from the response.
+ */
+export function forgetChangesAfterReload(reload: Promise<unknown>): SyncThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const userId = selectProfile(getState())?.id;
+    if (!userId) {
+      return;
+    }
+    const [{ accepted }] = await Promise.all([dispatch(loadQueue(userId)), reload]);
+    const reloadedIds = new Set(accepted.map(change => change.id));
+    if (reloadedIds.size > 0) {
+      await dispatch(
+        updateQueue(userId, queue => ({
+          ...queue,
+          accepted: queue.accepted.filter(change => !reloadedIds.has(change.id)),
+        })),
+      );
+    }
+  };
 }

@@ -1,25 +1,17 @@
 import { api, type RefusedWorkInput } from '../api';
-import { forgetAcceptedChanges } from './queueActions';
+import { forgetChangesAfterReload } from './queueActions';
 import type { QueuedChange } from './queueSlice';
-import type { SyncDispatch, SyncState } from './types';
+import type { SyncDispatch } from './types';
 
 /** The queue's requests. They invalidate nothing, so a long replay reloads once, at its end. */
 export const syncApi = api
   .enhanceEndpoints({
     endpoints: {
       listOwnWork: {
-        // Only a request that started after a change was accepted is sure to include it.
-        async onQueryStarted(_argument, { dispatch, getState, queryFulfilled }) {
-          const changeIds = (getState() as SyncState).queue.accepted.map(change => change.id);
-          try {
-            await queryFulfilled;
-            if (changeIds.length > 0) {
-              await (dispatch as SyncDispatch)(forgetAcceptedChanges(changeIds));
-            }
-          } catch {
+        onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
+          (dispatch as SyncDispatch)(forgetChangesAfterReload(queryFulfilled)).catch(() => {
             // The changes stay on top of the cached list until a later reload succeeds.
-          }
-        },
+          }),
       },
     },
   })

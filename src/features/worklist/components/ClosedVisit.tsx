@@ -7,10 +7,10 @@ import {
   Button,
   Card,
   Column,
-  IconButton,
   Row,
   StatusBadge,
   Tile,
+  Touchable,
 } from '../../../shared/components';
 import { formatTime } from '../../../shared/utils/dates';
 import { joinDetails } from '../../../shared/utils/text';
@@ -24,7 +24,7 @@ interface Props {
   onOpenSheet(sheet: VisitSheet): void;
 }
 
-/** A visit that is done or was not possible. */
+/** A visit that is done or was not possible. Pressing it opens its note. */
 export function ClosedVisit({ visit, isPending, onOpenSheet }: Props): ReactElement {
   const { t } = useTranslation();
   const reportProgress = useReportProgress(visit);
@@ -40,27 +40,27 @@ export function ClosedVisit({ visit, isPending, onOpenSheet }: Props): ReactElem
 
   return (
     <Card>
-      <Row gap="xs" style={styles.row}>
-        {doneAt ? <Tile tone="success" icon="check" /> : <Tile tone="warning" icon="close" />}
-        <Column stretch style={styles.text}>
-          <AppText variant="strong" numberOfLines={2}>
-            {name}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
-            {summary}
-          </AppText>
-          {completionNote && (
-            <AppText variant="caption" numberOfLines={2}>
-              {completionNote}
-            </AppText>
-          )}
-        </Column>
-        <IconButton
-          variant="plain"
-          icon="note-edit-outline"
-          label={t('worklist.noteFor', { name })}
+      <Row style={styles.row}>
+        <Touchable
+          accessibilityHint={t('worklist.noteFor', { name })}
           onPress={() => onOpenSheet({ kind: 'note', visit })}
-        />
+          style={styles.summary}
+        >
+          {doneAt ? <Tile tone="success" icon="check" /> : <Tile tone="warning" icon="close" />}
+          <Column stretch>
+            <AppText variant="strong" numberOfLines={2}>
+              {name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {summary}
+            </AppText>
+            {completionNote && (
+              <AppText variant="caption" numberOfLines={2}>
+                {completionNote}
+              </AppText>
+            )}
+          </Column>
+        </Touchable>
         {visit.status === 'invoiced' ? (
           <StatusBadge status="invoiced" />
         ) : (
@@ -77,6 +77,13 @@ export function ClosedVisit({ visit, isPending, onOpenSheet }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  text: { marginLeft: spacing.sm },
+  row: { paddingRight: spacing.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: 0,
+  },
 });

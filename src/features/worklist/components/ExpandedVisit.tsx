@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Assignment, OnSitePaymentMethod } from '../../../services/api';
 import { Banner, Button, Card, Column, Row } from '../../../shared/components';
+import { toggleValue } from '../../../shared/utils/collections';
 import { colors } from '../../../theme';
 import { useReportProgress } from '../hooks/useReportProgress';
 import { OnSitePayment } from './OnSitePayment';
@@ -22,6 +23,17 @@ export function ExpandedVisit({ visit, routeNumber, isOverdue, onOpenSheet }: Pr
   const reportProgress = useReportProgress(visit);
   const unperformedOrderIds = visit.lines.filter(line => !line.performed).map(line => line.orderId);
   const openNote = () => onOpenSheet({ kind: 'note', visit });
+  const askWhyNotPossible = () => onOpenSheet({ kind: 'notPossible', visit });
+
+  function toggleLine(orderId: string): void {
+    const orderIds = toggleValue(unperformedOrderIds, orderId);
+    // A visit where nothing was done is not finished; it has to be planned again.
+    if (orderIds.length === visit.lines.length) {
+      askWhyNotPossible();
+    } else {
+      reportProgress({ unperformedOrderIds: orderIds });
+    }
+  }
 
   function markDone(onSitePaymentMethod?: OnSitePaymentMethod): void {
     reportProgress({
@@ -36,12 +48,7 @@ export function ExpandedVisit({ visit, routeNumber, isOverdue, onOpenSheet }: Pr
     <Card style={styles.card}>
       <Column gap="sm" padding="md">
         <VisitHeader visit={visit} routeNumber={routeNumber} isOverdue={isOverdue} />
-        <VisitLines
-          visit={visit}
-          unperformedOrderIds={unperformedOrderIds}
-          onChange={orderIds => reportProgress({ unperformedOrderIds: orderIds })}
-          onOpenNote={openNote}
-        />
+        <VisitLines visit={visit} onToggleLine={toggleLine} onOpenNote={openNote} />
         {visit.objectNotes && <Banner tone="warning" icon="key-outline" text={visit.objectNotes} />}
         {visit.note && <Banner tone="info" icon="information-outline" text={visit.note} />}
         {visit.completionNote && (
@@ -59,7 +66,7 @@ export function ExpandedVisit({ visit, routeNumber, isOverdue, onOpenSheet }: Pr
           <Button
             variant="secondary"
             label={t('worklist.notPossible')}
-            onPress={() => onOpenSheet({ kind: 'notPossible', visit })}
+            onPress={askWhyNotPossible}
           />
           <Button
             stretch

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Assignment } from '../../../services/api';
-import { AppText, Column, IconButton, Row, Tile, useSnackbar } from '../../../shared/components';
+import { AppText, Column, IconButton, Row, Tile } from '../../../shared/components';
 import { formatDate } from '../../../shared/utils/dates';
 import { joinDetails } from '../../../shared/utils/text';
 import { spacing } from '../../../theme';
 import { buildNavigationUrl, splitAddress } from '../address';
+import { useOpenLink } from '../hooks/useOpenLink';
 
 interface Props {
   visit: Assignment;
@@ -16,10 +17,8 @@ interface Props {
 
 export function VisitHeader({ visit, routeNumber, isOverdue }: Props): ReactElement {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
+  const openLink = useOpenLink();
   const { street, city } = splitAddress(visit.address);
-  const openLink = (url: string) =>
-    Linking.openURL(url).catch(() => showSnackbar({ text: t('worklist.noAppForLink') }));
 
   return (
     <Row gap="xxs" align="flex-start" style={styles.header}>
@@ -37,14 +36,6 @@ export function VisitHeader({ visit, routeNumber, isOverdue }: Props): ReactElem
           </AppText>
         )}
       </Column>
-      {visit.phone && (
-        <IconButton
-          variant="neutral"
-          icon="phone-outline"
-          label={t('worklist.call', { name: visit.relationName })}
-          onPress={() => openLink(`tel:${visit.phone}`)}
-        />
-      )}
       <IconButton
         icon="near-me"
         label={t('worklist.navigate', { address: street })}
@@ -55,7 +46,7 @@ export function VisitHeader({ visit, routeNumber, isOverdue }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  // The icon buttons' touch targets are larger than their tiles.
+  // The icon button's touch target is larger than its tile.
   header: { marginTop: -spacing.xs, marginRight: -spacing.xs },
   number: { marginTop: spacing.xs },
   text: { marginTop: spacing.xs, marginLeft: spacing.sm },

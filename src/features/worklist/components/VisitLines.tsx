@@ -2,40 +2,43 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Assignment } from '../../../services/api';
-import { AppText, Button, ChoiceRow, Column, Row } from '../../../shared/components';
-import { toggleValue } from '../../../shared/utils/collections';
+import { AppText, ChoiceRow, Column, IconButton, Row } from '../../../shared/components';
 import { formatMinutes, joinDetails } from '../../../shared/utils/text';
 import { spacing } from '../../../theme';
+import { useOpenLink } from '../hooks/useOpenLink';
 
 interface Props {
   visit: Assignment;
-  unperformedOrderIds: string[];
-  onChange(unperformedOrderIds: string[]): void;
+  onToggleLine(orderId: string): void;
   onOpenNote(): void;
 }
 
-/** The last ticked line cannot be unticked: a visit where nothing was done is "Not possible". */
-export function VisitLines({
-  visit,
-  unperformedOrderIds,
-  onChange,
-  onOpenNote,
-}: Props): ReactElement {
+/** What is to be done, with a checkbox per line when there is a choice. */
+export function VisitLines({ visit, onToggleLine, onOpenNote }: Props): ReactElement {
   const { t } = useTranslation();
-  const performedCount = visit.lines.length - unperformedOrderIds.length;
-  const hasChoice = visit.lines.length > 1 || performedCount === 0;
+  const openLink = useOpenLink();
+  const { lines, phone } = visit;
+  const hasChoice = lines.length !== 1 || !lines[0].performed;
 
   return (
     <View>
-      <Row>
+      <Row gap="xxs" style={styles.summary}>
         <Column stretch>
-          {!hasChoice && <AppText>{visit.lines[0].description}</AppText>}
+          <AppText>{hasChoice ? visit.objectLabel : lines[0].description}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {joinDetails(visit.objectLabel, formatMinutes(visit.minutes))}
+            {joinDetails(!hasChoice && visit.objectLabel, formatMinutes(visit.minutes))}
           </AppText>
         </Column>
-        <Button
-          variant="link"
+        {phone && (
+          <IconButton
+            variant="neutral"
+            icon="phone-outline"
+            label={t('worklist.call', { name: visit.relationName })}
+            onPress={() => openLink(`tel:${phone}`)}
+          />
+        )}
+        <IconButton
+          variant="neutral"
           icon="note-edit-outline"
           label={t('worklist.note')}
           onPress={onOpenNote}
@@ -43,14 +46,13 @@ export function VisitLines({
       </Row>
       {hasChoice && (
         <View style={styles.choices}>
-          {visit.lines.map(({ orderId, description, performed }) => (
+          {lines.map(({ orderId, description, performed }) => (
             <ChoiceRow
               key={orderId}
               role="checkbox"
               label={description}
               isChecked={performed}
-              disabled={performed && performedCount === 1}
-              onPress={() => onChange(toggleValue(unperformedOrderIds, orderId))}
+              onPress={() => onToggleLine(orderId)}
             />
           ))}
         </View>
@@ -60,5 +62,6 @@ export function VisitLines({
 }
 
 const styles = StyleSheet.create({
-  choices: { marginHorizontal: -spacing.md, marginTop: -spacing.xs },
+  summary: { marginTop: -spacing.xs, marginRight: -spacing.xs },
+  choices: { marginHorizontal: -spacing.md },
 });

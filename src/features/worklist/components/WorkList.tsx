@@ -7,7 +7,7 @@ import { capitalizeText } from '../../../shared/utils/text';
 import { isUnfinished } from '../../assignments';
 import { useOwnWork } from '../hooks/useOwnWork';
 import { buildSections, OVERDUE_SECTION, type WorkPeriod } from '../visitSections';
-import { buildRows, findFoldableIds } from '../workListRows';
+import { buildRows, findFoldableIds, type WorkListRow } from '../workListRows';
 import { RefusalBanners } from './RefusalBanners';
 import { SyncBanner } from './SyncBanner';
 import { VisitCard } from './VisitCard';
@@ -18,6 +18,8 @@ interface Props {
   period: WorkPeriod;
   periodControl?: ReactNode;
 }
+
+const FOLD_TOGGLE_ROW: WorkListRow = { type: 'foldToggle', key: 'foldToggle' };
 
 export function WorkList({ period, periodControl }: Props): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +36,7 @@ export function WorkList({ period, periodControl }: Props): ReactElement {
   const expandedVisit = openVisits.find(visit => visit.id === chosenId) ?? nextVisit;
   const foldableIds = findFoldableIds(visits);
   const hasHeadings = period !== 'day' || sections[0]?.key === OVERDUE_SECTION;
+  const rows = buildRows(sections, isUnfolded ? new Set() : foldableIds, hasHeadings);
   const pendingIds = new Set(queue.pending.map(change => change.assignmentId));
 
   function getHeading(sectionKey: string): string {
@@ -45,11 +48,41 @@ export function WorkList({ period, periodControl }: Props): ReactElement {
       : capitalizeText(formatDate(sectionKey, 'weekdayDayMonth'));
   }
 
+  function renderRow(row: WorkListRow): ReactElement {
+    switch (row.type) {
+      case 'heading':
+        return <ListHeading title={getHeading(row.key)} />;
+      case 'foldToggle':
+        return (
+          <Button
+            variant="link"
+            icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
+            label={t(isUnfolded ? 'worklist.hideEarlier' : 'worklist.showEarlier', {
+              count: foldableIds.size,
+            })}
+            onPress={() => setIsUnfolded(!isUnfolded)}
+          />
+        );
+      case 'visit':
+        return (
+          <VisitCard
+            visit={row.visit}
+            routeNumber={row.routeNumber}
+            isOverdue={row.visit.date < today}
+            isExpanded={row.key === expandedVisit?.id}
+            isPending={pendingIds.has(row.key)}
+            onExpand={setChosenId}
+            onOpenSheet={setSheet}
+          />
+        );
+    }
+  }
+
   return (
     <>
       <QueryList
         query={query}
-        data={buildRows(sections, isUnfolded ? new Set() : foldableIds, hasHeadings)}
+        data={foldableIds.size > 0 ? [FOLD_TOGGLE_ROW, ...rows] : rows}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         header={
@@ -58,16 +91,6 @@ export function WorkList({ period, periodControl }: Props): ReactElement {
             <RefusalBanners refused={queue.refused} />
             {visits.length > 0 && openVisits.length === 0 && (
               <Banner tone="success" icon="check-all" text={t('worklist.allClosed')} />
-            )}
-            {foldableIds.size > 0 && (
-              <Button
-                variant="secondary"
-                icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
-                label={t(isUnfolded ? 'worklist.hideEarlier' : 'worklist.showEarlier', {
-                  count: foldableIds.size,
-                })}
-                onPress={() => setIsUnfolded(!isUnfolded)}
-              />
             )}
           </>
         }
@@ -79,21 +102,7 @@ export function WorkList({ period, periodControl }: Props): ReactElement {
             message={t('worklist.emptyMessage')}
           />
         }
-        renderItem={({ item: row }) =>
-          row.type === 'heading' ? (
-            <ListHeading title={getHeading(row.key)} />
-          ) : (
-            <VisitCard
-              visit={row.visit}
-              routeNumber={row.routeNumber}
-              isOverdue={row.visit.date < today}
-              isExpanded={row.key === expandedVisit?.id}
-              isPending={pendingIds.has(row.key)}
-              onExpand={setChosenId}
-              onOpenSheet={setSheet}
-            />
-          )
-        }
+        renderItem={({ item }) => renderRow(item)}
       />
       {sheet && <VisitSheets {...sheet} onClose={() => setSheet(null)} />}
     </>

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useSnackbar } from '../../../shared/components';
+
+/** Returns a function that opens url in another app, or says that the device has none for it. */
+export function useOpenLink(): (url: string) => Promise<void> {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  return url =>
+    Linking.openURL(url).catch(() => showSnackbar({ text: t('worklist.noAppForLink') }));
+}
