@@ -114,6 +114,11 @@ CREATE TABLE former_assignments (
 -- +goose StatementBegin
 CREATE FUNCTION record_former_assignment() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+    -- A work list reaches at most 14 days ahead, so no phone holds later work. Sessions carry the
+    -- application's clock, which can differ from PostgreSQL's.
+    IF OLD.date > 14 + greatest(current_date, (SELECT max(last_used_at)::date FROM sessions WHERE user_id = OLD.employee_id)) THEN
+        RETURN OLD;
+    END IF;
     INSERT INTO former_assignments
     SELECT OLD.company_id, OLD.id, OLD.employee_id, OLD.object_id,
         ARRAY(SELECT order_id FROM assignment_lines WHERE assignment_id = OLD.id ORDER BY position), OLD.minutes, OLD.date
@@ -122,12 +127,10 @@ BEGIN
     RETURN OLD;
 END $$;
 -- +goose StatementEnd
--- A work list reaches at most 14 days ahead, so no phone holds later work.
 CREATE TRIGGER record_deleted BEFORE DELETE ON assignments
-    FOR EACH ROW WHEN (OLD.date <= current_date + 14) EXECUTE FUNCTION record_former_assignment();
+    FOR EACH ROW EXECUTE FUNCTION record_former_assignment();
 CREATE TRIGGER record_reassigned AFTER UPDATE OF employee_id ON assignments
-    FOR EACH ROW WHEN (OLD.employee_id <> NEW.employee_id AND OLD.date <= current_date + 14)
-    EXECUTE FUNCTION record_former_assignment();
+    FOR EACH ROW WHEN (OLD.employee_id <> NEW.employee_id) EXECUTE FUNCTION record_former_assignment();
 
 -- A Done that the server refused, until an admin accepts or dismisses it.
 CREATE TABLE refused_work (

@@ -10,6 +10,7 @@ import { MonthCalendar } from '../components/MonthCalendar';
 import { PeriodPanel } from '../components/PeriodPanel';
 import { PlanningHeader } from '../components/PlanningHeader';
 import { PlanningOverview } from '../components/PlanningOverview';
+import { RefusedWorkBanner } from '../components/RefusedWorkBanner';
 import { RescheduleSheet } from '../components/RescheduleSheet';
 import { SelectionBar } from '../components/SelectionBar';
 import { SetupChecklist } from '../components/SetupChecklist';
@@ -37,6 +38,7 @@ export function PlanningScreen({
       return (
         <ScrollContent refresh={refresh}>
           <PeriodPanel view={view} days={data.days} />
+          <RefusedWorkBanner />
           <SetupChecklist status={data.status} />
         </ScrollContent>
       );
