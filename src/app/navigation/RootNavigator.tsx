@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AccountingScreen, LedgerCodesScreen } from '../../features/accounting';
 import {
   AssignmentDetailScreen,
   AssignmentEditorScreen,
@@ -43,6 +44,7 @@ import {
   ProfileScreen,
   SampleInvoiceScreen,
 } from '../../features/settings';
+import { OwnWorkScreen, RefusedWorkScreen } from '../../features/worklist';
 import { useProfile } from '../../services/session';
 import type { RootStackParamList } from '../../shared/navigation/routes';
 import { colors } from '../../theme';
@@ -86,7 +88,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AbsenceEditor" component={AbsenceEditorScreen} />
 
             {/* Work list */}
-
+            <Stack.Screen name="WorkList" component={OwnWorkScreen} />
+            <Stack.Screen name="RefusedWork" component={RefusedWorkScreen} />
             {/* Relations and import */}
             <Stack.Screen name="RelationDetail" component={RelationTabs} />
             <Stack.Screen name="RelationEditor" component={RelationEditorScreen} />
@@ -110,7 +113,8 @@ export function RootNavigator(): ReactElement {
             {/* Statistics */}
             <Stack.Screen name="Statistics" component={StatisticsScreen} />
             {/* Accounting */}
-
+            <Stack.Screen name="Accounting" component={AccountingScreen} />
+            <Stack.Screen name="LedgerCodes" component={LedgerCodesScreen} />
             {/* Settings */}
             <Stack.Screen name="CompanySettings" component={CompanySettingsScreen} />
             <Stack.Screen name="SampleInvoice" component={SampleInvoiceScreen} />
