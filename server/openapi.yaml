@@ -1717,7 +1717,7 @@ components:
         unrecognizedColumns: {type: array, items: {type: string}}
         notices: {type: array, items: {$ref: '#/components/schemas/ImportNotice'}}
         sampleRows: {type: array, items: {$ref: '#/components/schemas/ImportSampleRow'}}
-    ImportNoticeCode: {type: string, enum: [ignoredSheet, noPrice, noFirstDate, pastDate, unknownEmployee, newCategory]}
+    ImportNoticeCode: {type: string, enum: [ignoredSheet, dayFirst, noPrice, noFirstDate, pastDate, unknownEmployee, newCategory]}
     ImportNotice:
       type: object
       required: [code, count, examples]

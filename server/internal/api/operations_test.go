@@ -28,6 +28,7 @@ type sampleRequest struct {
 	query, optionalQuery url.Values
 	body                 any
 	pathAndBodyIDNames   []string
+	isUpload             bool
 }
 
 // listOperations returns the operations with one of the access rules, or all of them.
@@ -62,6 +63,7 @@ func (o operation) buildRequest(t *testing.T, ids resourceIDs) sampleRequest {
 		}
 	}
 	if o.body != nil {
+		request.isUpload = o.body.Value.Content.Get("multipart/form-data") != nil
 		if content := o.body.Value.Content.Get("application/json"); content != nil {
 			request.body = builder.buildValue("body", content.Schema.Value)
 		}
@@ -78,6 +80,9 @@ func (r sampleRequest) omitOptionalQuery() sampleRequest {
 func (r sampleRequest) send(client testserver.Client) testserver.Response {
 	query := maps.Clone(r.query)
 	maps.Copy(query, r.optionalQuery)
+	if r.isUpload && r.body == nil {
+		return client.SendFile(r.method, r.path+"?"+query.Encode(), "sample.txt", []byte("text"))
+	}
 	return client.Send(r.method, r.path+"?"+query.Encode(), r.body)
 }
 
