@@ -1975,6 +1975,7 @@ export type ImportError = {
 };
 export type ImportNoticeCode =
   | "ignoredSheet"
+  | "dayFirst"
   | "noPrice"
   | "noFirstDate"
   | "pastDate"
