@@ -70,6 +70,8 @@ CREATE TABLE assignments (
 CREATE INDEX assignments_date ON assignments (company_id, date);
 CREATE INDEX assignments_relation ON assignments (relation_id, date);
 CREATE INDEX assignments_uninvoiced ON assignments (company_id, date) WHERE status = 'done';
+CREATE INDEX assignments_unfinished ON assignments (company_id, date) WHERE status IN ('planned', 'announced');
+CREATE INDEX assignments_skipped ON assignments (company_id, date) WHERE status = 'skipped';
 CREATE INDEX assignments_invoice ON assignments (invoice_id) WHERE invoice_id IS NOT NULL;
 
 -- A copy of each order of an assignment. Order edits update the copies of unfinished
@@ -96,6 +98,8 @@ CREATE TABLE assignment_lines (
     FOREIGN KEY (company_id, order_id) REFERENCES orders (company_id, id) ON DELETE CASCADE
 );
 CREATE INDEX assignment_lines_order ON assignment_lines (order_id);
+-- Sums over a long period read one company's lines from this index alone.
+CREATE INDEX assignment_lines_amounts ON assignment_lines (company_id, assignment_id) INCLUDE (category_id, net_cents) WHERE billable;
 
 -- Assignments that left an employee by deletion or reassignment. A phone that was offline can
 -- still report them as done. No foreign keys to the work: the row must outlive it.

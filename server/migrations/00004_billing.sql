@@ -38,6 +38,8 @@ CREATE TABLE invoices (
 );
 CREATE INDEX invoices_date ON invoices (company_id, date, id);
 CREATE INDEX invoices_relation ON invoices (relation_id);
+CREATE INDEX invoices_unsettled ON invoices (company_id, date, id) WHERE outstanding_cents <> 0;
+CREATE INDEX invoices_sent ON invoices (company_id, relation_id) WHERE status = 'sent';
 
 ALTER TABLE assignments ADD FOREIGN KEY (company_id, invoice_id) REFERENCES invoices (company_id, id);
 

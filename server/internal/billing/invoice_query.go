@@ -49,6 +49,10 @@ func (s *Service) ListInvoices(ctx context.Context, actor model.Actor, params co
 	query := s.selectInvoices(ctx, actor).Order("invoices.date DESC, invoices.id DESC")
 	if params.Status != nil {
 		query = query.Where(statusExpression+" = ?", calendar.GetToday(s.clock), *params.Status)
+		if *params.Status == contract.InvoiceStatusSent || *params.Status == contract.InvoiceStatusOverdue {
+			// The planner cannot derive this from the expression, and needs it to use the partial index.
+			query = query.Where("invoices.status = 'sent'")
+		}
 	}
 	if params.RelationID != nil {
 		query = query.Where(relationCondition, *params.RelationID)

@@ -8,6 +8,8 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -36,7 +38,12 @@ type transactionKey struct{}
 
 // Open connects to url and verifies the connection.
 func Open(url string, clock calendar.Clock) (*Database, error) {
-	orm, err := gorm.Open(postgres.Open(url), &gorm.Config{
+	settings, err := pgx.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	pool := stdlib.OpenDB(*settings, stdlib.OptionAfterConnect(DisableJIT))
+	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		NowFunc:                func() time.Time { return clock.Now().Truncate(time.Microsecond) },
 		CreateBatchSize:        createBatchSize,
 		SkipDefaultTransaction: true,
@@ -46,14 +53,16 @@ func Open(url string, clock calendar.Clock) (*Database, error) {
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
 	}
-	pool, err := orm.DB()
-	if err != nil {
-		return nil, err
-	}
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxIdleTime(idleConnectionTimeout)
 	return &Database{url: url, orm: orm, pool: pool}, nil
+}
+
+// DisableJIT turns off query compilation, which takes longer than any of our reports runs.
+func DisableJIT(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, "SET jit = off")
+	return err
 }
 
 // Close closes the pool.

@@ -24,15 +24,19 @@ const employeeDaysQuery = `
 		JOIN days ON days.date BETWEEN absences.start_date AND absences.end_date
 		JOIN employees ON absences.employee_id IS NULL OR absences.employee_id = employees.id
 		WHERE absences.company_id = @company AND absences.end_date >= @from AND absences.start_date <= @to
-	), work AS (
-		SELECT date, employee_id, sum(minutes) AS minutes, count(*) AS assignment_count, count(done_at) AS done_count,
-			sum((SELECT sum(net_cents) FROM assignment_lines WHERE assignment_id = assignments.id AND billable)) AS net_cents
-		FROM assignments
+	), counted AS NOT MATERIALIZED (
+		SELECT id, date, employee_id, minutes, done_at FROM assignments
 		WHERE company_id = @company AND date BETWEEN @from AND @to AND status <> 'skipped'
 			AND (CAST(@employee AS uuid) IS NULL OR employee_id = @employee)
-		GROUP BY date, employee_id
+	), work AS (
+		SELECT date, employee_id, sum(minutes) AS minutes, count(*) AS assignment_count, count(done_at) AS done_count
+		FROM counted GROUP BY date, employee_id
+	), amounts AS (
+		SELECT date, sum(net_cents) AS net_cents
+		FROM counted JOIN assignment_lines ON company_id = @company AND assignment_id = counted.id AND billable
+		GROUP BY date
 	), employee_days AS (
-		SELECT days.date, employees.id, employees.name, work.assignment_count, work.done_count, work.net_cents,
+		SELECT days.date, employees.id, employees.name, work.assignment_count, work.done_count,
 			coalesce(work.minutes, 0) AS planned_minutes,
 			absent_days.date IS NOT NULL AS absent,
 			CASE WHEN employees.active AND absent_days.date IS NULL THEN coalesce(capacities.minutes, 0) ELSE 0 END AS capacity_minutes
@@ -61,8 +65,8 @@ func (s *Service) GetOccupancy(ctx context.Context, actor model.Actor, params co
 	days, err := database.FindAll[contract.DayOccupancy](s.db.WithContext(ctx).Raw(employeeDaysQuery+`
 		SELECT date, coalesce(sum(planned_minutes), 0) AS planned_minutes, coalesce(sum(capacity_minutes), 0) AS capacity_minutes,
 			coalesce(sum(assignment_count), 0) AS assignment_count, coalesce(sum(done_count), 0) AS done_count,
-			coalesce(sum(net_cents), 0) AS net_cents, `+employees+` AS employees
-		FROM days LEFT JOIN employee_days USING (date)
+			coalesce(max(net_cents), 0) AS net_cents, `+employees+` AS employees
+		FROM days LEFT JOIN employee_days USING (date) LEFT JOIN amounts USING (date)
 		GROUP BY date ORDER BY date`,
 		map[string]any{"company": actor.CompanyID, "from": params.From, "to": params.To, "employee": params.EmployeeID}))
 	return contract.Occupancy{Days: days}, err

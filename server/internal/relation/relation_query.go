@@ -18,8 +18,8 @@ const (
 	defaultPageSize = 100
 
 	// These fragments correlate with a row of relations and take the named argument today.
-	fromFutureWork      = "FROM assignments WHERE relation_id = relations.id AND date >= @today AND status IN ('planned', 'announced')"
-	fromOverdueInvoices = "FROM invoices WHERE relation_id = relations.id AND status = 'sent' AND due_date < @today"
+	fromFutureWork      = "FROM assignments WHERE company_id = relations.company_id AND relation_id = relations.id AND date >= @today AND status IN ('planned', 'announced')"
+	fromOverdueInvoices = "FROM invoices WHERE company_id = relations.company_id AND relation_id = relations.id AND status = 'sent' AND due_date < @today"
 
 	hasOrders = `EXISTS (SELECT FROM objects JOIN orders ON orders.object_id = objects.id
 		WHERE objects.relation_id = relations.id AND NOT orders.archived)`

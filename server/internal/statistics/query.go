@@ -73,7 +73,7 @@ func selectDraftLines(tx *gorm.DB, filter turnoverFilter, dates period) *gorm.DB
 
 // selectUninvoicedLines selects planned, announced and finished work that is on no invoice.
 func selectUninvoicedLines(tx *gorm.DB, filter turnoverFilter, dates period) *gorm.DB {
-	query := tx.Table("assignments").Joins("JOIN assignment_lines ON assignment_id = assignments.id").
+	query := tx.Table("assignments").Joins("JOIN assignment_lines ON assignment_id = assignments.id AND assignment_lines.company_id = assignments.company_id").
 		Select("date, relation_id, category_id, 0::bigint, net_cents").
 		Where("assignments.company_id = ? AND date BETWEEN ? AND ? AND billable", filter.companyID, dates.from, dates.to).
 		Where("status = 'done' OR status IN ?", model.UnfinishedStatuses)
