@@ -41,8 +41,8 @@ func selectDueItems(tx *gorm.DB, settings companySettings, today calendar.Date) 
 			CASE WHEN last_sent.announced_date IS NULL THEN 'announcement' ELSE 'moved' END AS kind,
 			channels.channel, channels.recipient, relations.name AS relation_name, objects.label AS object_label,
 			CASE WHEN latest.announced_date = assignments.date THEN latest.skip_reason END AS logged_skip_reason`).
-		Joins("JOIN objects ON objects.id = assignments.object_id").
-		Joins("JOIN relations ON relations.id = assignments.relation_id"+enabledChannelsJoin).
+		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
+		Joins("JOIN relations ON relations.company_id = assignments.company_id AND relations.id = assignments.relation_id"+enabledChannelsJoin).
 		Joins(`LEFT JOIN LATERAL (
 			SELECT announced_date FROM sent_announcements
 			WHERE assignment_id = assignments.id AND channel = channels.channel ORDER BY id DESC LIMIT 1) last_sent ON true`).

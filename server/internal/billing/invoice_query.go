@@ -62,9 +62,10 @@ func (s *Service) ListInvoices(ctx context.Context, actor model.Actor, params co
 	}
 	if search := optional.TrimText(params.Search); search != nil {
 		textPattern, foldedPattern := database.BuildContainsPattern(*search), database.BuildContainsPattern(textnorm.FoldText(*search))
-		query = query.Where(`(invoices.number ILIKE ? OR invoices.reference ILIKE ? OR relations.search_text LIKE ?
-			OR invoices.customer_relation_id IN (SELECT id FROM relations WHERE company_id = ? AND search_text LIKE ?))`,
-			textPattern, textPattern, foldedPattern, actor.CompanyID, foldedPattern)
+		matchingIDs := s.db.WithContext(ctx).Table("relations").Select("id").
+			Where("company_id = ? AND search_text LIKE ?", actor.CompanyID, foldedPattern)
+		query = query.Where(`(invoices.relation_id IN (?) OR invoices.customer_relation_id IN (?)
+			OR invoices.number ILIKE ? OR invoices.reference ILIKE ?)`, matchingIDs, matchingIDs, textPattern, textPattern)
 	}
 	if params.Cursor != nil {
 		key, err := database.DecodeCursor[dateSortKey](*params.Cursor)
@@ -89,7 +90,7 @@ func (s *Service) selectInvoices(ctx context.Context, actor model.Actor) *gorm.D
 			credits.id AS credit_invoice_id, credits.number AS credit_invoice_number, originals.number AS credited_invoice_number,
 			(SELECT max(date) FROM payments WHERE invoice_id = invoices.id) AS last_payment_date,
 			`+statusExpression+" AS status", calendar.GetToday(s.clock)).
-		Joins("JOIN relations ON relations.id = invoices.relation_id").
+		Joins("JOIN relations ON relations.company_id = invoices.company_id AND relations.id = invoices.relation_id").
 		Joins("LEFT JOIN invoices credits ON credits.credited_invoice_id = invoices.id").
 		Joins("LEFT JOIN invoices originals ON originals.id = invoices.credited_invoice_id").
 		Joins(latestEmailJoin).

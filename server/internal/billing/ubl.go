@@ -79,7 +79,7 @@ func findUBLDocuments(tx *gorm.DB, invoices []model.Invoice) ([]ubl.Document, er
 			(SELECT coalesce(sum(amount_cents), 0) FROM payments
 				WHERE invoice_id = invoices.id AND assignment_id IS NOT NULL) AS paid_on_site_cents`).
 		Joins("JOIN invoice_documents ON invoice_documents.invoice_id = invoices.id").
-		Joins("JOIN relations ON relations.id = invoices.relation_id").
+		Joins("JOIN relations ON relations.company_id = invoices.company_id AND relations.id = invoices.relation_id").
 		Joins("LEFT JOIN invoices originals ON originals.id = invoices.credited_invoice_id").
 		Where("invoices.id = ANY(?)", getInvoiceIDs(invoices)))
 	if err != nil {

@@ -35,7 +35,7 @@ func (s *Service) ListUninvoicedWork(ctx context.Context, actor model.Actor, rel
 			string_agg(description, ', ' ORDER BY position) FILTER (WHERE NOT billable) AS omitted_description,
 			jsonb_agg(DISTINCT vat_mode) FILTER (WHERE billable) AS vat_modes,
 			sum(net_cents) FILTER (WHERE billable) AS net_cents`).
-		Joins("JOIN objects ON objects.id = assignments.object_id").
+		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
 		Joins("JOIN users ON users.id = assignments.employee_id").
 		Where(workRelationCondition, relationID).
 		Group("assignments.id, relations.id, objects.id, users.id").Having("bool_or(billable)").
@@ -50,6 +50,6 @@ const workRelationCondition = "? IN (relations.id, relations.parent_client_id)"
 func selectUninvoicedLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {
 	return tx.Table("assignments").
 		Joins("JOIN assignment_lines ON assignment_lines.assignment_id = assignments.id").
-		Joins("JOIN relations ON relations.id = assignments.relation_id").
+		Joins("JOIN relations ON relations.company_id = assignments.company_id AND relations.id = assignments.relation_id").
 		Where("assignments.company_id = ? AND assignments.status = 'done'", companyID)
 }

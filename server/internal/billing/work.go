@@ -55,7 +55,7 @@ func selectWorkLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {
 			vat_rate, vat_mode, g_account_percent, assignments.date AS work_date, relations.id AS customer_relation_id,
 			relations.name AS customer_name, relations.parent_client_id, objects.label AS object_label,
 			objects.address AS object_address, coalesce(clients.invoice_per_customer, false) AS invoice_per_customer`).
-		Joins("JOIN objects ON objects.id = assignments.object_id").
+		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
 		Joins("LEFT JOIN relations clients ON clients.id = relations.parent_client_id").
 		Where("billable").
 		Order("relations.search_text, relations.id, objects.id, assignments.date, assignment_id, position")

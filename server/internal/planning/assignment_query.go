@@ -108,8 +108,8 @@ func (s *Service) selectAssignments(ctx context.Context, actor model.Actor) *gor
 			` + routePositionColumn + ` AS route_position, objects.address_sort_key, ` + statusColumns + `,
 			(SELECT coalesce(json_agg(json_build_object(` + lineFields + `) ORDER BY position), '[]')
 				FROM assignment_lines WHERE assignment_id = assignments.id) AS lines`).
-		Joins("JOIN objects ON objects.id = assignments.object_id").
-		Joins("JOIN relations ON relations.id = assignments.relation_id").
+		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
+		Joins("JOIN relations ON relations.company_id = assignments.company_id AND relations.id = assignments.relation_id").
 		Joins("JOIN users ON users.id = assignments.employee_id")
 }
 

@@ -95,8 +95,8 @@ func (s *Service) checkRescheduleTarget(ctx context.Context, actor model.Actor, 
 func (s *Service) findMovableAssignments(ctx context.Context, actor model.Actor, ids []uuid.UUID) ([]movableAssignment, error) {
 	assignments, err := database.FindAll[movableAssignment](filterVisibleAssignments(s.db.WithContext(ctx).Table("assignments"), actor).
 		Select("assignments.*, relations.name AS relation_name").
-		Joins("JOIN objects ON objects.id = assignments.object_id").
-		Joins("JOIN relations ON relations.id = assignments.relation_id").
+		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
+		Joins("JOIN relations ON relations.company_id = assignments.company_id AND relations.id = assignments.relation_id").
 		Where("assignments.id = ANY(?)", database.UUIDArray(ids)).
 		Order(routeOrderColumns))
 	if err == nil && len(assignments) != len(ids) {
