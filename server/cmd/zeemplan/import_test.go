@@ -35,3 +35,12 @@ func TestImportFile_RefusesAnEmployeesAddress(t *testing.T) {
 
 	assert.ErrorContains(t, err, "active admin")
 }
+
+func TestImportFile_RefusesAnAddressThatIsOnlyInvited(t *testing.T) {
+	server := testserver.Start(t)
+	server.CreateCompany().Admin.Post("/users", testserver.JSON{"name": "Anna", "email": "anna@example.com", "role": "admin"}).RequireSuccess()
+
+	err := importFile(t.Context(), server.Imports, []string{"--admin", "anna@example.com", "klanten.csv"}, io.Discard)
+
+	assert.ErrorContains(t, err, "active admin")
+}

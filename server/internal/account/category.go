@@ -19,6 +19,11 @@ func (s *Service) ListCategories(ctx context.Context, actor model.Actor) (contra
 	return contract.CategoryList{Items: categories}, err
 }
 
+// GetCategory returns one category that is not archived.
+func (s *Service) GetCategory(ctx context.Context, actor model.Actor, id uuid.UUID) (contract.Category, error) {
+	return database.FindOne[contract.Category](s.selectCategories(ctx, actor).Where("id = ?", id), "category")
+}
+
 // CreateCategory adds a category with a name that no other has.
 func (s *Service) CreateCategory(ctx context.Context, actor model.Actor, input contract.CategoryInput) (contract.Category, error) {
 	category := model.Category{ID: database.NewID(), CompanyID: actor.CompanyID, Name: textnorm.CollapseSpace(input.Name)}
@@ -33,7 +38,7 @@ func (s *Service) RenameCategory(ctx context.Context, actor model.Actor, id uuid
 	if err != nil {
 		return contract.Category{}, convertDuplicateNameError(err)
 	}
-	return database.FindOne[contract.Category](s.selectCategories(ctx, actor).Where("id = ?", id), "category")
+	return s.GetCategory(ctx, actor, id)
 }
 
 // DeleteCategory takes a category off its orders and their unfinished work. It then deletes the

@@ -63,3 +63,10 @@ func TestDeleteCategory_ArchivesOneWithFinishedWork(t *testing.T) {
 	assert.True(t, findStoredCategories(t, server, "Gevel")[0].Archived)
 	assert.NotContains(t, listCategories(company), category)
 }
+
+func TestGetCategory_ReturnsTheCreatedCategory(t *testing.T) {
+	admin := testserver.Start(t).CreateCompany().Admin
+	created := testserver.Decode[contract.Category](admin.Post("/categories", testserver.JSON{"name": "Zonnepanelen"}))
+
+	assert.Equal(t, created, testserver.Decode[contract.Category](admin.Get("/categories/"+created.ID.String())))
+}

@@ -4,7 +4,6 @@ import (
 	"context"
 	"strings"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/contract"
@@ -62,7 +61,7 @@ func (s *Service) GetCompany(ctx context.Context, actor model.Actor) (contract.C
 // UpdateCompany applies patch to the actor's company.
 func (s *Service) UpdateCompany(ctx context.Context, actor model.Actor, patch contract.CompanyPatch) (contract.Company, error) {
 	err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
-		company, err := lockCompany(tx, actor.CompanyID)
+		company, err := model.LockCompany(tx, actor.CompanyID)
 		if err != nil {
 			return err
 		}
@@ -81,11 +80,6 @@ func (s *Service) UpdateCompany(ctx context.Context, actor model.Actor, patch co
 		return contract.Company{}, err
 	}
 	return s.GetCompany(ctx, actor)
-}
-
-// lockCompany serializes changes to a company's settings and users, and the issuing of invoices.
-func lockCompany(tx *gorm.DB, id uuid.UUID) (model.Company, error) {
-	return database.FindOne[model.Company](tx.Clauses(database.ForUpdate).Where("id = ?", id), "company")
 }
 
 func normalizeCompany(company *model.Company) error {

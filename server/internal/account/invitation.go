@@ -16,7 +16,7 @@ import (
 func (s *Service) InviteUser(ctx context.Context, actor model.Actor, input contract.UserInput) (contract.User, error) {
 	var user model.User
 	err := s.db.RunInTransaction(ctx, func(ctx context.Context, tx *gorm.DB) error {
-		company, err := lockCompany(tx, actor.CompanyID)
+		company, err := model.LockCompany(tx, actor.CompanyID)
 		if err != nil {
 			return err
 		}

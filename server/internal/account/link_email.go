@@ -54,7 +54,7 @@ var linkEmails = map[Purpose]linkEmail{
 func (p Purpose) GetPath() string { return linkEmails[p].path }
 
 func (s *Service) enqueueLinkEmail(tx *gorm.DB, user model.User, purpose Purpose, token string) error {
-	company, err := database.FindOne[model.Company](tx.Where("id = ?", user.CompanyID), "company")
+	company, err := model.FindCompany(tx, user.CompanyID)
 	if err != nil {
 		return err
 	}
@@ -69,6 +69,7 @@ func (s *Service) enqueueLinkEmail(tx *gorm.DB, user model.User, purpose Purpose
 		SenderName:       "Zeemplan",
 		Subject:          placeholders.Replace(text.subject),
 		Body:             placeholders.Replace(text.body) + "\n\nZeemplan\n",
+		ContainsSecret:   true,
 	})
 	return err
 }

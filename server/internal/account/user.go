@@ -65,7 +65,7 @@ func (s *Service) UpdateUser(ctx context.Context, actor model.Actor, id uuid.UUI
 // can sign in. The company's lock keeps two admins from removing each other at the same time.
 func (s *Service) changeUser(ctx context.Context, actor model.Actor, id uuid.UUID, change func(*gorm.DB, *model.User) error) (contract.User, error) {
 	err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
-		if _, err := lockCompany(tx, actor.CompanyID); err != nil {
+		if _, err := model.LockCompany(tx, actor.CompanyID); err != nil {
 			return err
 		}
 		user, err := lockUser(tx, actor.CompanyID, id)

@@ -118,3 +118,14 @@ func TestLastAdmin_RemainsWhenTwoAdminsLeaveAtOnce(t *testing.T) {
 		require.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
 	}
 }
+
+func TestInviteUser_LeavesNoLinkInTheDatabaseOnceSent(t *testing.T) {
+	server := testserver.Start(t)
+	server.CreateCompany().Admin.Post("/users", testserver.JSON{"name": "Anna", "email": "anna@example.com", "role": "employee"}).RequireSuccess()
+
+	require.Contains(t, server.GetEmailedPath("anna@example.com"), "token=")
+
+	var storedBodies []string
+	require.NoError(t, server.Database.WithContext(t.Context()).Table("outbox").Pluck("body", &storedBodies).Error)
+	assert.Equal(t, []string{""}, storedBodies)
+}

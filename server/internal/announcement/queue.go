@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/calendar"
+	"zeemplan/server/internal/collection"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/model"
@@ -139,18 +140,9 @@ func groupByMessage(items []dueItem) [][]dueItem {
 		kind       contract.AnnouncementKind
 		channel    contract.Channel
 	}
-	var groups [][]dueItem
-	indexByKey := map[groupKey]int{}
-	for _, item := range items {
-		key := groupKey{item.RelationID, item.AnnouncedDate, item.Kind, item.Channel}
-		if index, exists := indexByKey[key]; exists {
-			groups[index] = append(groups[index], item)
-		} else {
-			indexByKey[key] = len(groups)
-			groups = append(groups, []dueItem{item})
-		}
-	}
-	return groups
+	return collection.GroupBy(items, func(item dueItem) groupKey {
+		return groupKey{item.RelationID, item.AnnouncedDate, item.Kind, item.Channel}
+	})
 }
 
 func composeMessage(settings companySettings, group []dueItem) outbox.Message {

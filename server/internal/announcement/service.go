@@ -11,7 +11,6 @@ import (
 	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
-	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/outbox"
 )
 
@@ -51,11 +50,7 @@ func MarkAnnounced(tx *gorm.DB, messageID uuid.UUID) error {
 		tx.NowFunc(), messageID).Error
 }
 
-func findCompany(tx *gorm.DB, id uuid.UUID) (model.Company, error) {
-	return database.FindOne[model.Company](tx.Where("id = ?", id), "company")
-}
-
 // lockCompanyMessages serializes a company's queueing across instances until tx ends.
 func lockCompanyMessages(tx *gorm.DB, companyID uuid.UUID) error {
-	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", "announcements:"+companyID.String()).Error
+	return database.LockName(tx, "announcements:"+companyID.String())
 }

@@ -59,7 +59,7 @@ func (s *Service) UpdateSettings(ctx context.Context, actor model.Actor, input c
 		return contract.MessageSettings{}, err
 	}
 	err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
-		company, err := findCompany(tx.Clauses(database.ForUpdate), actor.CompanyID)
+		company, err := model.LockCompany(tx, actor.CompanyID)
 		if err != nil {
 			return err
 		}
@@ -99,7 +99,7 @@ func replaceTemplates(tx *gorm.DB, company model.Company, input contract.Message
 }
 
 func findSettings(tx *gorm.DB, companyID uuid.UUID) (companySettings, error) {
-	company, err := findCompany(tx, companyID)
+	company, err := model.FindCompany(tx, companyID)
 	if err != nil {
 		return companySettings{}, err
 	}

@@ -27,5 +27,9 @@ func (h handlers) UpdateAbsence(ctx context.Context, request contract.UpdateAbse
 }
 
 func (h handlers) DeleteAbsence(ctx context.Context, request contract.DeleteAbsenceRequestObject) (contract.DeleteAbsenceResponseObject, error) {
-	return contract.DeleteAbsence204Response{}, h.Planning.DeleteAbsence(ctx, getActor(ctx), request.AbsenceID)
+	absence, err := h.Planning.GetAbsence(ctx, getActor(ctx), request.AbsenceID)
+	if err != nil {
+		return nil, err
+	}
+	return contract.DeleteAbsence200JSONResponse(absence), h.Planning.DeleteAbsence(ctx, getActor(ctx), request.AbsenceID)
 }

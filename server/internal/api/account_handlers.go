@@ -27,6 +27,11 @@ func (h handlers) ListCategories(ctx context.Context, _ contract.ListCategoriesR
 	return contract.ListCategories200JSONResponse(categories), err
 }
 
+func (h handlers) GetCategory(ctx context.Context, request contract.GetCategoryRequestObject) (contract.GetCategoryResponseObject, error) {
+	category, err := h.Accounts.GetCategory(ctx, getActor(ctx), request.CategoryID)
+	return contract.GetCategory200JSONResponse(category), err
+}
+
 func (h handlers) CreateCategory(ctx context.Context, request contract.CreateCategoryRequestObject) (contract.CreateCategoryResponseObject, error) {
 	category, err := h.Accounts.CreateCategory(ctx, getActor(ctx), *request.Body)
 	return contract.CreateCategory201JSONResponse(category), err
@@ -38,7 +43,11 @@ func (h handlers) RenameCategory(ctx context.Context, request contract.RenameCat
 }
 
 func (h handlers) DeleteCategory(ctx context.Context, request contract.DeleteCategoryRequestObject) (contract.DeleteCategoryResponseObject, error) {
-	return contract.DeleteCategory204Response{}, h.Accounts.DeleteCategory(ctx, getActor(ctx), request.CategoryID)
+	category, err := h.Accounts.GetCategory(ctx, getActor(ctx), request.CategoryID)
+	if err != nil {
+		return nil, err
+	}
+	return contract.DeleteCategory200JSONResponse(category), h.Accounts.DeleteCategory(ctx, getActor(ctx), request.CategoryID)
 }
 
 func (h handlers) UpdateProfile(ctx context.Context, request contract.UpdateProfileRequestObject) (contract.UpdateProfileResponseObject, error) {

@@ -30,5 +30,9 @@ func (h handlers) UpdateAssignmentLine(ctx context.Context, request contract.Upd
 }
 
 func (h handlers) DeleteAssignment(ctx context.Context, request contract.DeleteAssignmentRequestObject) (contract.DeleteAssignmentResponseObject, error) {
-	return contract.DeleteAssignment204Response{}, h.Planning.DeleteAssignment(ctx, getActor(ctx), request.AssignmentID, request.Params)
+	assignment, err := h.Planning.GetAssignment(ctx, getActor(ctx), request.AssignmentID)
+	if err != nil {
+		return nil, err
+	}
+	return contract.DeleteAssignment200JSONResponse(assignment), h.Planning.DeleteAssignment(ctx, getActor(ctx), request.AssignmentID, request.Params)
 }

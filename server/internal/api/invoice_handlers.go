@@ -39,7 +39,11 @@ func (h handlers) GetInvoice(ctx context.Context, request contract.GetInvoiceReq
 }
 
 func (h handlers) DeleteInvoice(ctx context.Context, request contract.DeleteInvoiceRequestObject) (contract.DeleteInvoiceResponseObject, error) {
-	return contract.DeleteInvoice204Response{}, h.Billing.DeleteInvoice(ctx, getActor(ctx), request.InvoiceID)
+	invoice, err := h.Billing.GetInvoice(ctx, getActor(ctx), request.InvoiceID)
+	if err != nil {
+		return nil, err
+	}
+	return contract.DeleteInvoice200JSONResponse(invoice), h.Billing.DeleteInvoice(ctx, getActor(ctx), request.InvoiceID)
 }
 
 func (h handlers) DownloadInvoicePDF(ctx context.Context, request contract.DownloadInvoicePDFRequestObject) (contract.DownloadInvoicePDFResponseObject, error) {

@@ -22,7 +22,11 @@ func (h handlers) GetPayment(ctx context.Context, request contract.GetPaymentReq
 }
 
 func (h handlers) DeletePayment(ctx context.Context, request contract.DeletePaymentRequestObject) (contract.DeletePaymentResponseObject, error) {
-	return contract.DeletePayment204Response{}, h.Billing.DeletePayment(ctx, getActor(ctx), request.PaymentID)
+	payment, err := h.Billing.GetPayment(ctx, getActor(ctx), request.PaymentID)
+	if err != nil {
+		return nil, err
+	}
+	return contract.DeletePayment200JSONResponse(payment), h.Billing.DeletePayment(ctx, getActor(ctx), request.PaymentID)
 }
 
 func (h handlers) MarkInvoicesPaid(ctx context.Context, request contract.MarkInvoicesPaidRequestObject) (contract.MarkInvoicesPaidResponseObject, error) {

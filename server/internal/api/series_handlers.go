@@ -43,5 +43,9 @@ func (h handlers) PreviewSeriesUpdate(ctx context.Context, request contract.Prev
 }
 
 func (h handlers) DeleteSeries(ctx context.Context, request contract.DeleteSeriesRequestObject) (contract.DeleteSeriesResponseObject, error) {
-	return contract.DeleteSeries204Response{}, h.Planning.DeleteSeries(ctx, getActor(ctx), request.SeriesID, request.Params)
+	series, err := h.Planning.GetSeries(ctx, getActor(ctx), request.SeriesID)
+	if err != nil {
+		return nil, err
+	}
+	return contract.DeleteSeries200JSONResponse(series), h.Planning.DeleteSeries(ctx, getActor(ctx), request.SeriesID, request.Params)
 }

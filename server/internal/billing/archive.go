@@ -41,7 +41,7 @@ func (s *Service) PrepareArchive(ctx context.Context, actor model.Actor, from, t
 		return Archive{}, err
 	}
 	tx := s.db.WithContext(ctx)
-	company, err := findCompany(tx, actor.CompanyID)
+	company, err := model.FindCompany(tx, actor.CompanyID)
 	if err != nil {
 		return Archive{}, err
 	}

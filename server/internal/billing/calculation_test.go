@@ -81,6 +81,15 @@ func TestCreateInvoice_RequiresAChoiceBetweenMixedVATModes(t *testing.T) {
 	response.RequireFieldError("vatMode", "mixed_vat_modes")
 }
 
+func TestPreviewInvoice_AppliesAGAccountShareWithoutAVATMode(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	assignmentIDs := company.CreateDoneAssignments(company.CreateCustomer(nil, testserver.JSON{"amountCents": 100000}), 1)
+
+	totals := previewInvoice(company, testserver.JSON{"assignmentIds": assignmentIDs, "gAccountPercent": 30})
+
+	assert.EqualValues(t, 36300, totals.GAccountCents)
+}
+
 func TestPreviewInvoice_TakesAGAccountShareOfAReverseCharge(t *testing.T) {
 	company := testserver.Start(t).CreateCompany()
 	assignmentIDs := company.CreateDoneAssignments(company.CreateCustomer(nil, nil), 1)

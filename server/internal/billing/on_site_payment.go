@@ -23,15 +23,12 @@ func findOnSitePayments(tx *gorm.DB, draftIDs []uuid.UUID) ([]onSitePayment, err
 	return database.FindAll[onSitePayment](tx.Table("assignments").
 		Select(`assignments.company_id, assignments.id AS assignment_id, assignments.invoice_id, drafts.relation_id,
 			on_site_payment_method AS method, (done_at AT TIME ZONE ?)::date AS date,
-			coalesce(booked.amount_cents, billed.total_cents) AS amount_cents, booked.invoice_id AS credited_invoice_id`,
+			coalesce(booked.amount_cents, on_site_payment_cents) AS amount_cents, booked.invoice_id AS credited_invoice_id`,
 			calendar.Location.String()).
 		Joins("JOIN invoices drafts ON drafts.id = assignments.invoice_id").
-		Joins(`JOIN LATERAL (
-			SELECT sum(net_cents + vat_cents) AS total_cents FROM invoice_lines
-			WHERE invoice_id = drafts.id AND assignment_id = assignments.id) billed ON billed.total_cents > 0`).
 		Joins("LEFT JOIN payments booked ON booked.assignment_id = assignments.id").
 		Joins("LEFT JOIN invoices credited ON credited.id = booked.invoice_id").
-		Where("assignments.invoice_id = ANY(?) AND on_site_payment_method IS NOT NULL", database.UUIDArray(draftIDs)).
+		Where("assignments.invoice_id = ANY(?) AND on_site_payment_cents > 0", database.UUIDArray(draftIDs)).
 		Where("booked.id IS NULL OR credited.paid_cents >= booked.amount_cents").
 		Order("booked.invoice_id, assignments.id"))
 }

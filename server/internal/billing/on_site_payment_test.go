@@ -13,11 +13,10 @@ import (
 
 // createWorkPaidOnSite returns the body of an invoice for one assignment of 2250 that was paid in cash.
 func createWorkPaidOnSite(t *testing.T) (testserver.Company, testserver.JSON) {
-	server := testserver.Start(t)
-	company := server.CreateCompany()
+	company := testserver.Start(t).CreateCompany()
 	customer := company.CreateCustomer(testserver.JSON{"paysOnSite": true}, testserver.JSON{"amountCents": 2250, "priceIncludesVat": true})
 	assignmentIDs := company.CreateDoneAssignments(customer, 1)
-	require.NoError(t, server.Database.WithContext(t.Context()).Exec("UPDATE assignments SET on_site_payment_method = 'cash'").Error)
+	company.Employee.Patch("/assignments/"+assignmentIDs[0].String(), testserver.JSON{"onSitePaymentMethod": "cash"}).RequireSuccess()
 	return company, testserver.JSON{"assignmentIds": assignmentIDs}
 }
 
@@ -28,6 +27,19 @@ func TestIssueInvoice_BooksThePaymentOnSite(t *testing.T) {
 
 	assert.Equal(t, contract.InvoiceStatusPaid, invoice.Status)
 	assert.EqualValues(t, 2250, invoice.PaidCents)
+}
+
+func TestIssueInvoice_BooksTheCollectedAmountAfterAPriceCorrection(t *testing.T) {
+	for name, amountCents := range map[string]int64{"raised": 3000, "lowered": 2000} {
+		t.Run(name, func(t *testing.T) {
+			company, body := createWorkPaidOnSite(t)
+			work := company.Admin.ListAssignments(testserver.DefaultToday, testserver.DefaultToday)[0]
+			linePath := "/assignments/" + work.ID.String() + "/lines/" + work.Lines[0].OrderID.String()
+			company.Admin.Patch(linePath, testserver.JSON{"amountCents": amountCents}).RequireSuccess()
+
+			assert.Equal(t, amountCents-2250, issueNewInvoice(company, body).OutstandingCents)
+		})
+	}
 }
 
 func TestIssueInvoice_PrintsThePaymentOnSite(t *testing.T) {

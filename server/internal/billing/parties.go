@@ -95,7 +95,7 @@ func listFieldErrors(err error) []contract.FieldError {
 }
 
 func findParties(tx *gorm.DB, companyID, recipientID uuid.UUID) (model.Company, model.Relation, error) {
-	company, err := findCompany(tx, companyID)
+	company, err := model.FindCompany(tx, companyID)
 	if err != nil {
 		return model.Company{}, model.Relation{}, err
 	}

@@ -94,7 +94,9 @@ func deletePayments(tx *gorm.DB, companyID uuid.UUID, payments []model.Payment) 
 			return apperror.NotFound("payment")
 		}
 		// Otherwise billing the work again would book the deleted payment once more.
-		if err := tx.Model(&model.Assignment{}).Where("id = ?", payment.AssignmentID).Update("on_site_payment_method", nil).Error; err != nil {
+		err := tx.Model(&model.Assignment{}).Where("id = ?", payment.AssignmentID).
+			Updates(map[string]any{"on_site_payment_method": nil, "on_site_payment_cents": nil}).Error
+		if err != nil {
 			return err
 		}
 	}

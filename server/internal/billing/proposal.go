@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/calendar"
+	"zeemplan/server/internal/collection"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/invoicepdf"
@@ -74,7 +75,7 @@ func (s *Service) buildSortedProposals(tx *gorm.DB, companyID uuid.UUID, work []
 
 // buildProposals returns one proposal for each group. No group may be empty.
 func (s *Service) buildProposals(tx *gorm.DB, companyID uuid.UUID, groups [][]workLine) ([]proposal, error) {
-	company, err := findCompany(tx, companyID)
+	company, err := model.FindCompany(tx, companyID)
 	if err != nil {
 		return nil, err
 	}
@@ -92,10 +93,10 @@ func (s *Service) buildProposals(tx *gorm.DB, companyID uuid.UUID, groups [][]wo
 
 func groupByInvoice(work []workLine) [][]workLine {
 	keyByAssignmentID := map[uuid.UUID]proposalKey{}
-	for _, assignmentLines := range groupWorkLines(work, getAssignmentID) {
+	for _, assignmentLines := range collection.GroupBy(work, getAssignmentID) {
 		keyByAssignmentID[getAssignmentID(assignmentLines[0])] = buildProposalKey(assignmentLines)
 	}
-	return groupWorkLines(work, func(line workLine) proposalKey { return keyByAssignmentID[getAssignmentID(line)] })
+	return collection.GroupBy(work, func(line workLine) proposalKey { return keyByAssignmentID[getAssignmentID(line)] })
 }
 
 func buildProposalKey(assignmentLines []workLine) proposalKey {

@@ -44,7 +44,7 @@ func (s *Service) lockReminders(tx *gorm.DB, companyID uuid.UUID, invoiceIDs []u
 	if err != nil {
 		return nil, err
 	}
-	company, err := findCompany(tx, companyID)
+	company, err := model.FindCompany(tx, companyID)
 	if err != nil {
 		return nil, err
 	}

@@ -19,7 +19,7 @@ var placeholderPattern = regexp.MustCompile(`\{\w+\}`)
 // GetPaymentReminderTemplate returns the company's reminder text, or the default in its language.
 func (s *Service) GetPaymentReminderTemplate(ctx context.Context, actor model.Actor) (contract.PaymentReminderTemplate, error) {
 	tx := s.db.WithContext(ctx)
-	company, err := findCompany(tx, actor.CompanyID)
+	company, err := model.FindCompany(tx, actor.CompanyID)
 	if err != nil {
 		return contract.PaymentReminderTemplate{}, err
 	}

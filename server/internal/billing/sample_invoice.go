@@ -23,7 +23,7 @@ var sampleTextsByLanguage = map[contract.Language]sampleTexts{
 // selects the company's own.
 func (s *Service) RenderSampleInvoice(ctx context.Context, actor model.Actor, layout *contract.InvoiceLayout) ([]byte, error) {
 	tx := s.db.WithContext(ctx)
-	company, err := findCompany(tx, actor.CompanyID)
+	company, err := model.FindCompany(tx, actor.CompanyID)
 	if err != nil {
 		return nil, err
 	}

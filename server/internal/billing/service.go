@@ -22,10 +22,6 @@ func NewService(db *database.Database, clock calendar.Clock) *Service {
 	return &Service{db: db, clock: clock}
 }
 
-func findCompany(tx *gorm.DB, id uuid.UUID) (model.Company, error) {
-	return database.FindOne[model.Company](tx.Where("id = ?", id), "company")
-}
-
 func lockInvoice(tx *gorm.DB, actor model.Actor, id uuid.UUID) (model.Invoice, error) {
 	return database.FindByID[model.Invoice](tx.Clauses(database.ForUpdate), "invoice", actor.CompanyID, id)
 }

@@ -47,6 +47,9 @@ func chooseVATMode(invoice *model.Invoice, input contract.InvoiceInput, work []w
 		return apperror.Invalid("vatMode", "mixed_vat_modes", "is required when the orders have different VAT modes or G-account shares")
 	}
 	invoice.VATMode = optional.GetOr(input.VATMode, cmp.Or(orderMode, contract.VATModeNormal))
+	if input.VATMode == nil && input.GAccountPercent != nil && invoice.VATMode == contract.VATModeNormal {
+		invoice.VATMode = contract.VATModeGAccount
+	}
 	usesOrderPercent := input.VATMode == nil || invoice.VATMode == contract.VATModeGAccount
 	switch {
 	case invoice.VATMode == contract.VATModeNormal:

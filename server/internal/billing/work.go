@@ -65,21 +65,6 @@ func findWorkLines(tx *gorm.DB, companyID uuid.UUID, assignmentIDs []uuid.UUID) 
 	return database.FindAll[workLine](selectWorkLines(tx, companyID).Where("assignments.id = ANY(?)", database.UUIDArray(assignmentIDs)))
 }
 
-// groupWorkLines groups lines by key. The groups and their lines keep the order of lines.
-func groupWorkLines[Key comparable](lines []workLine, getKey func(workLine) Key) [][]workLine {
-	var groups [][]workLine
-	indexByKey := map[Key]int{}
-	for _, line := range lines {
-		key := getKey(line)
-		if _, exists := indexByKey[key]; !exists {
-			indexByKey[key] = len(groups)
-			groups = append(groups, nil)
-		}
-		groups[indexByKey[key]] = append(groups[indexByKey[key]], line)
-	}
-	return groups
-}
-
 // getCommonValue returns the value that all lines share, and false when they disagree. Without
 // lines it returns the zero value and true.
 func getCommonValue[T comparable](lines []workLine, getValue func(workLine) T) (T, bool) {

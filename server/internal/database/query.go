@@ -19,6 +19,11 @@ const uniqueViolationCode = "23505"
 // refer to them. Pass it to Clauses.
 var ForUpdate = clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: clause.CurrentTable}}
 
+// LockName takes an advisory lock on name, across instances, until tx ends.
+func LockName(tx *gorm.DB, name string) error {
+	return tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", name).Error
+}
+
 // NewID returns a time-ordered primary key.
 func NewID() uuid.UUID { return uuid.Must(uuid.NewV7()) }
 

@@ -36,7 +36,7 @@ func (s *Service) RequestHelp(ctx context.Context, actor model.Actor, file File)
 		if err != nil {
 			return err
 		}
-		company, err := database.FindOne[model.Company](tx.Where("id = ?", actor.CompanyID), "company")
+		company, err := model.FindCompany(tx, actor.CompanyID)
 		if err != nil {
 			return err
 		}
@@ -56,9 +56,10 @@ func (s *Service) RequestHelp(ctx context.Context, actor model.Actor, file File)
 }
 
 // FindAdminActor returns the actor with which an operator imports on behalf of an active admin.
+// Any company can invite any address, so only a confirmed one identifies the company.
 func (s *Service) FindAdminActor(ctx context.Context, email string) (model.Actor, error) {
 	return database.FindOne[model.Actor](s.db.WithContext(ctx).Table("users").
 		Select("users.id AS user_id, users.company_id, users.role, companies.country").
 		Joins("JOIN companies ON companies.id = users.company_id").
-		Where("users.email = ? AND users.role = ? AND users.active", strings.ToLower(email), contract.RoleAdmin), "active admin "+email)
+		Where("users.email = ? AND users.role = ? AND users.active AND users.email_confirmed_at IS NOT NULL", strings.ToLower(email), contract.RoleAdmin), "active admin "+email)
 }

@@ -50,7 +50,7 @@ func (s *Service) ImportFile(ctx context.Context, actor model.Actor, file File, 
 	err = s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
 		if !isDryRun {
 			// A concurrent import waits here, and then finds this one's relations as duplicates.
-			if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", "import:"+actor.CompanyID.String()).Error; err != nil {
+			if err := database.LockName(tx, "import:"+actor.CompanyID.String()); err != nil {
 				return err
 			}
 		}
@@ -88,6 +88,6 @@ func findLanguage(tx *gorm.DB, actor model.Actor, requested *contract.Language) 
 	if requested != nil {
 		return *requested, nil
 	}
-	company, err := database.FindOne[model.Company](tx.Select("language").Where("id = ?", actor.CompanyID), "company")
+	company, err := model.FindCompany(tx, actor.CompanyID)
 	return company.Language, err
 }

@@ -41,7 +41,7 @@ type ledgerCode struct {
 // GetLedgerCodes returns the company's codes, which default by its country.
 func (s *Service) GetLedgerCodes(ctx context.Context, actor model.Actor) (contract.LedgerCodes, error) {
 	tx := s.db.WithContext(ctx)
-	company, err := findCompany(tx, actor)
+	company, err := model.FindCompany(tx, actor.CompanyID)
 	if err != nil {
 		return contract.LedgerCodes{}, err
 	}

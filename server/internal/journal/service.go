@@ -4,8 +4,6 @@ package journal
 import (
 	"context"
 
-	"gorm.io/gorm"
-
 	"zeemplan/server/internal/apperror"
 	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/contract"
@@ -38,7 +36,7 @@ func (s *Service) ExportCSV(ctx context.Context, actor model.Actor, from, to cal
 		return nil, err
 	}
 	tx := s.db.WithContext(ctx)
-	company, err := findCompany(tx, actor)
+	company, err := model.FindCompany(tx, actor.CompanyID)
 	if err != nil {
 		return nil, err
 	}
@@ -54,8 +52,4 @@ func (s *Service) ExportCSV(ctx context.Context, actor model.Actor, from, to cal
 		return nil, err
 	}
 	return encodeCSV(entries, labelsByLanguage[company.Language])
-}
-
-func findCompany(tx *gorm.DB, actor model.Actor) (model.Company, error) {
-	return database.FindOne[model.Company](tx.Where("id = ?", actor.CompanyID), "company")
 }

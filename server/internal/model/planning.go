@@ -58,6 +58,7 @@ type Assignment struct {
 	DoneAt              *time.Time
 	DateBeforeDone      *calendar.Date
 	OnSitePaymentMethod *string
+	OnSitePaymentCents  *int64
 	EditedIndividually  bool
 	ReplanDismissed     bool
 	NotifyOnChange      bool

@@ -42,8 +42,7 @@ func (d *Dispatcher) deliverMessage(ctx context.Context, message messageRow) err
 		return err
 	}
 	if rejectionReason != "" {
-		changes := map[string]any{"status": contract.DeliveryStatusFailed, "leased_until": nil, "error": rejectionReason}
-		return d.db.WithContext(ctx).Model(&message).Updates(changes).Error
+		return finishMessage(d.db.WithContext(ctx), message, map[string]any{"status": contract.DeliveryStatusFailed, "error": rejectionReason})
 	}
 	if err := d.sendMessage(ctx, message); err != nil {
 		// The error's text can contain the recipient's address, so it is stored and not logged.
@@ -54,8 +53,8 @@ func (d *Dispatcher) deliverMessage(ctx context.Context, message messageRow) err
 		if err := d.options.OnSent(tx, message.ID); err != nil {
 			return err
 		}
-		changes := map[string]any{"status": contract.DeliveryStatusSent, "sent_at": d.clock.Now(), "leased_until": nil, "error": nil}
-		if err := tx.Model(&message).Updates(changes).Error; err != nil {
+		changes := map[string]any{"status": contract.DeliveryStatusSent, "sent_at": d.clock.Now(), "error": nil}
+		if err := finishMessage(tx, message, changes); err != nil {
 			return err
 		}
 		return tx.Where("message_id = ?", message.ID).Delete(&attachmentRow{}).Error
@@ -64,13 +63,21 @@ func (d *Dispatcher) deliverMessage(ctx context.Context, message messageRow) err
 
 func (d *Dispatcher) recordFailure(ctx context.Context, message messageRow, sendError error) error {
 	// The text comes from a remote server; PostgreSQL rejects NUL and invalid UTF-8.
-	changes := map[string]any{"leased_until": nil, "error": strings.ToValidUTF8(strings.ReplaceAll(sendError.Error(), "\x00", ""), "")}
+	db, errorText := d.db.WithContext(ctx), strings.ToValidUTF8(strings.ReplaceAll(sendError.Error(), "\x00", ""), "")
 	if message.AttemptCount > len(retryDelays) {
-		changes["status"] = contract.DeliveryStatusFailed
-	} else {
-		changes["next_attempt_at"] = d.clock.Now().Add(retryDelays[message.AttemptCount-1])
+		return finishMessage(db, message, map[string]any{"status": contract.DeliveryStatusFailed, "error": errorText})
 	}
-	return d.db.WithContext(ctx).Model(&message).Updates(changes).Error
+	nextAttemptAt := d.clock.Now().Add(retryDelays[message.AttemptCount-1])
+	return db.Model(&message).Updates(map[string]any{"leased_until": nil, "error": errorText, "next_attempt_at": nextAttemptAt}).Error
+}
+
+// finishMessage stores changes, the result of a message's last attempt, and releases its lease.
+func finishMessage(tx *gorm.DB, message messageRow, changes map[string]any) error {
+	changes["leased_until"] = nil
+	if message.ContainsSecret {
+		changes["body"] = ""
+	}
+	return tx.Model(&message).Updates(changes).Error
 }
 
 func (d *Dispatcher) sendMessage(ctx context.Context, message messageRow) error {

@@ -27,8 +27,10 @@ type Message struct {
 	ReplyTo          *string
 	Subject          string
 	Body             string
-	InvoiceID        *uuid.UUID
-	Attachments      []mail.Attachment `gorm:"-"`
+	// ContainsSecret has Body erased when the last attempt has been made.
+	ContainsSecret bool
+	InvoiceID      *uuid.UUID
+	Attachments    []mail.Attachment `gorm:"-"`
 }
 
 type messageRow struct {

@@ -5,9 +5,11 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
+	"gorm.io/gorm"
 
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
+	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/money"
 	"zeemplan/server/internal/optional"
 )
@@ -39,6 +41,21 @@ func (s *Service) addAmountsToCollect(ctx context.Context, assignments []contrac
 		addLineAmount(assignmentsByID[line.AssignmentID], line.OrderID, calculateGross(line))
 	}
 	return assignments, err
+}
+
+// recordCollectedAmount stores the amount to collect once, so that an admin's later correction of
+// the lines does not change what counts as received.
+func recordCollectedAmount(tx *gorm.DB, assignment *model.Assignment) error {
+	if assignment.OnSitePaymentMethod == nil || assignment.OnSitePaymentCents != nil {
+		return nil
+	}
+	lines, err := database.FindAll[onSiteLine](tx.Table("assignment_lines").Where("assignment_id = ? AND performed", assignment.ID))
+	var totalCents int64
+	for _, line := range lines {
+		totalCents += calculateGross(line)
+	}
+	assignment.OnSitePaymentCents = &totalCents
+	return err
 }
 
 func addLineAmount(assignment *contract.Assignment, orderID uuid.UUID, grossCents int64) {

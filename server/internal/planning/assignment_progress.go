@@ -33,9 +33,11 @@ func (s *Service) applyProgress(tx *gorm.DB, assignment *model.Assignment, patch
 		}
 	}
 	if patch.UnperformedOrderIds != nil {
-		return markUnperformedLines(tx, assignment, *patch.UnperformedOrderIds)
+		if err := markUnperformedLines(tx, assignment, *patch.UnperformedOrderIds); err != nil {
+			return err
+		}
 	}
-	return nil
+	return recordCollectedAmount(tx, assignment)
 }
 
 // recordOnSitePayment does not check paysOnSite: money that was received must be recorded even if
@@ -60,6 +62,7 @@ func markUnperformedLines(tx *gorm.DB, assignment *model.Assignment, orderIDs da
 	if result.Error != nil || result.RowsAffected == 0 {
 		return result.Error
 	}
+	assignment.OnSitePaymentCents = nil
 	return checkNotInvoiced(*assignment)
 }
 
@@ -76,7 +79,7 @@ func (s *Service) changeStatus(tx *gorm.DB, assignment *model.Assignment, status
 
 	assignment.Status, assignment.DoneAt, assignment.SkipReason, assignment.ReplanDismissed = status, nil, nil, false
 	if status == contract.AssignmentStatusDone {
-		assignment.DoneAt = new(s.limitToNow(optional.GetOr(patch.DoneAt, s.clock.Now())))
+		assignment.DoneAt = new(s.correctDoneAt(optional.GetOr(patch.DoneAt, s.clock.Now())))
 		if doneDate := calendar.GetLocalDate(*assignment.DoneAt); doneDate.Before(assignment.Date) {
 			assignment.DateBeforeDone, assignment.Date = new(assignment.Date), doneDate
 		}
@@ -85,13 +88,14 @@ func (s *Service) changeStatus(tx *gorm.DB, assignment *model.Assignment, status
 		return nil
 	}
 	assignment.Date = optional.GetOr(assignment.DateBeforeDone, assignment.Date)
-	assignment.DateBeforeDone, assignment.OnSitePaymentMethod = nil, nil
+	assignment.DateBeforeDone, assignment.OnSitePaymentMethod, assignment.OnSitePaymentCents = nil, nil, nil
 	return resetAssignmentLines(tx, assignment.ID)
 }
 
-// limitToNow corrects an instant from a phone whose clock runs ahead.
-func (s *Service) limitToNow(instant time.Time) time.Time {
-	if now := s.clock.Now(); instant.After(now) {
+// correctDoneAt replaces an instant from a phone with a wrong clock by the current time. A clock
+// that was reset would otherwise move the work years back, out of every list.
+func (s *Service) correctDoneAt(instant time.Time) time.Time {
+	if now := s.clock.Now(); instant.After(now) || instant.Before(now.AddDate(0, -maxBackdateMonths, 0)) {
 		return now
 	}
 	return instant

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"zeemplan/server/dev/testserver"
+	"zeemplan/server/internal/contract"
 )
 
 func TestDeleteAssignment_EndsTheSeriesWithScopeFollowing(t *testing.T) {
@@ -52,4 +53,13 @@ func TestDeleteSeries_RemovesASeriesWithoutFinishedWork(t *testing.T) {
 	fixture.Admin.Delete(fixture.getSeriesPath()).RequireSuccess()
 
 	fixture.Admin.Get(fixture.getSeriesPath()).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestDeleteAssignment_ReturnsTheDeletedAssignment(t *testing.T) {
+	fixture := startSeriesFixture(t, "2027-01-05", nil)
+	assignment := fixture.findAssignment("2027-01-12")
+
+	deleted := testserver.Decode[contract.Assignment](fixture.Admin.Delete("/assignments/" + assignment.ID.String()))
+
+	assert.Equal(t, assignment, deleted)
 }

@@ -2,6 +2,7 @@ package planning
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -73,13 +74,14 @@ func (s *Service) SendOverdueReminders(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	var errs []error
 	for _, count := range counts {
 		err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error { return remindAdmins(tx, count, today) })
 		if err != nil {
-			return fmt.Errorf("remind company %s: %w", count.CompanyID, err)
+			errs = append(errs, fmt.Errorf("remind company %s: %w", count.CompanyID, err))
 		}
 	}
-	return nil
+	return errors.Join(errs...)
 }
 
 func remindAdmins(tx *gorm.DB, overdue companyOverdueCount, today calendar.Date) error {
@@ -111,7 +113,7 @@ func remindAdmins(tx *gorm.DB, overdue companyOverdueCount, today calendar.Date)
 }
 
 func selectOverdueOn(db *gorm.DB, date calendar.Date) *gorm.DB {
-	return db.Table("assignments").Where("date < ? AND status IN ?", date, model.UnfinishedStatuses)
+	return db.Table("assignments").Where(buildOverdueCondition(date))
 }
 
 func getReminderTime(date calendar.Date) time.Time {

@@ -30,7 +30,7 @@ func TestListOverdueCounts_CountsAheadAtEightLocalTimeAcrossAClockChange(t *test
 func TestOverdueJob_EmailsTheAdminOnceADay(t *testing.T) {
 	server := testserver.Start(t)
 	company := server.CreateCompany()
-	company.CreateSeries(company.CreateCustomer(nil, nil), testserver.JSON{"recurrence": "day", "startDate": "2027-01-06"})
+	company.CreateSeries(company.CreateCustomer(nil, nil), testserver.JSON{"recurrence": "day", "startDate": "2027-01-06", "endDate": testserver.DefaultToday})
 
 	require.NoError(t, server.RunJob(t.Context(), overdueJobName))
 	require.NoError(t, server.RunJob(t.Context(), overdueJobName))

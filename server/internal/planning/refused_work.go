@@ -61,7 +61,7 @@ func (s *Service) ReportRefusedWork(ctx context.Context, actor model.Actor, inpu
 		EmployeeID:          actor.UserID,
 		RelationName:        input.RelationName,
 		Address:             input.Address,
-		DoneAt:              s.limitToNow(input.DoneAt),
+		DoneAt:              s.correctDoneAt(input.DoneAt),
 		CompletionNote:      optional.TrimText(input.CompletionNote),
 		UnperformedOrderIDs: input.UnperformedOrderIds,
 		OnSitePaymentMethod: input.OnSitePaymentMethod,

@@ -24,7 +24,7 @@ func (s *Service) AcceptRefusedWork(ctx context.Context, actor model.Actor, id u
 		}
 		err = tx.Clauses(database.ForUpdate).Where("id = ?", report.AssignmentID).Take(&assignment).Error
 		if database.IsNotFound(err) {
-			assignment, err = s.restoreAssignment(tx, report)
+			assignment, err = restoreAssignment(tx, report)
 		}
 		if err != nil {
 			return err
@@ -59,28 +59,43 @@ func buildDonePatch(report refusedWork) contract.AssignmentPatch {
 	return patch
 }
 
-// restoreAssignment recreates deleted work as a one-off series, which leaves the original series
-// and its tombstones as they are.
-func (s *Service) restoreAssignment(tx *gorm.DB, report refusedWork) (model.Assignment, error) {
-	input, err := database.FindOne[contract.SeriesInput](tx.Table("former_assignments AS former").
-		Select(`object_id, employee_id, minutes, (
+// formerAssignment is what is known of a deleted assignment. OrderIDs omits the deleted orders.
+type formerAssignment struct {
+	ObjectID   uuid.UUID
+	RelationID uuid.UUID
+	Minutes    int
+	OrderIDs   []uuid.UUID `gorm:"column:order_ids;serializer:json"`
+}
+
+// restoreAssignment recreates deleted work in a one-off series, which leaves the original series
+// and its tombstones as they are. The assignment keeps its id, so a later report of it finds it.
+// Unlike InsertSeries, it accepts a deactivated relation and archived orders.
+func restoreAssignment(tx *gorm.DB, report refusedWork) (model.Assignment, error) {
+	var former formerAssignment
+	err := tx.Table("former_assignments AS former").
+		Select(`object_id, relation_id, minutes, (
 			SELECT json_agg(id ORDER BY array_position(former.order_ids, id)) FROM orders WHERE id = ANY(former.order_ids)) AS order_ids`).
-		Where("assignment_id = ? AND employee_id = ?", report.AssignmentID, report.EmployeeID), "assignment")
+		Joins("JOIN objects ON objects.id = object_id").
+		Where("assignment_id = ? AND employee_id = ?", report.AssignmentID, report.EmployeeID).Scan(&former).Error
 	if err != nil {
 		return model.Assignment{}, err
 	}
-	if len(input.OrderIds) == 0 {
+	if len(former.OrderIDs) == 0 {
 		return model.Assignment{}, apperror.Conflict("orders_deleted", "the orders of assignment %s no longer exist", report.AssignmentID)
 	}
-	input.Recurrence, input.StartDate = contract.RecurrenceNone, calendar.GetLocalDate(report.DoneAt)
-	series, err := s.buildSeries(input)
-	if err != nil {
-		return model.Assignment{}, err
+	date := calendar.GetLocalDate(report.DoneAt)
+	series := model.Series{
+		ID: database.NewID(), CompanyID: report.CompanyID, ObjectID: former.ObjectID, EmployeeID: report.EmployeeID, Minutes: former.Minutes,
+		Recurrence: contract.RecurrenceNone, Interval: 1, StartDate: date, GeneratedThrough: date, WeekNumbers: []int{}, ExcludedWeekdays: []int{},
 	}
-	series.CompanyID = report.CompanyID
-	err = InsertSeries(tx, []NewSeries{{Series: series, OrderIDs: input.OrderIds, FirstDate: series.StartDate}}, calendar.GetToday(s.clock))
-	if err != nil {
-		return model.Assignment{}, err
+	assignment := model.Assignment{
+		ID: report.AssignmentID, CompanyID: report.CompanyID, SeriesID: series.ID, ObjectID: former.ObjectID, RelationID: former.RelationID,
+		EmployeeID: report.EmployeeID, Date: date, OriginalDate: date, Minutes: former.Minutes, Status: contract.AssignmentStatusPlanned, NotifyOnChange: true,
 	}
-	return database.FindOne[model.Assignment](tx.Where("series_id = ?", series.ID), "assignment")
+	for _, rows := range []any{&series, buildSeriesOrders(series, former.OrderIDs), &assignment} {
+		if err := tx.Create(rows).Error; err != nil {
+			return model.Assignment{}, err
+		}
+	}
+	return assignment, replaceLines(tx, []uuid.UUID{assignment.ID}, former.OrderIDs)
 }

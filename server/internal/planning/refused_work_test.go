@@ -36,7 +36,12 @@ func listRefusedWork(company testserver.Company) []contract.RefusedWork {
 }
 
 func TestAcceptRefusedWork_LeavesBillableWorkOfTheReporter(t *testing.T) {
-	for name, statement := range map[string]string{"deleted": deleteAssignmentsSQL, "reassigned": reassignAssignmentsSQL} {
+	for name, statement := range map[string]string{
+		"deleted":              deleteAssignmentsSQL,
+		"reassigned":           reassignAssignmentsSQL,
+		"relation deactivated": "WITH deactivated AS (UPDATE relations SET active = false) " + deleteAssignmentsSQL,
+		"orders archived":      "WITH archived AS (UPDATE orders SET archived = true) " + deleteAssignmentsSQL,
+	} {
 		t.Run(name, func(t *testing.T) {
 			company, assignment := arrangeRemovedWork(t, statement)
 			report := company.CreateRefusedWork(assignment, testserver.JSON{
@@ -62,6 +67,15 @@ func TestAcceptRefusedWork_DoesNotDuplicateWorkThatAColleagueFinished(t *testing
 	accepted := testserver.Decode[contract.Assignment](acceptRefusedWork(company, company.CreateRefusedWork(assignment, nil)))
 
 	assert.Equal(t, company.Seed.Admin.ID, accepted.EmployeeID)
+	assert.Len(t, company.Admin.ListAssignments(testserver.DefaultToday, testserver.DefaultToday), 1)
+}
+
+func TestAcceptRefusedWork_RestoresWorkThatIsReportedTwiceOnce(t *testing.T) {
+	company, assignment := arrangeRemovedWork(t, deleteAssignmentsSQL)
+	acceptRefusedWork(company, company.CreateRefusedWork(assignment, nil)).RequireSuccess()
+
+	acceptRefusedWork(company, company.CreateRefusedWork(assignment, nil)).RequireSuccess()
+
 	assert.Len(t, company.Admin.ListAssignments(testserver.DefaultToday, testserver.DefaultToday), 1)
 }
 

@@ -51,7 +51,7 @@ func (s *Service) UndoReschedule(ctx context.Context, actor model.Actor, resched
 		assignmentIDs = append(assignmentIDs, change.AssignmentID)
 	}
 	return s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
-		if err := checkRowsExist(tx.Model(&model.User{}), "employee", actor, listPreviousEmployeeIDs(reschedule)); err != nil {
+		if err := checkPreviousEmployees(tx, actor, reschedule); err != nil {
 			return err
 		}
 		assignments, err := lockAssignmentsByID(tx, actor, assignmentIDs)
@@ -70,15 +70,24 @@ func (s *Service) UndoReschedule(ctx context.Context, actor model.Actor, resched
 	})
 }
 
-func listPreviousEmployeeIDs(reschedule contract.Reschedule) []uuid.UUID {
-	var ids []uuid.UUID
-	isListed := map[uuid.UUID]bool{}
+// checkPreviousEmployees keeps an undo from returning work to a user who was deactivated since.
+func checkPreviousEmployees(tx *gorm.DB, actor model.Actor, reschedule contract.Reschedule) error {
+	isChecked := map[uuid.UUID]bool{}
 	for _, change := range reschedule.Changes {
-		if id := change.Previous.EmployeeID; !isListed[id] {
-			ids, isListed[id] = append(ids, id), true
+		id := change.Previous.EmployeeID
+		if isChecked[id] {
+			continue
+		}
+		isChecked[id] = true
+		employee, err := database.FindByID[model.User](tx, "employee", actor.CompanyID, id)
+		if err != nil {
+			return err
+		}
+		if !employee.Active {
+			return apperror.Conflict("changed_since_reschedule", "previous employee %s is deactivated", id)
 		}
 	}
-	return ids
+	return nil
 }
 
 // lockAssignmentsByID locks in id order, so that concurrent bulk writes cannot deadlock.

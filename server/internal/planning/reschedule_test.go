@@ -199,3 +199,11 @@ func TestUndoReschedule_RestoresNothingWhenOneAssignmentHasChanged(t *testing.T)
 
 	assert.Equal(t, []string{tuesday}, fixture.reloadDates(unchanged))
 }
+
+func TestUndoReschedule_RefusesToReturnWorkToADeactivatedEmployee(t *testing.T) {
+	fixture := startPlanningFixture(t)
+	reschedule := fixture.rescheduleVisits(testserver.JSON{"employeeId": fixture.Seed.Admin.ID}, fixture.planVisit(monday, 30))
+	fixture.Admin.Post("/users/"+fixture.Seed.Employee.ID.String()+"/deactivate", testserver.JSON{}).RequireSuccess()
+
+	fixture.Admin.Post("/reschedules/undo", reschedule).RequireError(http.StatusConflict, "changed_since_reschedule")
+}

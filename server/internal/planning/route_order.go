@@ -17,7 +17,7 @@ import (
 func (s *Service) ReorderRoute(ctx context.Context, actor model.Actor, input contract.RouteOrder) error {
 	return s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
 		// The company's lock serializes the renumbering of its route.
-		if _, err := database.FindOne[model.Company](tx.Clauses(database.ForUpdate).Where("id = ?", actor.CompanyID), "company"); err != nil {
+		if _, err := model.LockCompany(tx, actor.CompanyID); err != nil {
 			return err
 		}
 		if err := checkRowsExist(tx.Model(&model.Object{}), "object", actor, input.ObjectIds); err != nil {

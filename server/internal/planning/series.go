@@ -64,6 +64,9 @@ func (s *Service) CreateSeries(ctx context.Context, actor model.Actor, input con
 	}
 	series.CompanyID = actor.CompanyID
 	err = s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
+		if err := lockSeriesReferences(tx, series, input.OrderIds); err != nil {
+			return err
+		}
 		if err := checkObject(tx, actor, series.ObjectID); err != nil {
 			return err
 		}
@@ -95,6 +98,22 @@ func (s *Service) buildSeries(body any) (model.Series, error) {
 // lockSeries serializes the writers of a series' occurrences. Take it before any assignment's lock.
 func lockSeries(tx *gorm.DB, actor model.Actor, id uuid.UUID) (model.Series, error) {
 	return database.FindByID[model.Series](tx.Clauses(database.ForUpdate), "series", actor.CompanyID, id)
+}
+
+// lockSeriesReferences makes a concurrent deactivation, price edit or order deletion either precede
+// the new series or see its occurrences.
+func lockSeriesReferences(tx *gorm.DB, series model.Series, orderIDs database.UUIDArray) error {
+	arguments := map[string]any{"company": series.CompanyID, "object": series.ObjectID, "employee": series.EmployeeID, "orders": orderIDs}
+	for _, statement := range []string{
+		"SELECT FROM relations WHERE company_id = @company AND id = (SELECT relation_id FROM objects WHERE id = @object) FOR SHARE",
+		"SELECT FROM users WHERE company_id = @company AND id = @employee FOR SHARE",
+		"SELECT FROM orders WHERE company_id = @company AND id = ANY(@orders) ORDER BY id FOR SHARE",
+	} {
+		if err := tx.Exec(statement, arguments).Error; err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func checkObject(tx *gorm.DB, actor model.Actor, objectID uuid.UUID) error {

@@ -58,6 +58,15 @@ func TestUpdateSeries_RetainsAnOccurrenceWhoseReplacementIsInThePast(t *testing.
 	assert.Equal(t, new(1), series.RetainedCount)
 }
 
+func TestUpdateSeries_KeepsOneVisitWhenASeriesWithHistoryBecomesOneOff(t *testing.T) {
+	fixture := startSeriesFixture(t, "2027-01-05", nil)
+	fixture.updateAssignment("2027-01-05", testserver.JSON{"status": "done"})
+
+	fixture.updateSeries(testserver.JSON{"recurrence": "none", "startDate": "2027-01-21"})
+
+	assert.Equal(t, []string{"2027-01-05", "2027-01-21"}, fixture.listDates("2027-01-01", "2027-12-31"))
+}
+
 func TestUpdateSeries_LeavesNoTombstoneOfAReplacedOccurrence(t *testing.T) {
 	fixture := startSeriesFixture(t, "2027-01-05", nil)
 	fixture.updateSeries(testserver.JSON{"interval": 2})

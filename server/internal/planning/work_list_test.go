@@ -127,3 +127,12 @@ func TestUpdateAssignment_R19_ReplayAfterInvoicingChangesNothing(t *testing.T) {
 	assert.Equal(t, "2027-01-08T08:10:00Z", stored.DoneAt.UTC().Format(time.RFC3339))
 	assert.Equal(t, contract.AssignmentStatusInvoiced, stored.Status)
 }
+
+func TestUpdateAssignment_IgnoresTheDoneAtOfAPhoneWhoseClockWasReset(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	assignment := company.CreateAssignment(company.CreateCustomer(nil, nil), nil)
+
+	done := reportProgress(company.Employee, assignment, testserver.JSON{"status": "done", "doneAt": "2000-01-01T00:00:00Z"})
+
+	assert.Equal(t, testserver.DefaultToday, done.Date.String())
+}

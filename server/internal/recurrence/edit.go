@@ -28,6 +28,11 @@ type EditPlan struct {
 
 // PlanEdit returns what edit does to the occurrences from Today through the horizon.
 func PlanEdit(edit Edit) EditPlan {
+	if edit.Rule.Kind == None && len(edit.EditableDates) > 0 {
+		// The one date replaces the editable ones, so the history of a series that used to repeat
+		// must not occupy the single period.
+		edit.FixedDates = slices.DeleteFunc(slices.Clone(edit.FixedDates), func(date calendar.Date) bool { return date != edit.Rule.StartDate })
+	}
 	var plan EditPlan
 	horizon := CalculateHorizon(edit.Rule, edit.Today)
 	isRuleUnchanged := reflect.DeepEqual(edit.PreviousRule, edit.Rule)

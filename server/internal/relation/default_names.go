@@ -5,7 +5,6 @@ import (
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/contract"
-	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/model"
 )
 
@@ -22,6 +21,6 @@ var defaultNamesByLanguage = map[contract.Language]DefaultNames{
 
 // FindDefaultNames returns the names in the company's language, because they appear on its invoices.
 func FindDefaultNames(tx *gorm.DB, companyID uuid.UUID) (DefaultNames, error) {
-	company, err := database.FindOne[model.Company](tx.Select("language").Where("id = ?", companyID), "company")
+	company, err := model.FindCompany(tx, companyID)
 	return defaultNamesByLanguage[company.Language], err
 }
