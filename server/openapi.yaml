@@ -234,6 +234,14 @@ paths:
         default: {$ref: '#/components/responses/Error'}
   /categories/{categoryId}:
     parameters: [{name: categoryId, in: path, required: true, schema: {type: string, format: uuid}}]
+    get:
+      operationId: getCategory
+      summary: One work category
+      tags: [categories]
+      x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Category'}}}}
+        default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: renameCategory
       summary: Renames a work category
@@ -249,7 +257,7 @@ paths:
       tags: [categories, relations, assignments]
       x-access: admin
       responses:
-        '204': {description: No content}
+        '200': {description: The entity as it was before the deletion, content: {application/json: {schema: {$ref: '#/components/schemas/Category'}}}}
         default: {$ref: '#/components/responses/Error'}
 
   # Relations, objects and orders
@@ -565,7 +573,7 @@ paths:
       parameters:
         - {name: notifyCustomer, in: query, description: False suppresses the cancellation of announced work. Defaults to true., schema: {type: boolean}}
       responses:
-        '204': {description: Deleted}
+        '200': {description: The entity as it was before the deletion, content: {application/json: {schema: {$ref: '#/components/schemas/Series'}}}}
         default: {$ref: '#/components/responses/Error'}
   /series/{seriesId}/preview:
     parameters: [{name: seriesId, in: path, required: true, schema: {type: string, format: uuid}}]
@@ -627,7 +635,7 @@ paths:
         - {name: scope, in: query, description: Defaults to occurrence., schema: {$ref: '#/components/schemas/DeletionScope'}}
         - {name: notifyCustomer, in: query, description: False suppresses the cancellation of announced work. Defaults to true., schema: {type: boolean}}
       responses:
-        '204': {description: Deleted}
+        '200': {description: The entity as it was before the deletion, content: {application/json: {schema: {$ref: '#/components/schemas/Assignment'}}}}
         default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: updateAssignment
@@ -773,7 +781,7 @@ paths:
       tags: [absences]
       x-access: admin
       responses:
-        '204': {description: No content}
+        '200': {description: The entity as it was before the deletion, content: {application/json: {schema: {$ref: '#/components/schemas/Absence'}}}}
         default: {$ref: '#/components/responses/Error'}
   /planning-status:
     get:
@@ -981,7 +989,7 @@ paths:
       tags: [invoices, assignments, relations]
       x-access: admin
       responses:
-        '204': {description: No content}
+        '200': {description: The entity as it was before the deletion, content: {application/json: {schema: {$ref: '#/components/schemas/Invoice'}}}}
         default: {$ref: '#/components/responses/Error'}
   /invoices/{invoiceId}/pdf:
     parameters: [{name: invoiceId, in: path, required: true, schema: {type: string, format: uuid}}]
@@ -1232,7 +1240,7 @@ paths:
       tags: [invoices, relations]
       x-access: admin
       responses:
-        '204': {description: No content}
+        '200': {description: The entity as it was before the deletion, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
         default: {$ref: '#/components/responses/Error'}
   /invoices/mark-paid:
     post:

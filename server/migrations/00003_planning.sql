@@ -53,6 +53,8 @@ CREATE TABLE assignments (
     -- The planned date of work that was done early; undoing Done returns to it.
     date_before_done       date,
     on_site_payment_method text CHECK (on_site_payment_method IN ('cash', 'card')),
+    -- What the cleaner collected; later corrections of the lines leave it as it is.
+    on_site_payment_cents  bigint,
     edited_individually    boolean NOT NULL,
     replan_dismissed       boolean NOT NULL,
     -- The admin's choice at the latest move or delete: false suppresses the message about it.

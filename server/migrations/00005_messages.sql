@@ -9,6 +9,8 @@ CREATE TABLE outbox (
     reply_to          text,
     subject           text NOT NULL,
     body              text NOT NULL,
+    -- The body of such a message is erased once it is sent or has failed.
+    contains_secret   boolean NOT NULL DEFAULT false,
     invoice_id        uuid,
     status            text NOT NULL CHECK (status IN ('queued', 'sent', 'failed', 'cancelled')),
     attempt_count     integer NOT NULL,
