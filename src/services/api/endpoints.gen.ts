@@ -186,6 +186,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["categories"],
       }),
+      getCategory: build.query<GetCategoryApiResponse, GetCategoryApiArg>({
+        query: (queryArg) => ({ url: `/categories/${queryArg.categoryId}` }),
+        providesTags: ["categories"],
+      }),
       renameCategory: build.mutation<
         RenameCategoryApiResponse,
         RenameCategoryApiArg
@@ -1180,12 +1184,17 @@ export type CreateCategoryApiResponse = /** status 201 Created */ Category;
 export type CreateCategoryApiArg = {
   categoryInput: CategoryInput;
 };
+export type GetCategoryApiResponse = /** status 200 OK */ Category;
+export type GetCategoryApiArg = {
+  categoryId: string;
+};
 export type RenameCategoryApiResponse = /** status 200 OK */ Category;
 export type RenameCategoryApiArg = {
   categoryId: string;
   categoryInput: CategoryInput;
 };
-export type DeleteCategoryApiResponse = unknown;
+export type DeleteCategoryApiResponse =
+  /** status 200 The entity as it was before the deletion */ Category;
 export type DeleteCategoryApiArg = {
   categoryId: string;
 };
@@ -1324,7 +1333,8 @@ export type UpdateSeriesApiArg = {
   seriesId: string;
   seriesPatch: SeriesPatch;
 };
-export type DeleteSeriesApiResponse = unknown;
+export type DeleteSeriesApiResponse =
+  /** status 200 The entity as it was before the deletion */ Series;
 export type DeleteSeriesApiArg = {
   seriesId: string;
   /** False suppresses the cancellation of announced work. Defaults to true. */
@@ -1355,7 +1365,8 @@ export type GetAssignmentApiResponse = /** status 200 OK */ Assignment;
 export type GetAssignmentApiArg = {
   assignmentId: string;
 };
-export type DeleteAssignmentApiResponse = unknown;
+export type DeleteAssignmentApiResponse =
+  /** status 200 The entity as it was before the deletion */ Assignment;
 export type DeleteAssignmentApiArg = {
   assignmentId: string;
   /** Defaults to occurrence. */
@@ -1430,7 +1441,8 @@ export type UpdateAbsenceApiArg = {
   absenceId: string;
   absencePatch: AbsencePatch;
 };
-export type DeleteAbsenceApiResponse = unknown;
+export type DeleteAbsenceApiResponse =
+  /** status 200 The entity as it was before the deletion */ Absence;
 export type DeleteAbsenceApiArg = {
   absenceId: string;
 };
@@ -1519,7 +1531,8 @@ export type GetInvoiceApiResponse = /** status 200 OK */ Invoice;
 export type GetInvoiceApiArg = {
   invoiceId: string;
 };
-export type DeleteInvoiceApiResponse = unknown;
+export type DeleteInvoiceApiResponse =
+  /** status 200 The entity as it was before the deletion */ Invoice;
 export type DeleteInvoiceApiArg = {
   invoiceId: string;
 };
@@ -1603,7 +1616,8 @@ export type GetPaymentApiResponse = /** status 200 OK */ Payment;
 export type GetPaymentApiArg = {
   paymentId: string;
 };
-export type DeletePaymentApiResponse = unknown;
+export type DeletePaymentApiResponse =
+  /** status 200 The entity as it was before the deletion */ Payment;
 export type DeletePaymentApiArg = {
   paymentId: string;
 };
@@ -2651,6 +2665,7 @@ export const {
   useReactivateUserMutation,
   useListCategoriesQuery,
   useCreateCategoryMutation,
+  useGetCategoryQuery,
   useRenameCategoryMutation,
   useDeleteCategoryMutation,
   useListRelationsQuery,
