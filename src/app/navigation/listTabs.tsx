@@ -14,7 +14,7 @@ interface ListTabContent {
 }
 
 /** The admin's tabs that, in the wide layout, stay beside the screens that they open. */
-export const LIST_TABS = {
+const LIST_TABS = {
   Relations: {
     List: RelationListScreen,
     icon: 'account-group-outline',

@@ -6,7 +6,7 @@ import { parseDate, type IsoDate } from '../../shared/utils/dates';
 export const RECURRENCES = ['none', 'day', 'week', 'month', 'weekNumbers'] as const;
 
 /** The fields that a series and a single occurrence share. */
-export const workSchema = z.object({
+const workSchema = z.object({
   orderIds: z.array(z.string()).min(1, 'order_required'),
   employeeId: requiredText,
   minutes: requiredInteger,

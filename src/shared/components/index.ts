@@ -34,3 +34,4 @@ export * from './ui/Stepper';
 export * from './ui/TextField';
 export * from './ui/Tile';
 export * from './ui/Touchable';
+export * from './ui/useDismissalAction';

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../components';
+import { ConfirmDialog, useDismissalAction } from '../components';
 
 interface Props {
   isVisible: boolean;
+  /** Runs after onClose, so it may close the sheet that contains this dialog. */
   onDiscard(): void;
-  onKeep(): void;
+  /** Runs for either answer. */
+  onClose(): void;
 }
 
-export function DiscardDialog({ isVisible, onDiscard, onKeep }: Props): ReactElement {
+export function DiscardDialog({ isVisible, onDiscard, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const { runAfterDismissal, onDismiss } = useDismissalAction();
   return (
     <ConfirmDialog
       isVisible={isVisible}
@@ -17,8 +20,12 @@ export function DiscardDialog({ isVisible, onDiscard, onKeep }: Props): ReactEle
       message={t('common.discardMessage')}
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}
-      onConfirm={onDiscard}
-      onCancel={onKeep}
+      onConfirm={() => {
+        onClose();
+        runAfterDismissal(onDiscard);
+      }}
+      onDismiss={onDismiss}
+      onCancel={onClose}
     />
   );
 }

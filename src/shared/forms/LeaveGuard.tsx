@@ -11,13 +11,8 @@ export function LeaveGuard({ isActive }: { isActive: boolean }): ReactElement {
   return (
     <DiscardDialog
       isVisible={blockedAction !== null}
-      onKeep={() => setBlockedAction(null)}
-      onDiscard={() => {
-        setBlockedAction(null);
-        if (blockedAction) {
-          navigation.dispatch(blockedAction);
-        }
-      }}
+      onClose={() => setBlockedAction(null)}
+      onDiscard={() => blockedAction && navigation.dispatch(blockedAction)}
     />
   );
 }

@@ -2,7 +2,7 @@ import { i18n } from '../../i18n';
 import type { RecurrenceRule } from '../../services/api';
 import { formatDate, formatWeekday, parseDate } from './dates';
 
-export const MAX_WEEK_NUMBER = 53;
+const MAX_WEEK_NUMBER = 53;
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'last'] as const;
 const MAX_LISTED_WEEK_COUNT = 6;

@@ -15,7 +15,7 @@ interface Props {
   onSaved?(): void;
 }
 
-export function listMissingCompanyDetails(fields: FieldError[]): DetailName[] {
+function listMissingCompanyDetails(fields: FieldError[]): DetailName[] {
   return fields
     .filter(({ field }) => field.startsWith(COMPANY_PREFIX))
     .map(({ field }) => field.slice(COMPANY_PREFIX.length))

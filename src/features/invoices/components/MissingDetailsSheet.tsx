@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useUpdateCompanyMutation, useUpdateRelationMutation } from '../../../services/api';
-import { FormTextField, requiredText, useApiForm } from '../../../shared/forms';
-import { FormSheet } from './FormSheet';
+import { FormSheet, FormTextField, requiredText, useApiForm } from '../../../shared/forms';
 
 const FIELD_KINDS = {
   email: 'email',

@@ -20,12 +20,11 @@ import {
   Segments,
   SendButton,
 } from '../../../shared/components';
-import { DiscardDialog, FormTextField, LeaveGuard } from '../../../shared/forms';
+import { DiscardDialog, FailureBanner, FormTextField, LeaveGuard } from '../../../shared/forms';
 import { sizes, spacing } from '../../../theme';
 import { useSendInvoice } from '../hooks/useSendInvoice';
 import { buildInvoicePdfRequest } from '../invoicePdfRequest';
 import { getInvoiceTitle } from '../invoiceText';
-import { FailureBanner } from './FailureBanner';
 import { MissingDetails } from './MissingDetails';
 import { MissingDetailsSheet } from './MissingDetailsSheet';
 
@@ -177,11 +176,8 @@ function SendInvoiceForm({
       )}
       <DiscardDialog
         isVisible={isConfirmingBack}
-        onDiscard={() => {
-          setIsConfirmingBack(false);
-          onBack?.();
-        }}
-        onKeep={() => setIsConfirmingBack(false)}
+        onDiscard={() => onBack?.()}
+        onClose={() => setIsConfirmingBack(false)}
       />
       <LeaveGuard isActive={form.hasUnsavedChanges && !isSharing} />
     </>

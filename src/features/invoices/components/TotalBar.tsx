@@ -9,7 +9,7 @@ interface AmountRowProps {
   cents: number;
 }
 
-export function AmountRow({ label, cents }: AmountRowProps): ReactElement {
+function AmountRow({ label, cents }: AmountRowProps): ReactElement {
   return (
     <Row>
       <AppText variant="caption" color="textSecondary" stretch>

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { api, type Invoice, type ListInvoicesApiArg } from '../../../services/api';
-import { useAction } from '../../../shared/hooks';
+import { useAction, useAndroidBack } from '../../../shared/hooks';
 
 /** The most invoices that the server marks paid or reminds in one request. */
 const MAX_SELECTION_COUNT = 1000;
@@ -19,6 +19,8 @@ export function useInvoiceSelection(): InvoiceSelection {
   const runAction = useAction();
   const [invoices, setInvoices] = useState<Invoice[] | null>(null);
   const [listInvoices] = api.endpoints.listInvoices.useLazyQuery();
+  const endSelection = useCallback(() => setInvoices(null), []);
+  useAndroidBack(invoices !== null, endSelection);
 
   return {
     invoices,
@@ -37,6 +39,6 @@ export function useInvoiceSelection(): InvoiceSelection {
         }).unwrap();
         setInvoices(items);
       }),
-    endSelection: () => setInvoices(null),
+    endSelection,
   };
 }

@@ -15,7 +15,7 @@ import {
   SelectField,
   SendButton,
 } from '../../../shared/components';
-import { describeFailure } from '../../../shared/forms';
+import { FailureBanner } from '../../../shared/forms';
 import { formatDate } from '../../../shared/utils/dates';
 import { useEmployeeOptions } from '../hooks/useEmployeeOptions';
 import { useReschedule } from '../hooks/useReschedule';
@@ -65,9 +65,7 @@ export function RescheduleSheet({ assignments, onMoved, onClose }: Props): React
       onClose={onClose}
       footer={
         <>
-          {error ? (
-            <Banner tone="danger" icon="alert-circle-outline" text={describeFailure(error)} />
-          ) : null}
+          <FailureBanner error={error} />
           <Row>
             <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
             <SendButton

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import type { Assignment } from '../../../services/api';
+import { useAndroidBack } from '../../../shared/hooks';
 import { isFinished } from '../../assignments';
 
 export interface Selection {
@@ -15,7 +14,6 @@ export interface Selection {
 
 export function useSelection(): Selection {
   const [selected, setSelected] = useState<Selection['selected']>(null);
-  const isSelecting = selected !== null;
 
   const toggleAssignment = useCallback((assignment: Assignment) => {
     setSelected(current => {
@@ -27,23 +25,13 @@ export function useSelection(): Selection {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') {
-        return;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelected(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  const clearSelection = useCallback(() => setSelected(null), []);
+  useAndroidBack(selected !== null, clearSelection);
 
   return {
     selected,
     startSelection: () => setSelected(current => current ?? new Map()),
     toggleAssignment,
-    clearSelection: () => setSelected(null),
+    clearSelection,
   };
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { chooseSheetAction } from '../../../../dev/jest/actionSheet';
+import { pressModalButton } from '../../../../dev/jest/modals';
 import { pressControl, renderSignedInApp } from '../../../../dev/jest/renderApp';
 import { buildAssignment } from '../../../../dev/memoryApi/builders/assignments';
 import { MemoryApi } from '../../../../dev/memoryApi/MemoryApi';
@@ -24,7 +24,7 @@ async function openPlanning(): Promise<MemoryApi> {
 
 async function openDayReschedule(): Promise<void> {
   await pressControl('button', /^Actions for/);
-  await chooseSheetAction(/^Move unfinished work/);
+  await pressModalButton(/^Move unfinished work/);
   await screen.findAllByText('Occupancy 0% → 50%');
 }
 
@@ -118,7 +118,7 @@ test('dismissing skipped work sends the selection', async () => {
 test('saving a route sends the objects in their edited order', async () => {
   const server = await openPlanning();
   await pressControl('button', /^Actions for/);
-  await chooseSheetAction('Change route order');
+  await pressModalButton('Change route order');
   await pressControl('button', 'Move Fam. Kok up');
   await pressControl('button', 'Fam. Smit');
   await pressControl('radio', 'First');

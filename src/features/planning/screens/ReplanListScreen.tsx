@@ -4,6 +4,7 @@ import {
   useDismissReplanAssignmentsMutation,
   useListReplanAssignmentsQuery,
 } from '../../../services/api';
+import { useIsOnline } from '../../../services/sync';
 import { Button, useSnackbar } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks';
 import { BacklogList } from '../components/BacklogList';
@@ -13,6 +14,7 @@ export function ReplanListScreen(): ReactElement {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const runAction = useAction();
+  const isOnline = useIsOnline();
   const query = useListReplanAssignmentsQuery({});
   const selection = useSelection();
   const [dismissAssignments, { isLoading }] = useDismissReplanAssignmentsMutation();
@@ -40,7 +42,7 @@ export function ReplanListScreen(): ReactElement {
         <Button
           variant="secondary"
           label={t('planning.replan.dismiss')}
-          disabled={assignmentIds.length === 0}
+          disabled={!isOnline || assignmentIds.length === 0}
           isLoading={isLoading}
           onPress={() => runAction(dismissSelection)}
         />

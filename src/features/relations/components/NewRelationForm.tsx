@@ -2,8 +2,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Relation, RelationKind } from '../../../services/api';
-import { Banner, Button, Row, SendButton } from '../../../shared/components';
-import { describeFailure } from '../../../shared/forms';
+import { Button, Row, SendButton } from '../../../shared/components';
+import { FailureBanner } from '../../../shared/forms';
 import { spacing } from '../../../theme';
 import { useRelationForm } from '../hooks/useRelationForm';
 import { AddressFields } from './AddressFields';
@@ -18,7 +18,7 @@ interface Props {
   onDirtyChange(isDirty: boolean): void;
 }
 
-/** The short form with which RelationPickerSheet adds a relation on the spot. */
+/** The short form with which RelationPickerSheet adds a relation inline. */
 export function NewRelationForm({
   kind,
   initialName,
@@ -38,9 +38,7 @@ export function NewRelationForm({
         {kind === 'customer' && <DirectPriceFields control={form.control} />}
         <ContactFields form={form} />
       </ScrollView>
-      {form.failure && (
-        <Banner tone="danger" icon="alert-circle-outline" text={describeFailure(form.failure)} />
-      )}
+      <FailureBanner error={form.failure} />
       <Row>
         <Button variant="secondary" label={t('common.back')} onPress={onBack} />
         <SendButton

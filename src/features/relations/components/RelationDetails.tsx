@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Relation } from '../../../services/api';
 import { useProfile } from '../../../services/session';
 import { ActionRow, Banner, Column, DetailRow, TitledSection } from '../../../shared/components';
+import { useOpenLink } from '../../../shared/hooks';
 import { joinDetails } from '../../../shared/utils/text';
-import { useOpenLink } from '../hooks/useOpenLink';
 import { formatCountry, formatPhone } from '../relationText';
 import { NavigationRow } from './NavigationRow';
 

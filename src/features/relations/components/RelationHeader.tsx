@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetRelationQuery } from '../../../services/api';
 import { IconButton, MetricsHeader } from '../../../shared/components';
-import { useOpenLink } from '../hooks/useOpenLink';
+import { useOpenLink } from '../../../shared/hooks';
 import { RelationMenu } from './RelationMenu';
 
 export function RelationHeader({ relationId }: { relationId: string }): ReactElement {

@@ -6,6 +6,7 @@ import {
   useGetRelationSummaryQuery,
   type Relation,
 } from '../../../services/api';
+import { useIsOnline } from '../../../services/sync';
 import { ActionSheet, ConfirmDialog, IconButton, useSnackbar } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks';
 import { useRelationActivation } from '../hooks/useRelationActivation';
@@ -14,6 +15,7 @@ import { describeDeletion } from '../relationText';
 export function RelationMenu({ relation }: { relation: Relation }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const runAction = useAction();
   const showSnackbar = useSnackbar();
   const { id: relationId, name, active } = relation;
@@ -74,6 +76,7 @@ export function RelationMenu({ relation }: { relation: Relation }): ReactElement
             : {
                 icon: 'account-check-outline',
                 label: t('relations.removal.reactivate'),
+                disabled: !isOnline,
                 onPress: () => setActive(true),
               },
           (active || !summary?.hasInvoices) && {
@@ -94,6 +97,7 @@ export function RelationMenu({ relation }: { relation: Relation }): ReactElement
             : 'relations.removal.deactivateMessage',
         )}
         confirmLabel={t('relations.removal.deactivate')}
+        requiresConnection
         onConfirm={confirmDeactivation}
         onCancel={() => setConfirmation(null)}
       />
@@ -103,6 +107,7 @@ export function RelationMenu({ relation }: { relation: Relation }): ReactElement
           title={t('relations.removal.deleteTitle', { name })}
           message={describeDeletion(relation, summary)}
           confirmLabel={t('common.delete')}
+          requiresConnection
           onConfirm={confirmDeletion}
           onCancel={() => setConfirmation(null)}
         />

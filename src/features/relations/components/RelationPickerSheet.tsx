@@ -2,20 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Relation, RelationKind } from '../../../services/api';
-import {
-  BottomSheet,
-  Button,
-  ConfirmDialog,
-  EmptyState,
-  SearchField,
-} from '../../../shared/components';
+import { BottomSheet, Button, EmptyState, SearchField } from '../../../shared/components';
+import { DiscardDialog } from '../../../shared/forms';
 import { sizes } from '../../../theme';
 import { NewRelationForm } from './NewRelationForm';
 import { RelationList } from './RelationList';
 
 interface Props {
   title: string;
-  /** Limits the list, and is the kind of a relation added on the spot. */
+  /** Limits the list, and is the kind of a relation added inline. */
   kind?: RelationKind;
   onSelect(relation: Relation): void;
   onClose(): void;
@@ -30,11 +25,7 @@ export function RelationPickerSheet({ title, kind, onSelect, onClose }: Props): 
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const newKind = kind ?? 'customer';
 
-  function closeForm(): void {
-    setIsConfirmingDiscard(false);
-    setIsAdding(false);
-  }
-
+  const closeForm = () => setIsAdding(false);
   const leaveForm = () => (isDirty ? setIsConfirmingDiscard(true) : closeForm());
 
   return (
@@ -77,14 +68,10 @@ export function RelationPickerSheet({ title, kind, onSelect, onClose }: Props): 
           </View>
         </>
       )}
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isConfirmingDiscard}
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={closeForm}
-        onCancel={() => setIsConfirmingDiscard(false)}
+        onDiscard={closeForm}
+        onClose={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>
   );

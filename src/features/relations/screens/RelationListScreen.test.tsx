@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { pressModalButton } from '../../../../dev/jest/modals';
 import { fillFields, pressControl, renderSignedInApp } from '../../../../dev/jest/renderApp';
 import { buildAssignment } from '../../../../dev/memoryApi/builders/assignments';
 import { buildRelation } from '../../../../dev/memoryApi/builders/relations';
@@ -51,8 +51,6 @@ test.each(['cafe', '06-1234', '8011lw', 'markt 1'])(
 );
 
 test('deleting first names the finished work that was not invoiced', async () => {
-  // On iOS a menu acts on its modal's dismissal, which Jest's Modal never reports.
-  jest.replaceProperty(Platform, 'OS', 'android');
   const relation = buildRelation();
   const server = await openRelations(relation);
   server.fixtures.assignments = [buildAssignment({ relationId: relation.id, status: 'done' })];
@@ -60,7 +58,7 @@ test('deleting first names the finished work that was not invoiced', async () =>
   await screen.findAllByText('€ 0');
   await pressControl('button', 'More actions');
 
-  await pressControl('button', 'Delete relation');
+  await pressModalButton('Delete relation');
 
   expect(await screen.findByText(/1 finished visit that you have not invoiced/)).toBeOnTheScreen();
   expect(server.listRequests('DELETE /relations/:id')).toEqual([]);

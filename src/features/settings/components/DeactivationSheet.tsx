@@ -17,7 +17,7 @@ import {
   SendButton,
   useSnackbar,
 } from '../../../shared/components';
-import { describeFailure } from '../../../shared/forms';
+import { FailureBanner } from '../../../shared/forms';
 import { joinDetails } from '../../../shared/utils/text';
 
 interface Props {
@@ -92,7 +92,7 @@ function DeactivationForm({
           </Card>
         </>
       )}
-      {error && <Banner tone="danger" icon="alert-circle-outline" text={describeFailure(error)} />}
+      <FailureBanner error={error} />
       <SendButton
         variant="danger"
         label={t(

@@ -6,6 +6,7 @@ import {
   useResendInvitationMutation,
   type User,
 } from '../../../services/api';
+import { useIsOnline } from '../../../services/sync';
 import { ActionRow, Card, useSnackbar } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks';
 import { DeactivationSheet } from './DeactivationSheet';
@@ -13,6 +14,7 @@ import { DeactivationSheet } from './DeactivationSheet';
 export function EmployeeActions({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const runAction = useAction();
   const showSnackbar = useSnackbar();
   const [resendInvitation, { isLoading: isResending }] = useResendInvitationMutation();
@@ -37,7 +39,7 @@ export function EmployeeActions({ user }: { user: User }): ReactElement {
             <ActionRow
               icon="email-fast-outline"
               label={t('settings.employees.resendInvitation')}
-              disabled={isResending}
+              disabled={!isOnline || isResending}
               onPress={() => runAction(sendInvitation)}
             />
           )}
@@ -58,7 +60,7 @@ export function EmployeeActions({ user }: { user: User }): ReactElement {
           <ActionRow
             icon="account-check-outline"
             label={t('settings.employees.reactivate')}
-            disabled={isReactivating}
+            disabled={!isOnline || isReactivating}
             onPress={() => runAction(restoreAccess)}
           />
         </Card>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetProfileQuery, useUpdateProfileMutation, type Profile } from '../../../services/api';
+import { useIsOnline } from '../../../services/sync';
 import {
   ActionRow,
   Avatar,
@@ -49,6 +50,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
 
 function ReminderSection({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const runAction = useAction();
   const [updateProfile, { originalArgs, isError }] = useUpdateProfileMutation();
   const chosenValue = isError ? undefined : originalArgs?.profilePatch.overdueEmail;
@@ -58,6 +60,7 @@ function ReminderSection({ profile }: { profile: Profile }): ReactElement {
         label={t('settings.profile.overdueEmail')}
         hint={t('settings.profile.overdueEmailHint')}
         value={chosenValue ?? profile.overdueEmail}
+        disabled={!isOnline}
         onChange={overdueEmail =>
           runAction(() => updateProfile({ profilePatch: { overdueEmail } }).unwrap())
         }

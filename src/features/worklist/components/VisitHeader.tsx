@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Assignment } from '../../../services/api';
 import { AppText, Column, IconButton, Row, Tile } from '../../../shared/components';
+import { useOpenLink } from '../../../shared/hooks';
 import { formatDate } from '../../../shared/utils/dates';
 import { joinDetails } from '../../../shared/utils/text';
 import { spacing } from '../../../theme';
 import { buildNavigationUrl, splitAddress } from '../address';
-import { useOpenLink } from '../hooks/useOpenLink';
 
 interface Props {
   visit: Assignment;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Assignment } from '../../../services/api';
 import { AppText, ChoiceRow, Column, IconButton, Row } from '../../../shared/components';
+import { useOpenLink } from '../../../shared/hooks';
 import { formatMinutes, joinDetails } from '../../../shared/utils/text';
 import { spacing } from '../../../theme';
-import { useOpenLink } from '../hooks/useOpenLink';
 
 interface Props {
   visit: Assignment;

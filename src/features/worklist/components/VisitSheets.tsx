@@ -2,28 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Assignment } from '../../../services/api';
 import type { ProgressPatch } from '../../../services/sync';
-import {
-  ActionRow,
-  BottomSheet,
-  Button,
-  Card,
-  ConfirmDialog,
-  TextField,
-} from '../../../shared/components';
+import { ActionRow, BottomSheet, Button, Card, TextField } from '../../../shared/components';
+import { DiscardDialog } from '../../../shared/forms';
+import { SKIP_REASONS } from '../../../shared/utils/skipReasons';
 import { useReportProgress } from '../hooks/useReportProgress';
 
 export interface VisitSheet {
   kind: 'note' | 'notPossible';
   visit: Assignment;
 }
-
-const PRESET_REASONS = [
-  { key: 'nobodyHome', icon: 'home-off-outline' },
-  { key: 'noAccess', icon: 'lock-outline' },
-  { key: 'weather', icon: 'weather-pouring' },
-  { key: 'declined', icon: 'account-cancel-outline' },
-  { key: 'noTime', icon: 'clock-alert-outline' },
-] as const;
 
 const MAX_REASON_LENGTH = 500;
 const MAX_NOTE_LENGTH = 2000;
@@ -74,8 +61,8 @@ export function VisitSheets({
       ) : (
         <>
           <Card>
-            {PRESET_REASONS.map(({ key, icon }) => {
-              const reason = t(`worklist.reasons.${key}`);
+            {SKIP_REASONS.map(({ key, icon }) => {
+              const reason = t(`common.skipReasons.${key}`);
               return (
                 <ActionRow key={key} icon={icon} label={reason} onPress={() => skipVisit(reason)} />
               );
@@ -94,14 +81,10 @@ export function VisitSheets({
           />
         </>
       )}
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isConfirmingDiscard}
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
+        onDiscard={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>
   );

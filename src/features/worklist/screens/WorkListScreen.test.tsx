@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { pressModalButton } from '../../../../dev/jest/modals';
 import {
   createRuntime,
   fillFields,
@@ -86,6 +87,29 @@ test('a note is sent without a status', async () => {
   await waitFor(() =>
     expect(server.listRequests(PATCH_ROUTE)[0]?.body).toEqual({ completionNote: 'Cracked pane' }),
   );
+});
+
+async function closeSheetWithTypedNote(): Promise<void> {
+  await renderSignedInApp(createEmployeeServer('Fam. Mulder'));
+  await pressControl('button', 'Note');
+  await fillFields({ 'What should the office know?': 'Cracked pane' });
+  fireEvent(screen.getByLabelText('What should the office know?'), 'requestClose');
+}
+
+test('on iOS the note sheet stays open while its discard dialog is disappearing', async () => {
+  await closeSheetWithTypedNote();
+
+  await pressControl('button', 'Discard');
+
+  expect(screen.getByDisplayValue('Cracked pane')).toBeOnTheScreen();
+});
+
+test('discarding a note closes its sheet', async () => {
+  await closeSheetWithTypedNote();
+
+  await pressModalButton('Discard');
+
+  expect(screen.queryByDisplayValue('Cracked pane')).not.toBeOnTheScreen();
 });
 
 test('offline, an unticked line leaves the amount to collect', async () => {

@@ -129,12 +129,6 @@ export const assignments = {
   markSkipped: 'Mark as skipped',
   skipReason: 'Reason',
   commonReasons: 'Common reasons',
-  skipPresets: {
-    weather: 'Bad weather',
-    notHome: 'Nobody home',
-    noAccess: 'No access',
-    cancelled: 'Customer cancelled',
-  },
   reschedule: 'Reschedule',
   moveTo: 'Move to {{date}}',
   movedTo: 'Moved to {{date}}',

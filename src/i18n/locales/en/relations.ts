@@ -51,7 +51,6 @@ export const relations = {
   noCustomersTitle: 'No customers yet',
   noCustomersMessage: 'Add one, or choose this client as the payer of an existing customer.',
   call: 'Call',
-  noAppForLink: 'This device has no app to open this.',
   createInvoice: 'Create invoice',
   nameAndAddress: 'Name and address',
   country: 'Country',

@@ -138,12 +138,6 @@ export const assignments: typeof english = {
   markSkipped: 'Beurt overslaan',
   skipReason: 'Reden',
   commonReasons: 'Veelgebruikte redenen',
-  skipPresets: {
-    weather: 'Slecht weer',
-    notHome: 'Niemand thuis',
-    noAccess: 'Geen toegang',
-    cancelled: 'Klant heeft afgezegd',
-  },
   reschedule: 'Verplaatsen',
   moveTo: 'Verplaatsen naar {{date}}',
   movedTo: 'Verplaatst naar {{date}}',

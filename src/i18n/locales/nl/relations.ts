@@ -54,7 +54,6 @@ export const relations: typeof english = {
   noCustomersMessage:
     'Voeg er een toe, of kies deze opdrachtgever als betaler bij een bestaande klant.',
   call: 'Bellen',
-  noAppForLink: 'Dit apparaat heeft geen app om dit te openen.',
   createInvoice: 'Factuur maken',
   nameAndAddress: 'Naam en adres',
   country: 'Land',

@@ -1,8 +1,8 @@
-import { useRef, type ComponentProps, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
 import { BottomSheet } from './BottomSheet';
 import { Card } from './Card';
 import { ActionRow } from './ListItem';
+import { useDismissalAction } from './useDismissalAction';
 
 export type SheetAction = ComponentProps<typeof ActionRow>;
 
@@ -17,24 +17,15 @@ interface Props {
 
 /** A menu that closes before it runs the chosen action, so that action may open another modal. */
 export function ActionSheet({ actions, ...sheet }: Props): ReactElement {
-  const pendingAction = useRef<SheetAction | null>(null);
-
-  function runPendingAction(): void {
-    pendingAction.current?.onPress();
-    pendingAction.current = null;
-  }
+  const { runAfterDismissal, onDismiss } = useDismissalAction();
 
   function chooseAction(action: SheetAction): void {
-    pendingAction.current = action;
     sheet.onClose();
-    // iOS cannot present a modal until this one is dismissed.
-    if (Platform.OS !== 'ios') {
-      runPendingAction();
-    }
+    runAfterDismissal(action.onPress);
   }
 
   return (
-    <BottomSheet {...sheet} onDismiss={runPendingAction}>
+    <BottomSheet {...sheet} onDismiss={onDismiss}>
       <Card>
         {actions.map(
           action =>

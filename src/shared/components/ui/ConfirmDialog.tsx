@@ -18,6 +18,8 @@ interface Props {
   requiresConnection?: boolean;
   onConfirm(): void;
   onCancel(): void;
+  /** iOS only: runs after the dialog has disappeared. */
+  onDismiss?(): void;
 }
 
 export function ConfirmDialog({
@@ -30,6 +32,7 @@ export function ConfirmDialog({
   requiresConnection,
   onConfirm,
   onCancel,
+  onDismiss,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const ConfirmButton = requiresConnection ? SendButton : Button;
@@ -42,6 +45,7 @@ export function ConfirmDialog({
       aria-label={title}
       visible={isVisible}
       onRequestClose={onCancel}
+      onDismiss={onDismiss}
     >
       <View style={styles.scrim}>
         <Column gap="lg" padding="xl" style={styles.dialog}>

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useDeleteAssignmentMutation, type Assignment } from '../../../../services/api';
 import { AppText, Card, ChoiceRow, useSnackbar } from '../../../../shared/components';
-import { useApiForm } from '../../../../shared/forms';
+import { FormSheet, useApiForm } from '../../../../shared/forms';
 import { formatDate } from '../../../../shared/utils/dates';
 import { joinDetails } from '../../../../shared/utils/text';
-import { FormSheet } from '../FormSheet';
 import { NotifyCustomerSwitch } from '../NotifyCustomerSwitch';
 
 interface Props {
@@ -41,6 +40,7 @@ export function DeleteSheet({ assignment, isRepeating, onDeleted, onClose }: Pro
       submitLabel={t('common.delete')}
       submitVariant="danger"
       form={form}
+      confirmsDiscard={false}
       onClose={onClose}
     >
       {isRepeating ? (

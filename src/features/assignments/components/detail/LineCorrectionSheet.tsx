@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { useUpdateAssignmentLineMutation, type AssignmentLine } from '../../../../services/api';
 import { Card } from '../../../../shared/components';
 import {
+  FormSheet,
   FormSwitchRow,
   FormTextField,
   requiredAmount,
@@ -12,7 +13,6 @@ import {
 } from '../../../../shared/forms';
 import { formatAmount } from '../../../../shared/utils/money';
 import { isBillable, isPriceIncludingVat } from '../../assignmentStatus';
-import { FormSheet } from '../FormSheet';
 
 interface Props {
   assignmentId: string;
@@ -55,7 +55,6 @@ export function LineCorrectionSheet({ assignmentId, line, onClose }: Props): Rea
       subtitle={t('assignments.correctLineHint')}
       submitLabel={t('common.save')}
       form={form}
-      hasTypedText={form.hasUnsavedChanges}
       onClose={onClose}
     >
       <FormTextField

@@ -4,13 +4,12 @@ import { z } from 'zod';
 import type { Assignment, AssignmentPatch } from '../../../../services/api';
 import { useDevice } from '../../../../services/device';
 import { Banner, useSnackbar } from '../../../../shared/components';
-import { useApiForm } from '../../../../shared/forms';
+import { FormSheet, useApiForm } from '../../../../shared/forms';
 import { useAction } from '../../../../shared/hooks';
 import { addPeriods, formatDate, getToday } from '../../../../shared/utils/dates';
 import { getFirstName, joinDetails } from '../../../../shared/utils/text';
 import { useAssignmentUpdate } from '../../hooks/useAssignmentUpdate';
 import { useOccupancyText } from '../../hooks/useOccupancyText';
-import { FormSheet } from '../FormSheet';
 import { NotifyCustomerSwitch } from '../NotifyCustomerSwitch';
 
 interface Props {
@@ -65,6 +64,7 @@ export function RescheduleSheet({ assignment, onClose }: Props): ReactElement {
       subtitle={assignment.relationName}
       submitLabel={t('assignments.moveTo', { date: formatDate(date, 'weekdayDayMonthShort') })}
       form={form}
+      confirmsDiscard={false}
       onClose={onClose}
     >
       <DatePicker

@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Assignment } from '../../../../services/api';
 import { FilterPills } from '../../../../shared/components';
-import { FormTextField, optionalText, useApiForm } from '../../../../shared/forms';
+import { FormSheet, FormTextField, optionalText, useApiForm } from '../../../../shared/forms';
+import { SKIP_REASONS } from '../../../../shared/utils/skipReasons';
 import { useAssignmentUpdate } from '../../hooks/useAssignmentUpdate';
-import { FormSheet } from '../FormSheet';
 
 interface Props {
   assignment: Assignment;
   onClose(): void;
 }
-
-const PRESET_REASONS = ['weather', 'notHome', 'noAccess', 'cancelled'] as const;
 
 const schema = z.object({ skipReason: optionalText });
 
@@ -25,7 +23,7 @@ export function SkipSheet({ assignment, onClose }: Props): ReactElement {
     save: values => updateAssignment({ ...values, status: 'skipped' }),
     onSaved: onClose,
   });
-  const presets = PRESET_REASONS.map<string>(key => t(`assignments.skipPresets.${key}`));
+  const presets = SKIP_REASONS.map<string>(({ key }) => t(`common.skipReasons.${key}`));
   const reason = form.watch('skipReason');
   return (
     <FormSheet
@@ -33,7 +31,7 @@ export function SkipSheet({ assignment, onClose }: Props): ReactElement {
       subtitle={t('assignments.skipHint')}
       submitLabel={t('assignments.markSkipped')}
       form={form}
-      hasTypedText={reason !== '' && !presets.includes(reason)}
+      confirmsDiscard={reason !== '' && !presets.includes(reason)}
       onClose={onClose}
     >
       <FilterPills

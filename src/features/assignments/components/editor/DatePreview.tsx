@@ -11,7 +11,7 @@ import {
   ListItem,
   Tile,
 } from '../../../../shared/components';
-import { describeFailure } from '../../../../shared/forms';
+import { FailureBanner } from '../../../../shared/forms';
 import { groupItems } from '../../../../shared/utils/collections';
 import { formatDate, getToday, type IsoDate } from '../../../../shared/utils/dates';
 import { describeRecurrence } from '../../../../shared/utils/recurrence';
@@ -74,7 +74,7 @@ export function PreviewFailure({ error }: { error: unknown }): ReactElement {
   return (
     <Column padding="md">
       {toApiFailure(error).kind === 'refused' ? (
-        <Banner tone="danger" icon="alert-circle-outline" text={describeFailure(error)} />
+        <FailureBanner error={error} />
       ) : (
         <Banner tone="neutral" icon="cloud-off-outline" text={t('assignments.previewFailed')} />
       )}

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useDeleteSeriesMutation, type Series } from '../../../../services/api';
 import { AppText, useSnackbar } from '../../../../shared/components';
-import { useApiForm } from '../../../../shared/forms';
+import { FormSheet, useApiForm } from '../../../../shared/forms';
 import { describeRecurrence } from '../../../../shared/utils/recurrence';
-import { FormSheet } from '../FormSheet';
 import { NotifyCustomerSwitch } from '../NotifyCustomerSwitch';
 
 interface Props {
@@ -36,6 +35,7 @@ export function DeleteSeriesSheet({ series, onDeleted, onClose }: Props): ReactE
       submitLabel={t('common.delete')}
       submitVariant="danger"
       form={form}
+      confirmsDiscard={false}
       onClose={onClose}
     >
       <AppText color="textOnTrack">{t('assignments.deleteSeriesMessage')}</AppText>

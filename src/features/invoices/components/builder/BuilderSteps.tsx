@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import {
   useDeleteInvoiceMutation,
   useGetInvoiceQuery,
@@ -8,7 +8,7 @@ import {
   type Relation,
 } from '../../../../services/api';
 import { LeaveGuard } from '../../../../shared/forms';
-import { useAction } from '../../../../shared/hooks';
+import { useAction, useAndroidBack } from '../../../../shared/hooks';
 import { hasTypedInput, useInvoiceBuilder } from '../../hooks/useInvoiceBuilder';
 import { SendInvoiceView } from '../SendInvoiceView';
 import { BuilderHeader } from './BuilderHeader';
@@ -31,6 +31,8 @@ export function BuilderSteps({ relation, onChangeRelation }: Props): ReactElemen
     draft ? { invoiceId: draft.id } : skipToken,
   );
   const [deleteInvoice] = useDeleteInvoiceMutation();
+  const showWorkStep = useCallback(() => setStep('work'), []);
+  useAndroidBack(step === 'recipient' && !draft, showWorkStep);
 
   async function discardDraft(invoiceId: string): Promise<void> {
     await deleteInvoice({ invoiceId }).unwrap();
@@ -55,7 +57,7 @@ export function BuilderSteps({ relation, onChangeRelation }: Props): ReactElemen
       {step === 'work' ? (
         <WorkStep builder={builder} onBack={onChangeRelation} onNext={() => setStep('recipient')} />
       ) : (
-        <RecipientStep builder={builder} onBack={() => setStep('work')} onCreated={setDraft} />
+        <RecipientStep builder={builder} onBack={showWorkStep} onCreated={setDraft} />
       )}
       <LeaveGuard isActive={hasTypedInput(builder.choices)} />
     </>

@@ -6,6 +6,7 @@ import { useProfile } from '../../../../services/session';
 import { ActionRow, Card, Row } from '../../../../shared/components';
 import {
   FormSelectField,
+  FormSheet,
   FormSwitchRow,
   FormTextField,
   requiredAmount,
@@ -15,7 +16,6 @@ import {
 import { formatAmount } from '../../../../shared/utils/money';
 import { listVatRateOptions } from '../../../../shared/utils/vat';
 import { formatQuantity } from '../../invoiceText';
-import { FormSheet } from '../FormSheet';
 
 const DEFAULT_VAT_RATE = 21;
 const MAX_DESCRIPTION_LENGTH = 200;

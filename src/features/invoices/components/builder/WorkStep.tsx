@@ -145,7 +145,7 @@ export function WorkStep({ builder, onBack, onNext }: Props): ReactElement {
       <DiscardDialog
         isVisible={isConfirmingBack}
         onDiscard={onBack}
-        onKeep={() => setIsConfirmingBack(false)}
+        onClose={() => setIsConfirmingBack(false)}
       />
     </>
   );

@@ -10,8 +10,8 @@ import {
   SendButton,
   useSnackbar,
 } from '../../../../shared/components';
+import { FailureBanner } from '../../../../shared/forms';
 import { formatCents } from '../../../../shared/utils/money';
-import { FailureBanner } from '../FailureBanner';
 
 export function CreditSheet({
   invoice,

@@ -7,12 +7,11 @@ import {
   type Payment,
 } from '../../../../services/api';
 import { useSnackbar } from '../../../../shared/components';
-import { useApiForm } from '../../../../shared/forms';
+import { FormSheet, useApiForm } from '../../../../shared/forms';
 import { useAction } from '../../../../shared/hooks';
 import { sumItems } from '../../../../shared/utils/collections';
 import { formatCents } from '../../../../shared/utils/money';
 import { joinDetails } from '../../../../shared/utils/text';
-import { FormSheet } from '../FormSheet';
 import { getPaymentDefaults, PaymentFields, paymentSchema } from './PaymentFields';
 
 interface Props {

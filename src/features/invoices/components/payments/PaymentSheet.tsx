@@ -8,11 +8,10 @@ import {
   type Invoice,
 } from '../../../../services/api';
 import { SelectField, useSnackbar } from '../../../../shared/components';
-import { FormTextField, requiredAmount, useApiForm } from '../../../../shared/forms';
+import { FormSheet, FormTextField, requiredAmount, useApiForm } from '../../../../shared/forms';
 import { formatAmount } from '../../../../shared/utils/money';
 import { joinDetails } from '../../../../shared/utils/text';
 import { describeOpenInvoice } from '../../invoiceText';
-import { FormSheet } from '../FormSheet';
 import { getPaymentDefaults, PaymentFields, paymentSchema } from './PaymentFields';
 
 const schema = paymentSchema.extend({ invoiceId: z.string(), amountCents: requiredAmount });

@@ -12,9 +12,9 @@ import {
   TitledSection,
   useSnackbar,
 } from '../../../../shared/components';
+import { FailureBanner } from '../../../../shared/forms';
 import { joinDetails } from '../../../../shared/utils/text';
 import { describeLastReminder, describeOpenInvoice } from '../../invoiceText';
-import { FailureBanner } from '../FailureBanner';
 
 const MAX_LISTED_COUNT = 4;
 

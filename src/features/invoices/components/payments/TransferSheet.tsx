@@ -10,12 +10,12 @@ import {
   SendButton,
   useSnackbar,
 } from '../../../../shared/components';
+import { FailureBanner } from '../../../../shared/forms';
 import { formatDate } from '../../../../shared/utils/dates';
 import { formatCents } from '../../../../shared/utils/money';
 import { joinDetails } from '../../../../shared/utils/text';
 import { useUnpaidInvoicesQuery } from '../../hooks/useUnpaidInvoicesQuery';
 import { describeOpenInvoice } from '../../invoiceText';
-import { FailureBanner } from '../FailureBanner';
 
 /** Moves an invoice's credit balance to an unpaid invoice of the same recipient. */
 export function TransferSheet({

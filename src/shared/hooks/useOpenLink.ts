@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useSnackbar } from '../../../shared/components';
+import { useSnackbar } from '../components';
 
 /** Returns a function that opens url in another app, or says that the device has none for it. */
-export function useOpenLink(): (url: string) => Promise<void> {
+export function useOpenLink(): (url: string) => void {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  return url =>
-    Linking.openURL(url).catch(() => showSnackbar({ text: t('worklist.noAppForLink') }));
+  return url => {
+    Linking.openURL(url).catch(() => showSnackbar({ text: t('common.noAppForLink') }));
+  };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../../../shared/components';
-import { describeFailure } from '../../../shared/forms';
+import { Banner } from '../components';
+import { describeFailure } from './errorMessages';
 
-/** Shows a failed request inside a sheet, which would cover a snackbar. */
+/** Shows a failed request inline, as a sheet must because it covers the snackbar. */
 export function FailureBanner({ error }: { error: unknown }): ReactElement | null {
   return error ? (
     <Banner tone="danger" icon="alert-circle-outline" text={describeFailure(error)} />

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Banner, BottomSheet, ConfirmDialog, SendButton } from '../../../shared/components';
-import { describeFailure, type SubmitState } from '../../../shared/forms';
+import { BottomSheet, SendButton } from '../components';
+import { DiscardDialog } from './DiscardDialog';
+import { FailureBanner } from './FailureBanner';
+import type { SubmitState } from './useApiForm';
 
 interface Props {
   title: string;
@@ -9,8 +10,8 @@ interface Props {
   submitLabel: string;
   submitVariant?: 'primary' | 'danger';
   form: SubmitState;
-  /** Asks before closing. */
-  hasTypedText?: boolean;
+  /** Asks before closing. Defaults to whether the form has unsaved changes. */
+  confirmsDiscard?: boolean;
   children: ReactNode;
   onClose(): void;
 }
@@ -22,37 +23,30 @@ export function FormSheet({
   submitLabel,
   submitVariant,
   form,
-  hasTypedText,
+  confirmsDiscard = form.hasUnsavedChanges,
   children,
   onClose,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
     <BottomSheet
       isVisible
       title={title}
       subtitle={subtitle}
-      onClose={hasTypedText ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={confirmsDiscard ? () => setIsConfirmingDiscard(true) : onClose}
     >
       {children}
-      {form.failure && (
-        <Banner tone="danger" icon="alert-circle-outline" text={describeFailure(form.failure)} />
-      )}
+      <FailureBanner error={form.failure} />
       <SendButton
         variant={submitVariant}
         label={submitLabel}
         isLoading={form.isSaving}
         onPress={form.submit}
       />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={isConfirmingDiscard}
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
+        onDiscard={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>
   );
