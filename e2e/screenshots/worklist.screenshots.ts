@@ -59,7 +59,7 @@ test('a round without a connection', async ({ app, company, context, page }) => 
   await context.setOffline(true);
   await app.pressButton(t('worklist.notPossible'));
   await captureScreen(app, 'worklist-not-possible');
-  await app.pressButton(t('worklist.reasons.nobodyHome'));
+  await app.pressButton(t('common.skipReasons.nobodyHome'));
   await app.getText(t('worklist.waitingToBeSent')).waitFor();
   await app.pressButton(t('worklist.done'));
   await app.getControl('checkbox', /Dormer/).click();
