@@ -1,6 +1,7 @@
 import type { Order } from '../../src/services/api';
 import type { AppPage } from '../support/AppPage';
 import { test, TODAY } from '../support/fixtures';
+import { issueInvoice } from '../support/invoices';
 import { captureScreen, captureStates } from '../support/screenshots';
 import type { TestCompany } from '../support/TestCompany';
 
@@ -117,4 +118,33 @@ test('finished assignment', async ({ app, company }) => {
   await captureScreen(app, 'assignment-detail-done');
   await app.pressButton(/Frames and sills/);
   await captureScreen(app, 'assignment-line-correction');
+});
+
+test('skipped assignment', async ({ app, company }) => {
+  const { assignments } = await createFourWeeklySeries(company);
+  await company.sendRequest('PATCH', `/assignments/${assignments[0].id}`, {
+    status: 'skipped',
+    skipReason: 'The gate was locked.',
+  });
+  await app.signIn(company.admin);
+  await app.pressButton(RELATION_NAME);
+  await captureScreen(app, 'assignment-detail-skipped');
+});
+
+test('invoiced assignment', async ({ app, company }) => {
+  const { customer } = await createCustomerWithTwoOrders(company);
+  await issueInvoice(company, customer, TODAY);
+  await app.signIn(company.admin);
+  await app.pressButton(RELATION_NAME);
+  await captureScreen(app, 'assignment-detail-invoiced');
+});
+
+test('deleted assignment', async ({ app, company }) => {
+  const { assignments } = await createFourWeeklySeries(company);
+  await app.signIn(company.admin);
+  await app.pressButton(RELATION_NAME);
+  await app.getControl('button', app.t('assignments.markDone')).waitFor();
+  await company.sendRequest('DELETE', `/assignments/${assignments[0].id}`);
+  await app.getText(app.t('assignments.notFoundTitle')).waitFor();
+  await captureScreen(app, 'assignment-detail-deleted');
 });

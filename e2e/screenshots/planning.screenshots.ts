@@ -1,9 +1,9 @@
 import type { AppPage } from '../support/AppPage';
 import { captureScreen, captureStates, DEMO_OWNER, test } from '../support/screenshots';
 
-/** Matches a translated text whatever its interpolated values are. */
+/** Matches a translated text whatever its interpolated values are; "over" does not match "overdue". */
 function matchText(text: string): RegExp {
-  return new RegExp(text.replace(/[()]/g, '\\$&').replace(/\d+/g, '.+'));
+  return new RegExp(`${text.replace(/[()]/g, '\\$&').replace(/\d+/g, '.+')}(?!\\w)`);
 }
 
 /** The demo company's next week holds an absence and an over-capacity day. */

@@ -7,6 +7,7 @@ import { useOverdueReminders } from '../useOverdueReminders';
 import { HomeTabBar } from './HomeTabBar';
 import { ListTab } from './listTabs';
 import { ADMIN_TABS } from './tabs';
+import { renderTabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<AdminTabParamList>();
 
@@ -16,6 +17,7 @@ export function AdminTabs({ navigation }: ScreenProps<'AdminHome'>): ReactElemen
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={renderTabScene}
       tabBar={props => (
         <HomeTabBar
           {...props}

@@ -5,6 +5,7 @@ import { WorkListScreen } from '../../features/worklist';
 import type { EmployeeTabParamList } from '../../shared/navigation/routes';
 import { HomeTabBar } from './HomeTabBar';
 import { EMPLOYEE_TABS } from './tabs';
+import { renderTabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<EmployeeTabParamList>();
 
@@ -12,6 +13,7 @@ export function EmployeeTabs(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={renderTabScene}
       tabBar={props => <HomeTabBar {...props} tabs={EMPLOYEE_TABS} />}
     >
       <Tabs.Screen name="Today">{() => <WorkListScreen period="day" />}</Tabs.Screen>

@@ -9,6 +9,7 @@ import type { RelationTabParamList, ScreenProps } from '../../shared/navigation/
 import { colors, spacing } from '../../theme';
 import { TabBar } from './TabBar';
 import { RELATION_TABS } from './tabs';
+import { renderTabScene } from './TabScene';
 import { TopTabs } from './TopTabs';
 
 const Tabs = createBottomTabNavigator<RelationTabParamList>();
@@ -23,6 +24,7 @@ export function RelationTabs({ route }: ScreenProps<'RelationDetail'>): ReactEle
         initialRouteName="Objects"
         backBehavior="none"
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'top' : 'bottom' }}
+        screenLayout={renderTabScene}
         tabBar={props =>
           isWide ? (
             <Row style={styles.topTabs}>
@@ -30,6 +32,7 @@ export function RelationTabs({ route }: ScreenProps<'RelationDetail'>): ReactEle
                 tabs={RELATION_TABS}
                 selectedTab={props.state.routes[props.state.index].name}
                 onSelectTab={name => props.navigation.navigate(name)}
+                onBrand
               />
             </Row>
           ) : (
@@ -57,8 +60,7 @@ export function RelationTabs({ route }: ScreenProps<'RelationDetail'>): ReactEle
 const styles = StyleSheet.create({
   topTabs: {
     paddingHorizontal: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.card,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.brand,
   },
 });

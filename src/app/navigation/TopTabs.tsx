@@ -8,17 +8,20 @@ import type { TabAppearance } from './tabs';
 export interface TopTabsProps {
   tabs: Record<string, TabAppearance>;
   selectedTab: string;
+  onBrand?: boolean;
   onSelectTab(name: string): void;
 }
 
 /** The wide layout's row of underlined tabs. It fills the height and the free width of its row. */
-export function TopTabs({ tabs, selectedTab, onSelectTab }: TopTabsProps): ReactElement {
+export function TopTabs({ tabs, selectedTab, onBrand, onSelectTab }: TopTabsProps): ReactElement {
   const { t } = useTranslation();
+  const selectedColor = onBrand ? 'onBrand' : 'brand';
+  const unselectedColor = onBrand ? 'onBrandSecondary' : 'textOnTrack';
   return (
     <Row role="tablist" gap="xs" align="stretch" stretch style={styles.tabs}>
       {Object.entries(tabs).map(([name, { labelKey, icon, selectedIcon }]) => {
         const isSelected = name === selectedTab;
-        const color = isSelected ? 'brand' : 'textOnTrack';
+        const color = isSelected ? selectedColor : unselectedColor;
         return (
           <Touchable
             key={name}
@@ -26,7 +29,7 @@ export function TopTabs({ tabs, selectedTab, onSelectTab }: TopTabsProps): React
             aria-label={t(labelKey)}
             aria-selected={isSelected}
             onPress={() => onSelectTab(name)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[styles.tab, isSelected && { borderBottomColor: colors[color] }]}
           >
             <Icon name={isSelected ? selectedIcon : icon} color={colors[color]} />
             <AppText variant="action" color={color}>
@@ -50,5 +53,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.stripe,
     borderBottomColor: colors.transparent,
   },
-  selectedTab: { borderBottomColor: colors.brand },
 });

@@ -7,9 +7,9 @@ beforeAll(() => i18n.changeLanguage('en'));
 test.each([
   [240, 480, '50%'],
   [480, 480, '100%'],
-  [481, 480, '101% · 1 min over'],
+  [481, 480, '101% · 1\u00a0min over'],
   [0, 0, 'no capacity'],
-  [90, 0, 'no capacity · 1 h 30 over'],
+  [90, 0, 'no capacity · 1\u00a0h\u00a030 over'],
 ])('%i of %i minutes reads "%s"', (plannedMinutes, capacityMinutes, expectedText) => {
   expect(describeOccupancy({ plannedMinutes, capacityMinutes })).toBe(expectedText);
 });

@@ -1,6 +1,14 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, FormFooter, Screen, ScreenHeader, ScrollContent, SendButton } from '../components';
+import {
+  Banner,
+  FieldError,
+  FormFooter,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  SendButton,
+} from '../components';
 import { describeFailure } from './errorMessages';
 import { LeaveGuard } from './LeaveGuard';
 import type { SubmitState } from './useApiForm';
@@ -28,18 +36,19 @@ export function FormScreen({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const canRetry = form.failure !== null && form.failure.kind !== 'refused';
-  const errorText = form.failure
-    ? describeFailure(form.failure)
-    : form.hasFieldErrors && t('errors.codes.validation_failed');
+  // One line for field errors: a banner would cover the field that has just received the focus.
+  const errorSummary = form.failure ? (
+    <Banner tone="danger" icon="alert-circle-outline" text={describeFailure(form.failure)} />
+  ) : (
+    form.hasFieldErrors && <FieldError text={t('errors.codes.validation_failed')} />
+  );
   return (
     <Screen>
       <ScreenHeader title={title} leading="close" actions={headerActions} />
       <ScreenFormContext value={form}>
         <ScrollContent>{children}</ScrollContent>
       </ScreenFormContext>
-      <FormFooter
-        summary={errorText && <Banner tone="danger" icon="alert-circle-outline" text={errorText} />}
-      >
+      <FormFooter summary={errorSummary}>
         <SendButton
           label={canRetry ? t('common.retry') : submitLabel}
           isLoading={form.isSaving}

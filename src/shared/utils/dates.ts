@@ -24,6 +24,7 @@ const DATE_PATTERNS = {
   dayMonthShort: 'D MMM',
   dayMonth: 'D MMMM',
   dayMonthYear: 'D MMMM YYYY',
+  weekdayDayShort: 'ddd\u00a0D',
   weekdayDayMonthShort: 'ddd D MMM',
   weekdayDayMonth: 'dddd D MMMM',
   full: 'dddd D MMMM YYYY',

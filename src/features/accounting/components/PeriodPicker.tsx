@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Column, DateField, IconButton, Row, Segments } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks';
 import { formatDate, parseDate } from '../../../shared/utils/dates';
+import { capitalizeText } from '../../../shared/utils/text';
 import {
   buildCalendarPeriod,
   changePeriodEnd,
@@ -52,7 +53,7 @@ function CalendarStepper({ unit, period, onChange }: Props & { unit: CalendarUni
   const today = useToday();
   const start = parseDate(period.from);
   const titles = {
-    month: formatDate(period.from, 'monthYear'),
+    month: capitalizeText(formatDate(period.from, 'monthYear')),
     quarter: t('accounting.period.quarterOfYear', { quarter: start.quarter(), year: start.year() }),
     year: String(start.year()),
   };

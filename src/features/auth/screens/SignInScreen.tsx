@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import {
   AppText,
@@ -10,7 +10,6 @@ import {
   FocusedStatusBar,
   LanguageSegments,
   Logo,
-  Row,
   Screen,
 } from '../../../shared/components';
 import { describeFailure, FormTextField } from '../../../shared/forms';
@@ -70,7 +69,7 @@ export function SignInScreen(): ReactElement {
               isLoading={isSaving}
               onPress={submit}
             />
-            <Row style={styles.links}>
+            <View style={styles.links}>
               <Button
                 variant="link"
                 label={t('auth.forgotPassword')}
@@ -81,7 +80,7 @@ export function SignInScreen(): ReactElement {
                 label={t('auth.createAccount')}
                 onPress={() => openAccountPage('/signup')}
               />
-            </Row>
+            </View>
             <Column style={styles.languages}>
               <LanguageSegments />
             </Column>
@@ -97,6 +96,11 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   form: { width: '100%', maxWidth: sizes.dialogMaxWidth },
   name: { marginTop: spacing.sm },
-  links: { flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xxl, rowGap: 0 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xxl,
+  },
   languages: { alignSelf: 'center', width: '75%' },
 });

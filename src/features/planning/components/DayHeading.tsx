@@ -31,7 +31,9 @@ export function DayHeading({ date, occupancy, onOpenMenu }: Props): ReactElement
           <OccupancyText workload={occupancy}>{describeOccupancy(occupancy)}</OccupancyText>
         )}
         <Row gap="xxs" style={styles.controls}>
-          <OccupancyBar workload={occupancy} isInline />
+          <Column style={styles.bar}>
+            <OccupancyBar workload={occupancy} />
+          </Column>
           <DayMenuButton date={date} onPress={onOpenMenu} />
         </Row>
       </Row>
@@ -65,6 +67,7 @@ export function DayMenuButton({ date, onPress }: { date: IsoDate; onPress(): voi
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 0 },
+  bar: { width: spacing.xxxl },
   controls: { marginRight: -spacing.md },
   overbooked: { marginTop: -spacing.xs, marginBottom: spacing.sm },
 });

@@ -10,6 +10,9 @@ import { colors, radius, sizes, spacing } from '../../../theme';
 import { formatOccupancy, getFilledFraction, isOverCapacity, sumOccupancy } from '../occupancy';
 import { OccupancyBar, OccupancyText } from './OccupancyBar';
 
+/** Keeps the visit count on one line, so a 320-point screen shows two columns. */
+const MIN_TILE_WIDTH = 104;
+
 interface Props {
   days: DayOccupancy[];
   isCurrent: boolean;
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
   tile: {
     flexBasis: '30%',
     flexGrow: 1,
+    minWidth: MIN_TILE_WIDTH,
     gap: spacing.sm,
     padding: spacing.sm,
     borderWidth: 1,

@@ -6,7 +6,7 @@ import type { PlanningStatus } from '../../../services/api';
 import { Banner } from '../../../shared/components';
 import { spacing } from '../../../theme';
 
-const MIN_BANNER_WIDTH = 170;
+const MIN_BANNER_WIDTH = 140;
 
 /** The banners for overdue and skipped work. Together they share a row and use short texts. */
 export function PlanningAlerts({ status }: { status: PlanningStatus }): ReactElement | null {
@@ -16,7 +16,8 @@ export function PlanningAlerts({ status }: { status: PlanningStatus }): ReactEle
   if (overdueCount + replanCount === 0) {
     return null;
   }
-  const textKey = overdueCount > 0 && replanCount > 0 ? 'shortBanner' : 'banner';
+  const isCompact = overdueCount > 0 && replanCount > 0;
+  const textKey = isCompact ? 'shortBanner' : 'banner';
   return (
     <View style={styles.row}>
       {overdueCount > 0 && (
@@ -25,6 +26,7 @@ export function PlanningAlerts({ status }: { status: PlanningStatus }): ReactEle
             tone="danger"
             icon="alert-circle-outline"
             text={t(`planning.overdue.${textKey}`, { count: overdueCount })}
+            isCompact={isCompact}
             onPress={() => navigation.navigate('OverdueList')}
           />
         </View>
@@ -35,6 +37,7 @@ export function PlanningAlerts({ status }: { status: PlanningStatus }): ReactEle
             tone="warning"
             icon="calendar-refresh-outline"
             text={t(`planning.replan.${textKey}`, { count: replanCount })}
+            isCompact={isCompact}
             onPress={() => navigation.navigate('ReplanList')}
           />
         </View>

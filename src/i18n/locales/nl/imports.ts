@@ -69,7 +69,7 @@ export const imports: typeof english = {
       'Een datum in het verleden zonder interval wordt niet gepland ({{total}}×), zoals bij {{examples}}',
     unknownEmployee:
       'Het werk van onbekende medewerkers komt op jouw naam ({{total}}×): {{examples}}',
-    newCategory: 'Nieuwe werkcategorieën ({{total}}): {{examples}}',
+    newCategory: 'Nieuwe werksoorten ({{total}}): {{examples}}',
   },
   counts: {
     objects_one: '{{number}} object',

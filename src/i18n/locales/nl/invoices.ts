@@ -111,7 +111,7 @@ export const invoices: typeof english = {
     description: 'Omschrijving',
     quantity: 'Aantal',
     price: 'Stukprijs',
-    category: 'Categorie',
+    category: 'Werksoort',
     noCategory: 'Overig',
     includesVat: 'Prijs is inclusief btw',
     discount: 'Aftrekken als korting',

@@ -131,8 +131,8 @@ export const planning: typeof english = {
     reasonPlaceholder: 'Vakantie, cursus…',
     explanation:
       'Op deze dagen is er geen capaciteit. Na het opslaan kun je het geplande werk verplaatsen.',
-    stillPlanned_one: 'Nog {{count}} opdracht gepland',
-    stillPlanned_other: 'Nog {{count}} opdrachten gepland',
+    stillPlanned_one: 'Nog {{count}} gepland',
+    stillPlanned_other: 'Nog {{count}} gepland',
     moveWork: 'Verplaatsen',
     emptyTitle: 'Geen afwezigheid gepland',
     emptyMessage:
@@ -141,7 +141,7 @@ export const planning: typeof english = {
   setup: {
     title: 'Welkom bij Zeemplan',
     message: 'Drie stappen en je ronde staat voor een jaar gepland.',
-    company: 'Vul je bedrijfsgegevens in',
+    company: 'Vul je gegevens in',
     companyHint: 'Die komen op elke factuur',
     customers: 'Voeg je eerste klant toe',
     customersHint: 'Een naam en een adres zijn genoeg',

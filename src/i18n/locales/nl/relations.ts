@@ -160,7 +160,7 @@ export const relations: typeof english = {
     save: 'Order opslaan',
     work: 'Werk',
     description: 'Omschrijving',
-    category: 'Categorie',
+    category: 'Werksoort',
     noCategory: 'Overig',
     price: 'Prijs',
     vatRate: 'Btw-tarief',

@@ -18,7 +18,7 @@ export const settings: typeof english = {
     },
     Statistics: {
       title: 'Statistieken',
-      description: 'Gerealiseerde en verwachte omzet',
+      description: 'Omzet en verwachting',
     },
     Import: {
       title: 'Importeren',
@@ -30,7 +30,7 @@ export const settings: typeof english = {
     },
     CompanySettings: {
       title: 'Bedrijf',
-      description: 'Gegevens, logo en factuuropmaak',
+      description: 'Gegevens, logo en facturen',
     },
     Employees: {
       title: 'Medewerkers',

@@ -12,10 +12,12 @@ interface Props {
   text: string;
   /** Names what onPress does; without it a pressable banner shows a chevron. */
   actionLabel?: string;
+  /** Omits the chevron, for banners that share a row. */
+  isCompact?: boolean;
   onPress?(): void;
 }
 
-export function Banner({ tone, icon, text, actionLabel, onPress }: Props): ReactElement {
+export function Banner({ tone, icon, text, actionLabel, isCompact, onPress }: Props): ReactElement {
   const { fill, border, text: textColor } = tones[tone];
   const style = [styles.banner, { backgroundColor: fill, borderColor: border }];
   const content = (
@@ -31,7 +33,7 @@ export function Banner({ tone, icon, text, actionLabel, onPress }: Props): React
           </AppText>
         ) : null}
       </Column>
-      {onPress && !actionLabel && <Icon name="chevron-right" color={textColor} />}
+      {onPress && !actionLabel && !isCompact && <Icon name="chevron-right" color={textColor} />}
     </>
   );
   return onPress ? (

@@ -92,7 +92,7 @@ function DateListSheet({ dates, onClose }: { dates: IsoDate[]; onClose(): void }
           <DetailRow
             key={month}
             label={month}
-            value={monthDates.map(date => formatDate(date, 'dayOfMonth')).join(', ')}
+            value={monthDates.map(date => formatDate(date, 'weekdayDayShort')).join(', ')}
           />
         ))}
       </Card>
