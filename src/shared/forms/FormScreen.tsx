@@ -1,14 +1,6 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  FieldError,
-  FormFooter,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  SendButton,
-} from '../components';
+import { Banner, FormFooter, Screen, ScreenHeader, ScrollContent, SendButton } from '../components';
 import { describeFailure } from './errorMessages';
 import { LeaveGuard } from './LeaveGuard';
 import type { SubmitState } from './useApiForm';
@@ -36,19 +28,31 @@ export function FormScreen({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const canRetry = form.failure !== null && form.failure.kind !== 'refused';
-  // One line for field errors: a banner would cover the field that has just received the focus.
-  const errorSummary = form.failure ? (
-    <Banner tone="danger" icon="alert-circle-outline" text={describeFailure(form.failure)} />
-  ) : (
-    form.hasFieldErrors && <FieldError text={t('errors.codes.validation_failed')} />
-  );
+  // In the header, whose height is unchanged by it: a taller footer would cover the focused field.
+  const fieldErrorText =
+    form.hasFieldErrors && !form.failure ? t('errors.codes.validation_failed') : undefined;
   return (
     <Screen>
-      <ScreenHeader title={title} leading="close" actions={headerActions} />
+      <ScreenHeader
+        title={title}
+        errorText={fieldErrorText}
+        leading="close"
+        actions={headerActions}
+      />
       <ScreenFormContext value={form}>
         <ScrollContent>{children}</ScrollContent>
       </ScreenFormContext>
-      <FormFooter summary={errorSummary}>
+      <FormFooter
+        summary={
+          form.failure && (
+            <Banner
+              tone="danger"
+              icon="alert-circle-outline"
+              text={describeFailure(form.failure)}
+            />
+          )
+        }
+      >
         <SendButton
           label={canRetry ? t('common.retry') : submitLabel}
           isLoading={form.isSaving}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import {
   useGetPaymentReminderTemplateQuery,
@@ -13,8 +12,8 @@ import {
   Button,
   Column,
   Field,
+  PlaceholderChips,
   PlaceholderScreen,
-  Row,
   TitledSection,
   useSnackbar,
 } from '../../../shared/components';
@@ -78,16 +77,13 @@ function TemplateForm({ template }: { template: PaymentReminderTemplate }): Reac
         onSelectionChange={event => (bodySelection.current = event.nativeEvent.selection)}
       />
       <Field label={t('invoices.reminder.insert')}>
-        <Row gap="sm" style={styles.placeholders}>
-          {template.placeholders.map(placeholder => (
-            <Button
-              key={placeholder}
-              variant="secondary"
-              label={placeholderLabels[placeholder.slice(1, -1)] ?? placeholder}
-              onPress={() => insertPlaceholder(placeholder)}
-            />
-          ))}
-        </Row>
+        <PlaceholderChips
+          placeholders={template.placeholders.map(value => ({
+            value,
+            label: placeholderLabels[value.slice(1, -1)] ?? value,
+          }))}
+          onSelect={insertPlaceholder}
+        />
       </Field>
       <TitledSection icon="scale-balance" title={t('invoices.reminder.statutory')}>
         <Column padding="md" gap="sm">
@@ -106,7 +102,3 @@ function TemplateForm({ template }: { template: PaymentReminderTemplate }): Reac
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholders: { flexWrap: 'wrap' },
-});

@@ -1,16 +1,18 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MessageTexts } from '../../../services/api';
+import { PlaceholderChips } from '../../../shared/components';
 import { FormTextField } from '../../../shared/forms';
 import type { MessageSettingsForm } from '../hooks/useMessageSettingsForm';
 import { FIELDS_BY_CHANNEL, type TemplateKey } from '../templateFields';
-import { PlaceholderChips } from './PlaceholderChips';
 
 interface Selection {
   field: keyof MessageTexts;
   start: number;
   end: number;
 }
+
+const PLACEHOLDER_NAMES = ['relation', 'date', 'week', 'object'] as const;
 
 const INPUT_PROPS = {
   emailSubject: { maxLength: 300 },
@@ -53,7 +55,13 @@ export function TemplateFields({
           }}
         />
       ))}
-      <PlaceholderChips onSelect={insertPlaceholder} />
+      <PlaceholderChips
+        placeholders={PLACEHOLDER_NAMES.map(name => ({
+          value: `{${name}}`,
+          label: t(`messages.placeholders.${name}`),
+        }))}
+        onSelect={insertPlaceholder}
+      />
     </>
   );
 }

@@ -30,6 +30,7 @@ export const common = {
   step: 'Step {{number}} of {{total}}: {{name}}',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  insert: 'Insert {{name}}',
   connectToSend: 'Connect to send',
   loadFailed: 'This could not be loaded',
   reloadFailed: 'Could not refresh. Last updated {{age}}.',

@@ -22,7 +22,6 @@ export const messages = {
   channels: { email: 'E-mail', sms: 'SMS' },
   text: 'Your text',
   fields: { emailSubject: 'Subject', emailBody: 'E-mail text', smsBody: 'SMS text' },
-  insert: 'Insert {{name}}',
   placeholders: { relation: 'Relation', date: 'Date', week: 'Week', object: 'Object' },
   restoreDefault: 'Restore the default text',
   checkTemplate: 'Check this text: {{name}}',

@@ -32,6 +32,7 @@ export const common: typeof english = {
   step: 'Stap {{number}} van {{total}}: {{name}}',
   showPassword: 'Wachtwoord tonen',
   hidePassword: 'Wachtwoord verbergen',
+  insert: '{{name}} invoegen',
   connectToSend: 'Verbind om te versturen',
   loadFailed: 'Laden is niet gelukt',
   reloadFailed: 'Vernieuwen is niet gelukt. Laatst bijgewerkt {{age}}.',

@@ -28,7 +28,6 @@ export const messages: typeof english = {
     emailBody: 'Tekst van de e-mail',
     smsBody: 'Tekst van de sms',
   },
-  insert: '{{name}} invoegen',
   placeholders: { relation: 'Relatie', date: 'Datum', week: 'Week', object: 'Object' },
   restoreDefault: 'Standaardtekst herstellen',
   checkTemplate: 'Controleer deze tekst: {{name}}',

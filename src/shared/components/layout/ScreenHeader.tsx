@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../../theme';
 import { AppText } from '../ui/AppText';
+import { FieldError } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Stack';
 import { FocusedStatusBar } from './FocusedStatusBar';
@@ -12,6 +13,8 @@ import { FocusedStatusBar } from './FocusedStatusBar';
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  /** An error line under the title. */
+  errorText?: string;
   /** The button that leaves the screen. A tab has none, and a larger title. */
   leading?: 'back' | 'close';
   /** Shown before the title. */
@@ -26,6 +29,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  errorText,
   leading,
   avatar,
   actions,
@@ -71,6 +75,7 @@ export function ScreenHeader({
               {subtitle}
             </AppText>
           ) : null}
+          {errorText ? <FieldError text={errorText} /> : null}
         </Column>
         {actions}
       </View>

@@ -1,29 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Touchable } from '../../../shared/components';
 import { colors, radius, sizes, spacing } from '../../../theme';
-
-const PLACEHOLDER_NAMES = ['relation', 'date', 'week', 'object'] as const;
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface Props {
+  placeholders: { value: string; label: string }[];
   onSelect(placeholder: string): void;
 }
 
-export function PlaceholderChips({ onSelect }: Props): ReactElement {
+/** Buttons that insert a placeholder, such as {relation}, into a template. */
+export function PlaceholderChips({ placeholders, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.chips}>
-      {PLACEHOLDER_NAMES.map(name => (
+      {placeholders.map(({ value, label }) => (
         <Touchable
-          key={name}
-          aria-label={t('messages.insert', { name: t(`messages.placeholders.${name}`) })}
-          onPress={() => onSelect(`{${name}}`)}
+          key={value}
+          aria-label={t('common.insert', { name: label })}
+          onPress={() => onSelect(value)}
           style={styles.target}
         >
           <View style={styles.chip}>
             <AppText variant="label" color="brandDark">
-              +{t(`messages.placeholders.${name}`)}
+              +{label}
             </AppText>
           </View>
         </Touchable>
