@@ -55,7 +55,7 @@ func selectWorkLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {
 			vat_rate, vat_mode, g_account_percent, assignments.date AS work_date, relations.id AS customer_relation_id,
 			relations.name AS customer_name, relations.parent_client_id, objects.label AS object_label,
 			objects.address AS object_address, coalesce(clients.invoice_per_customer, false) AS invoice_per_customer`).
-		Joins("JOIN objects ON objects.id = assignments.object_id").
+		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
 		Joins("LEFT JOIN relations clients ON clients.id = relations.parent_client_id").
 		Where("billable").
 		Order("relations.search_text, relations.id, objects.id, assignments.date, assignment_id, position")
@@ -63,21 +63,6 @@ func selectWorkLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {
 
 func findWorkLines(tx *gorm.DB, companyID uuid.UUID, assignmentIDs []uuid.UUID) ([]workLine, error) {
 	return database.FindAll[workLine](selectWorkLines(tx, companyID).Where("assignments.id = ANY(?)", database.UUIDArray(assignmentIDs)))
-}
-
-// groupWorkLines groups lines by key. The groups and their lines keep the order of lines.
-func groupWorkLines[Key comparable](lines []workLine, getKey func(workLine) Key) [][]workLine {
-	var groups [][]workLine
-	indexByKey := map[Key]int{}
-	for _, line := range lines {
-		key := getKey(line)
-		if _, exists := indexByKey[key]; !exists {
-			indexByKey[key] = len(groups)
-			groups = append(groups, nil)
-		}
-		groups[indexByKey[key]] = append(groups[indexByKey[key]], line)
-	}
-	return groups
 }
 
 // getCommonValue returns the value that all lines share, and false when they disagree. Without
