@@ -28,17 +28,30 @@ export function FormScreen({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const canRetry = form.failure !== null && form.failure.kind !== 'refused';
-  const errorText = form.failure
-    ? describeFailure(form.failure)
-    : form.hasFieldErrors && t('errors.codes.validation_failed');
+  // In the header, whose height is unchanged by it: a taller footer would cover the focused field.
+  const fieldErrorText =
+    form.hasFieldErrors && !form.failure ? t('errors.codes.validation_failed') : undefined;
   return (
     <Screen>
-      <ScreenHeader title={title} leading="close" actions={headerActions} />
+      <ScreenHeader
+        title={title}
+        errorText={fieldErrorText}
+        leading="close"
+        actions={headerActions}
+      />
       <ScreenFormContext value={form}>
         <ScrollContent>{children}</ScrollContent>
       </ScreenFormContext>
       <FormFooter
-        summary={errorText && <Banner tone="danger" icon="alert-circle-outline" text={errorText} />}
+        summary={
+          form.failure && (
+            <Banner
+              tone="danger"
+              icon="alert-circle-outline"
+              text={describeFailure(form.failure)}
+            />
+          )
+        }
       >
         <SendButton
           label={canRetry ? t('common.retry') : submitLabel}

@@ -54,7 +54,6 @@ export const relations: typeof english = {
   noCustomersMessage:
     'Voeg er een toe, of kies deze opdrachtgever als betaler bij een bestaande klant.',
   call: 'Bellen',
-  noAppForLink: 'Dit apparaat heeft geen app om dit te openen.',
   createInvoice: 'Factuur maken',
   nameAndAddress: 'Naam en adres',
   country: 'Land',
@@ -160,7 +159,7 @@ export const relations: typeof english = {
     save: 'Order opslaan',
     work: 'Werk',
     description: 'Omschrijving',
-    category: 'Categorie',
+    category: 'Werksoort',
     noCategory: 'Overig',
     price: 'Prijs',
     vatRate: 'Btw-tarief',
