@@ -25,9 +25,8 @@ export const assignmentRoutes: Routes = {
     Object.assign(findById(series, id), body),
   'POST /series/preview': previewStartDate,
   'POST /series/:id/preview': previewStartDate,
-  'DELETE /assignments/:id': ({ id }, { assignments }): void => {
-    assignments.splice(assignments.indexOf(findById(assignments, id)), 1);
-  },
+  'DELETE /assignments/:id': ({ id }, { assignments }): Assignment =>
+    assignments.splice(assignments.indexOf(findById(assignments, id)), 1)[0],
   'GET /assignments': ({ query: { from = '', to = '' } }, { assignments }): AssignmentList =>
     buildList(assignments.filter(({ date }) => date >= from && date <= to)),
   'GET /assignments/:id': ({ id }, { assignments }): Assignment => findById(assignments, id),

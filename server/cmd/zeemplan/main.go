@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"zeemplan/server/internal/app"
@@ -18,6 +19,10 @@ import (
 )
 
 const usage = "usage: zeemplan serve | migrate | import"
+
+// gcPercent trades a little memory for fewer collections: the live heap is smaller than what one
+// PDF allocates.
+const gcPercent = 150
 
 func main() {
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
@@ -66,6 +71,9 @@ func runServer(ctx context.Context) error {
 	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
 	if err != nil {
 		return fmt.Errorf("listen on PORT %d: %w", settings.Port, err)
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(gcPercent)
 	}
 	slog.Info("listening", "port", settings.Port)
 	return application.Serve(ctx, listener)

@@ -42,7 +42,7 @@ func Open(url string, clock calendar.Clock) (*Database, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	pool := stdlib.OpenDB(*settings, stdlib.OptionAfterConnect(DisableJIT))
+	pool := stdlib.OpenDB(*settings, stdlib.OptionAfterConnect(ConfigureSession))
 	orm, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		NowFunc:                func() time.Time { return clock.Now().Truncate(time.Microsecond) },
 		CreateBatchSize:        createBatchSize,
@@ -59,9 +59,10 @@ func Open(url string, clock calendar.Clock) (*Database, error) {
 	return &Database{url: url, orm: orm, pool: pool}, nil
 }
 
-// DisableJIT turns off query compilation, which takes longer than any of our reports runs.
-func DisableJIT(ctx context.Context, connection *pgx.Conn) error {
-	_, err := connection.Exec(ctx, "SET jit = off")
+// ConfigureSession tunes a connection for the reports: compiling one takes longer than running it,
+// a year's hash table fits in memory, and a tenant's index beats a scan of all tenants.
+func ConfigureSession(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, "SET jit = off; SET work_mem = '32MB'; SET random_page_cost = 1.5")
 	return err
 }
 

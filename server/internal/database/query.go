@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"zeemplan/server/internal/apperror"
+	"zeemplan/server/internal/calendar"
 )
 
 const uniqueViolationCode = "23505"
@@ -64,6 +65,10 @@ func IsUniqueViolation(err error) bool {
 func BuildContainsPattern(text string) string {
 	return "%" + strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`).Replace(text) + "%"
 }
+
+// InlineDate puts date in the statement's text. Use it for the bounds of a report: a cached plan
+// assumes that a range with parameters is short, and then reads a year row by row.
+func InlineDate(date calendar.Date) clause.Expr { return gorm.Expr("DATE '" + date.String() + "'") }
 
 // UUIDArray binds ids as one parameter, as in "id = ANY(?)". A plain slice would expand to one
 // parameter per element, of which a statement allows 65,535.

@@ -3,6 +3,7 @@ package invoicepdf
 import (
 	"slices"
 	"strings"
+	"sync"
 	"unicode"
 
 	"codeberg.org/go-pdf/fpdf"
@@ -27,6 +28,28 @@ type paragraph struct {
 
 // canvas is an A4 document with the invoice's fonts.
 type canvas struct{ *fpdf.Fpdf }
+
+// getCanvasQueue returns a channel that always has one blank canvas ready. fpdf parses the fonts
+// for every document, which is a quarter of the time that a request would wait.
+var getCanvasQueue = sync.OnceValue(func() <-chan canvas {
+	queue := make(chan canvas)
+	go func() {
+		for {
+			queue <- newCanvas()
+		}
+	}()
+	return queue
+})
+
+// takeCanvas returns the prepared canvas, or a new one when a concurrent caller took it.
+func takeCanvas() canvas {
+	select {
+	case blank := <-getCanvasQueue():
+		return blank
+	default:
+		return newCanvas()
+	}
+}
 
 func newCanvas() canvas {
 	pdf := fpdf.New("P", "mm", "A4", "")

@@ -37,7 +37,7 @@ func RenderInvoice(document Document) ([]byte, error) { return RenderInvoices([]
 
 // RenderInvoices returns one PDF in which each document starts a page and has its own page numbers.
 func RenderInvoices(documents []Document) ([]byte, error) {
-	canvas := newCanvas()
+	canvas := takeCanvas()
 	for _, document := range documents {
 		r := renderer{canvas: canvas, Document: document, labels: labelsByLanguage[document.Parties.Language]}
 		if len(documents) == 1 {

@@ -73,7 +73,7 @@ func (s *Service) GetOccupancy(ctx context.Context, actor model.Actor, params co
 		query += joinEmployees
 	}
 	days, err := database.FindAll[contract.DayOccupancy](s.db.WithContext(ctx).Raw(query+" ORDER BY date",
-		map[string]any{"company": actor.CompanyID, "from": params.From, "to": params.To, "employee": params.EmployeeID}))
+		map[string]any{"company": actor.CompanyID, "from": database.InlineDate(params.From), "to": database.InlineDate(params.To), "employee": params.EmployeeID}))
 	for index := range days {
 		if days[index].Employees == nil {
 			days[index].Employees = []contract.EmployeeOccupancy{}

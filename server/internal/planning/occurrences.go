@@ -94,5 +94,7 @@ func insertOccurrences(tx *gorm.DB, occurrences []occurrence) error {
 		SELECT orders.company_id, inserted.id, orders.id, series_orders.position, `+copiedOrderColumns+`
 		FROM inserted
 		JOIN series_orders USING (series_id)
-		JOIN orders ON orders.id = series_orders.order_id AND NOT orders.archived`, tx.NowFunc(), string(occurrencesJSON)).Error
+		JOIN orders ON orders.id = series_orders.order_id AND NOT orders.archived
+		-- Waits for a price edit in progress, which cannot see these new lines.
+		FOR SHARE OF orders`, tx.NowFunc(), string(occurrencesJSON)).Error
 }

@@ -61,21 +61,21 @@ func selectIssuedLines(tx *gorm.DB, filter turnoverFilter, dates period) *gorm.D
 	}
 	return joinInvoiceLines(tx, filter).
 		Select(dateColumn+" AS date, lines.customer_relation_id AS relation_id, category_id, lines.net_cents AS realized_cents, 0::bigint AS expected_cents").
-		Where("invoices.status <> 'draft' AND "+dateColumn+" BETWEEN ? AND ?", dates.from, dates.to)
+		Where("invoices.status <> 'draft' AND "+dateColumn+" BETWEEN ? AND ?", database.InlineDate(dates.from), database.InlineDate(dates.to))
 }
 
 // selectDraftLines selects finished work on a draft, which is still expected.
 func selectDraftLines(tx *gorm.DB, filter turnoverFilter, dates period) *gorm.DB {
 	return joinInvoiceLines(tx, filter).
 		Select("work_date, lines.customer_relation_id, category_id, 0::bigint, lines.net_cents").
-		Where("invoices.status = 'draft' AND assignment_id IS NOT NULL AND work_date BETWEEN ? AND ?", dates.from, dates.to)
+		Where("invoices.status = 'draft' AND assignment_id IS NOT NULL AND work_date BETWEEN ? AND ?", database.InlineDate(dates.from), database.InlineDate(dates.to))
 }
 
 // selectUninvoicedLines selects planned, announced and finished work that is on no invoice.
 func selectUninvoicedLines(tx *gorm.DB, filter turnoverFilter, dates period) *gorm.DB {
 	query := tx.Table("assignments").Joins("JOIN assignment_lines ON assignment_id = assignments.id AND assignment_lines.company_id = assignments.company_id").
 		Select("date, relation_id, category_id, 0::bigint, net_cents").
-		Where("assignments.company_id = ? AND date BETWEEN ? AND ? AND billable", filter.companyID, dates.from, dates.to).
+		Where("assignments.company_id = ? AND date BETWEEN ? AND ? AND billable", filter.companyID, database.InlineDate(dates.from), database.InlineDate(dates.to)).
 		Where("status = 'done' OR status IN ?", model.UnfinishedStatuses)
 	if filter.relationID != nil {
 		return query.Where("relation_id = ?", *filter.relationID)

@@ -23,7 +23,7 @@ import { DeleteSheet } from '../components/detail/DeleteSheet';
 import { LinesSection } from '../components/detail/LinesSection';
 import { LocationSection } from '../components/detail/LocationSection';
 import { PlanningSection } from '../components/detail/PlanningSection';
-import { RescheduleSheet } from '../components/detail/RescheduleSheet';
+import { MoveOccurrenceSheet } from '../components/detail/MoveOccurrenceSheet';
 import { SkipSheet } from '../components/detail/SkipSheet';
 import { StatusCard } from '../components/detail/StatusCard';
 import { StatusFooter } from '../components/detail/StatusFooter';
@@ -127,7 +127,9 @@ export function AssignmentDetailScreen({
           },
         ]}
       />
-      {sheet === 'reschedule' && <RescheduleSheet assignment={assignment} onClose={closeSheet} />}
+      {sheet === 'reschedule' && (
+        <MoveOccurrenceSheet assignment={assignment} onClose={closeSheet} />
+      )}
       {sheet === 'skip' && <SkipSheet assignment={assignment} onClose={closeSheet} />}
       {sheet === 'delete' && (
         <DeleteSheet

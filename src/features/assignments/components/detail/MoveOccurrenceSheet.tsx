@@ -23,7 +23,7 @@ function buildUndoPatch({ date, status, skipReason }: Assignment): AssignmentPat
   return status === 'skipped' ? { date, status, skipReason } : { date };
 }
 
-export function RescheduleSheet({ assignment, onClose }: Props): ReactElement {
+export function MoveOccurrenceSheet({ assignment, onClose }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const { DatePicker } = useDevice();
   const showSnackbar = useSnackbar();
