@@ -13,6 +13,10 @@ const ANIMATION_MS = 300;
 /** The demo company is seeded around the real date. */
 export const test = base.extend({ now: null });
 
+function failRequest(route: Route): Promise<void> {
+  return route.fulfill({ status: 500, json: { code: 'internal_error', message: '', fields: [] } });
+}
+
 async function saveScreenshot({ page }: AppPage, name: string): Promise<void> {
   await page.waitForTimeout(ANIMATION_MS);
   await page.screenshot({
@@ -50,15 +54,13 @@ export async function captureStates(
   await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
   await saveScreenshot(app, `${name}-loading`);
 
-  await Promise.all(
-    heldRoutes.map(route =>
-      route.fulfill({ status: 500, json: { code: 'internal_error', message: '', fields: [] } }),
-    ),
-  );
-  await page.unroute(matchesUrl);
+  // A background refetch must fail too, or it would replace the error state.
+  await page.route(matchesUrl, failRequest);
+  await Promise.all(heldRoutes.map(failRequest));
   await app.getControl('button', t('common.retry')).waitFor();
   await saveScreenshot(app, `${name}-error`);
 
+  await page.unroute(matchesUrl);
   await app.pressButton(t('common.retry'));
   await captureScreen(app, name);
 
