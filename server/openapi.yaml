@@ -983,6 +983,15 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Invoice'}}}}
         default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateInvoice
+      summary: Changes a draft; an issued invoice answers 409
+      tags: [invoices]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/InvoicePatch'}}}}
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Invoice'}}}}
+        default: {$ref: '#/components/responses/Error'}
     delete:
       operationId: deleteInvoice
       summary: Deletes a draft and returns its assignments to done
@@ -1231,6 +1240,15 @@ paths:
       summary: One payment
       tags: [invoices]
       x-access: admin
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updatePayment
+      summary: Corrects a payment; a refund or a balance transfer answers 409
+      tags: [invoices, relations]
+      x-access: admin
+      requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PaymentPatch'}}}}
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/components/schemas/Payment'}}}}
         default: {$ref: '#/components/responses/Error'}
@@ -2229,6 +2247,11 @@ components:
         assignmentIds: {type: array, maxItems: 5000, uniqueItems: true, items: {type: string, format: uuid}}
         manualLines: {type: array, maxItems: 200, items: {$ref: '#/components/schemas/ManualLineInput'}}
         gAccountPercent: {type: integer, minimum: 1, maximum: 100, nullable: true}
+    InvoicePatch:
+      type: object
+      description: To change a draft's recipient, work or VAT mode, delete it and create another.
+      properties:
+        reference: {type: string, maxLength: 100, nullable: true}
     InvoiceTotals:
       type: object
       required: [relationId, netCents, vatCents, gAccountCents, totalCents, rates, vatMode, gAccountPercent, spansMultipleMonths, missingFields]
@@ -2481,6 +2504,12 @@ components:
       required: [invoiceId, amountCents]
       properties:
         invoiceId: {type: string, format: uuid}
+        date: {type: string, format: date}
+        method: {type: string, minLength: 1, maxLength: 40}
+        amountCents: {type: integer, format: int64, minimum: 1, maximum: 100000000000}
+    PaymentPatch:
+      type: object
+      properties:
         date: {type: string, format: date}
         method: {type: string, minLength: 1, maxLength: 40}
         amountCents: {type: integer, format: int64, minimum: 1, maximum: 100000000000}

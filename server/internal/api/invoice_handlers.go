@@ -38,6 +38,11 @@ func (h handlers) GetInvoice(ctx context.Context, request contract.GetInvoiceReq
 	return contract.GetInvoice200JSONResponse(invoice), err
 }
 
+func (h handlers) UpdateInvoice(ctx context.Context, request contract.UpdateInvoiceRequestObject) (contract.UpdateInvoiceResponseObject, error) {
+	invoice, err := h.Billing.UpdateInvoice(ctx, getActor(ctx), request.InvoiceID, *request.Body)
+	return contract.UpdateInvoice200JSONResponse(invoice), err
+}
+
 func (h handlers) DeleteInvoice(ctx context.Context, request contract.DeleteInvoiceRequestObject) (contract.DeleteInvoiceResponseObject, error) {
 	invoice, err := h.Billing.GetInvoice(ctx, getActor(ctx), request.InvoiceID)
 	if err != nil {

@@ -21,6 +21,11 @@ func (h handlers) GetPayment(ctx context.Context, request contract.GetPaymentReq
 	return contract.GetPayment200JSONResponse(payment), err
 }
 
+func (h handlers) UpdatePayment(ctx context.Context, request contract.UpdatePaymentRequestObject) (contract.UpdatePaymentResponseObject, error) {
+	payment, err := h.Billing.UpdatePayment(ctx, getActor(ctx), request.PaymentID, *request.Body)
+	return contract.UpdatePayment200JSONResponse(payment), err
+}
+
 func (h handlers) DeletePayment(ctx context.Context, request contract.DeletePaymentRequestObject) (contract.DeletePaymentResponseObject, error) {
 	payment, err := h.Billing.GetPayment(ctx, getActor(ctx), request.PaymentID)
 	if err != nil {

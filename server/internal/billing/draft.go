@@ -71,21 +71,41 @@ func (s *Service) CreateInvoice(ctx context.Context, actor model.Actor, input co
 	return s.GetInvoice(ctx, actor, invoiceID)
 }
 
+// UpdateInvoice applies patch to a draft.
+func (s *Service) UpdateInvoice(ctx context.Context, actor model.Actor, id uuid.UUID, patch contract.InvoicePatch) (contract.Invoice, error) {
+	err := s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
+		invoice, err := lockDraft(tx, actor, id)
+		if err != nil || !patch.Reference.IsSpecified() {
+			return err
+		}
+		return tx.Model(&invoice).Update("reference", optional.TrimText(new(patch.Reference.GetOrEmpty()))).Error
+	})
+	if err != nil {
+		return contract.Invoice{}, err
+	}
+	return s.GetInvoice(ctx, actor, id)
+}
+
 // DeleteInvoice deletes a draft and returns its assignments to done.
 func (s *Service) DeleteInvoice(ctx context.Context, actor model.Actor, id uuid.UUID) error {
 	return s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
-		invoice, err := lockInvoice(tx, actor, id)
+		invoice, err := lockDraft(tx, actor, id)
 		if err != nil {
 			return err
-		}
-		if invoice.Status != contract.InvoiceStatusDraft {
-			return apperror.Conflict("invoice_issued", "invoice %s is issued; credit it instead", id)
 		}
 		if err := releaseAssignments(tx, id); err != nil {
 			return err
 		}
 		return tx.Delete(&invoice).Error
 	})
+}
+
+func lockDraft(tx *gorm.DB, actor model.Actor, id uuid.UUID) (model.Invoice, error) {
+	invoice, err := lockInvoice(tx, actor, id)
+	if err == nil && invoice.Status != contract.InvoiceStatusDraft {
+		return invoice, apperror.Conflict("invoice_issued", "invoice %s is issued; credit it instead", id)
+	}
+	return invoice, err
 }
 
 func (s *Service) findDraftSource(tx *gorm.DB, actor model.Actor, input contract.InvoiceInput) (draftSource, error) {

@@ -82,3 +82,19 @@ func TestDeleteInvoice_RefusesAnIssuedInvoice(t *testing.T) {
 
 	company.Admin.Delete(buildInvoicePath(invoice)).RequireError(http.StatusConflict, "invoice_issued")
 }
+
+func TestUpdateInvoice_ChangesTheReferenceOfADraft(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	draft := company.CreateDraft(company.CreateCustomer(nil, nil), 1)
+
+	company.Admin.Patch(buildInvoicePath(draft), testserver.JSON{"reference": "PO-7"}).RequireSuccess()
+
+	assert.Equal(t, new("PO-7"), getInvoice(company, draft).Reference)
+}
+
+func TestUpdateInvoice_RefusesAnIssuedInvoice(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	invoice := company.CreateIssuedInvoice(company.CreateCustomer(nil, nil), 1)
+
+	company.Admin.Patch(buildInvoicePath(invoice), testserver.JSON{"reference": "PO-7"}).RequireError(http.StatusConflict, "invoice_issued")
+}

@@ -63,53 +63,6 @@ func (s *Service) MarkInvoicesPaid(ctx context.Context, actor model.Actor, input
 	return contract.PaymentList{Items: items}, err
 }
 
-// DeletePayment deletes a payment, or both sides of a balance transfer, and updates the statuses.
-func (s *Service) DeletePayment(ctx context.Context, actor model.Actor, id uuid.UUID) error {
-	return s.db.RunInTransaction(ctx, func(_ context.Context, tx *gorm.DB) error {
-		payment, err := database.FindByID[model.Payment](tx, "payment", actor.CompanyID, id)
-		if err != nil {
-			return err
-		}
-		payments, err := database.FindAll[model.Payment](tx.
-			Where("company_id = ? AND (id = ? OR transfer_id = ?)", actor.CompanyID, id, payment.TransferID))
-		if err != nil {
-			return err
-		}
-		return deletePayments(tx, actor.CompanyID, payments)
-	})
-}
-
-// deletePayments deletes payments that are each on another invoice.
-func deletePayments(tx *gorm.DB, companyID uuid.UUID, payments []model.Payment) error {
-	invoiceIDs := mapSlice(payments, getPaymentInvoiceID)
-	if _, err := lockInvoices(tx, companyID, invoiceIDs); err != nil {
-		return err
-	}
-	for _, payment := range payments {
-		result := tx.Where("invoice_id = ?", payment.InvoiceID).Delete(&payment)
-		if result.Error != nil {
-			return result.Error
-		}
-		if result.RowsAffected == 0 {
-			return apperror.NotFound("payment")
-		}
-		// Otherwise billing the work again would book the deleted payment once more.
-		err := tx.Model(&model.Assignment{}).Where("id = ?", payment.AssignmentID).
-			Updates(map[string]any{"on_site_payment_method": nil, "on_site_payment_cents": nil}).Error
-		if err != nil {
-			return err
-		}
-	}
-	if err := updateBalances(tx, invoiceIDs); err != nil {
-		return err
-	}
-	overdrawn, err := database.FindAll[model.Invoice](tx.Select("id").Where("id = ANY(?) AND paid_cents < 0", database.UUIDArray(invoiceIDs)))
-	if err == nil && len(overdrawn) > 0 {
-		return apperror.Conflict("payment_refunded", "the payment on invoice %s was refunded or moved; delete that entry first", overdrawn[0].ID)
-	}
-	return err
-}
-
 func (s *Service) buildPayment(invoice model.Invoice, amountCents int64, date *calendar.Date, method *string) model.Payment {
 	return model.Payment{
 		ID:          database.NewID(),

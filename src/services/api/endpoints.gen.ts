@@ -861,6 +861,17 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/invoices/${queryArg.invoiceId}` }),
         providesTags: ["invoices"],
       }),
+      updateInvoice: build.mutation<
+        UpdateInvoiceApiResponse,
+        UpdateInvoiceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invoices/${queryArg.invoiceId}`,
+          method: "PATCH",
+          body: queryArg.invoicePatch,
+        }),
+        invalidatesTags: ["invoices"],
+      }),
       deleteInvoice: build.mutation<
         DeleteInvoiceApiResponse,
         DeleteInvoiceApiArg
@@ -1031,6 +1042,17 @@ const injectedRtkApi = api
       getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
         query: (queryArg) => ({ url: `/payments/${queryArg.paymentId}` }),
         providesTags: ["invoices"],
+      }),
+      updatePayment: build.mutation<
+        UpdatePaymentApiResponse,
+        UpdatePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg.paymentId}`,
+          method: "PATCH",
+          body: queryArg.paymentPatch,
+        }),
+        invalidatesTags: ["invoices", "relations"],
       }),
       deletePayment: build.mutation<
         DeletePaymentApiResponse,
@@ -1531,6 +1553,11 @@ export type GetInvoiceApiResponse = /** status 200 OK */ Invoice;
 export type GetInvoiceApiArg = {
   invoiceId: string;
 };
+export type UpdateInvoiceApiResponse = /** status 200 OK */ Invoice;
+export type UpdateInvoiceApiArg = {
+  invoiceId: string;
+  invoicePatch: InvoicePatch;
+};
 export type DeleteInvoiceApiResponse =
   /** status 200 The entity as it was before the deletion */ Invoice;
 export type DeleteInvoiceApiArg = {
@@ -1615,6 +1642,11 @@ export type CreatePaymentApiArg = {
 export type GetPaymentApiResponse = /** status 200 OK */ Payment;
 export type GetPaymentApiArg = {
   paymentId: string;
+};
+export type UpdatePaymentApiResponse = /** status 200 OK */ Payment;
+export type UpdatePaymentApiArg = {
+  paymentId: string;
+  paymentPatch: PaymentPatch;
 };
 export type DeletePaymentApiResponse =
   /** status 200 The entity as it was before the deletion */ Payment;
@@ -2480,6 +2512,9 @@ export type InvoiceTotals = {
   /** What must be filled in before issuing. */
   missingFields: FieldError[];
 };
+export type InvoicePatch = {
+  reference?: string | null;
+};
 export type SendInvoiceInput = {
   subject?: string;
   message?: string;
@@ -2602,6 +2637,11 @@ export type PaymentInput = {
   date?: string;
   method?: string;
   amountCents: number;
+};
+export type PaymentPatch = {
+  date?: string;
+  method?: string;
+  amountCents?: number;
 };
 export type MarkPaidInput = {
   invoiceIds: string[];
@@ -2733,6 +2773,7 @@ export const {
   useCreateInvoiceMutation,
   usePreviewInvoiceQuery,
   useGetInvoiceQuery,
+  useUpdateInvoiceMutation,
   useDeleteInvoiceMutation,
   useIssueInvoiceMutation,
   useSendInvoiceMutation,
@@ -2750,6 +2791,7 @@ export const {
   useListPaymentsQuery,
   useCreatePaymentMutation,
   useGetPaymentQuery,
+  useUpdatePaymentMutation,
   useDeletePaymentMutation,
   useMarkInvoicesPaidMutation,
   useRefundInvoiceMutation,
