@@ -1931,6 +1931,7 @@ components:
         doneAt: {type: string, format: date-time}
         unperformedOrderIds: {type: array, maxItems: 100, items: {type: string, format: uuid}, example: [], description: The unticked lines; all others are performed. Ids that are not on the assignment are ignored.}
         onSitePaymentMethod: {$ref: '#/components/schemas/OnSitePaymentMethod'}
+        onSitePaymentCents: {type: integer, format: int64, minimum: 0, maximum: 12100000000, description: What was received with onSitePaymentMethod. Defaults to the current amount to collect.}
         skipReason: {type: string, maxLength: 500, nullable: true}
         completionNote: {type: string, maxLength: 2000, nullable: true}
         status: {type: string, enum: [planned, done, skipped]}
@@ -2094,6 +2095,7 @@ components:
         completionNote: {type: string, maxLength: 2000, nullable: true}
         unperformedOrderIds: {type: array, maxItems: 100, items: {type: string, format: uuid}, example: []}
         onSitePaymentMethod: {$ref: '#/components/schemas/OnSitePaymentMethod'}
+        onSitePaymentCents: {type: integer, format: int64, minimum: 0, maximum: 12100000000, description: What was received with onSitePaymentMethod. Defaults to the current amount to collect.}
     RefusedWork:
       type: object
       required: [id, employeeName, relationName, address, doneAt, completionNote, assignmentState]
@@ -2378,8 +2380,9 @@ components:
     InvoiceProposal:
       type: object
       description: customerName is set when the work is that of one customer other than the recipient.
-      required: [relationId, relationName, customerName, hasEmail, firstDate, vatMode, gAccountPercent, totalCents, assignmentIds, blockingFields]
+      required: [relationId, relationName, customerName, hasEmail, firstDate, vatMode, gAccountPercent, totalCents, assignmentIds, blockingFields, requiresEInvoice]
       properties:
+        requiresEInvoice: {type: boolean, description: Belgian law requires delivery of the UBL file over Peppol.}
         relationId: {type: string, format: uuid}
         relationName: {type: string}
         customerName: {type: string, nullable: true}

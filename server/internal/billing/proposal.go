@@ -117,15 +117,16 @@ func buildProposalKey(assignmentLines []workLine) proposalKey {
 func convertProposal(proposal proposal) contract.InvoiceProposal {
 	invoice, firstLine := proposal.Invoice, proposal.Lines[0]
 	converted := contract.InvoiceProposal{
-		RelationID:      invoice.RelationID,
-		RelationName:    proposal.Parties.Buyer.Name,
-		HasEmail:        proposal.Parties.Buyer.Email != "",
-		FirstDate:       firstLine.WorkDate.StartOfMonth(),
-		VATMode:         invoice.VATMode,
-		GAccountPercent: invoice.GAccountPercent,
-		TotalCents:      invoice.TotalCents,
-		AssignmentIds:   listAssignmentIDs(proposal.Document),
-		BlockingFields:  listFieldErrors(proposal.blockingError),
+		RelationID:       invoice.RelationID,
+		RelationName:     proposal.Parties.Buyer.Name,
+		HasEmail:         proposal.Parties.Buyer.Email != "",
+		FirstDate:        firstLine.WorkDate.StartOfMonth(),
+		VATMode:          invoice.VATMode,
+		GAccountPercent:  invoice.GAccountPercent,
+		TotalCents:       invoice.TotalCents,
+		AssignmentIds:    listAssignmentIDs(proposal.Document),
+		RequiresEInvoice: proposal.Parties.RequiresEInvoice(),
+		BlockingFields:   listFieldErrors(proposal.blockingError),
 	}
 	if optional.GetOr(invoice.CustomerRelationID, invoice.RelationID) != invoice.RelationID {
 		converted.CustomerName = &firstLine.CustomerName

@@ -2200,6 +2200,8 @@ export type AssignmentPatch = {
   /** The unticked lines; all others are performed. Ids that are not on the assignment are ignored. */
   unperformedOrderIds?: string[];
   onSitePaymentMethod?: OnSitePaymentMethod;
+  /** What was received with onSitePaymentMethod. Defaults to the current amount to collect. */
+  onSitePaymentCents?: number;
   skipReason?: string | null;
   completionNote?: string | null;
   status?: "planned" | "done" | "skipped";
@@ -2330,6 +2332,8 @@ export type RefusedWorkInput = {
   completionNote?: string | null;
   unperformedOrderIds?: string[];
   onSitePaymentMethod?: OnSitePaymentMethod;
+  /** What was received with onSitePaymentMethod. Defaults to the current amount to collect. */
+  onSitePaymentCents?: number;
 };
 export type MessageTexts = {
   emailSubject: string;
@@ -2541,6 +2545,8 @@ export type InvoiceSummary = {
   latestBatchId: string | null;
 };
 export type InvoiceProposal = {
+  /** Belgian law requires delivery of the UBL file over Peppol. */
+  requiresEInvoice: boolean;
   relationId: string;
   relationName: string;
   customerName: string | null;
