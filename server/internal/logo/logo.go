@@ -7,6 +7,7 @@ import (
 	"image/jpeg"
 	_ "image/png" // Registers the PNG decoder.
 
+	"github.com/disintegration/imaging"
 	"golang.org/x/image/draw"
 
 	"zeemplan/server/internal/apperror"
@@ -21,7 +22,8 @@ const (
 	jpegQuality     = 90
 )
 
-// ConvertToJPEG flattens a PNG or JPEG onto white and downscales it. Errors name the field "file".
+// ConvertToJPEG flattens a PNG or JPEG onto white, applies a JPEG's EXIF orientation and downscales
+// it. Errors name the field "file".
 func ConvertToJPEG(content []byte) ([]byte, error) {
 	source, err := decodeImage(content)
 	if err != nil {
@@ -45,7 +47,7 @@ func decodeImage(content []byte) (image.Image, error) {
 		return nil, apperror.Invalid("file", "image_too_large", "must have at most %d pixels and %d per side, got %d x %d",
 			maxPixelCount, maxSideLength, header.Width, header.Height)
 	}
-	source, _, err := image.Decode(bytes.NewReader(content))
+	source, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
 	if err != nil {
 		return nil, apperror.Invalid("file", "invalid_image", "cannot be decoded: %s", err)
 	}

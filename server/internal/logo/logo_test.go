@@ -6,6 +6,7 @@ import (
 	"image/color"
 	"image/jpeg"
 	"image/png"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -41,6 +42,19 @@ func TestConvertToJPEG_DownscalesInProportionAndNeverUpscales(t *testing.T) {
 	} {
 		assert.Equal(t, expectedSize, convertAndDecode(t, encodeTransparentPNG(t, size.X, size.Y)).Bounds().Size())
 	}
+}
+
+func TestConvertToJPEG_AppliesTheEXIFOrientation(t *testing.T) {
+	// An APP1 segment with the single tag Orientation (0x0112) = 6: rotate 90° clockwise.
+	const exifSegment = "\xff\xe1\x00\x22Exif\x00\x00MM\x00\x2a\x00\x00\x00\x08" +
+		"\x00\x01\x01\x12\x00\x03\x00\x00\x00\x01\x00\x06\x00\x00\x00\x00\x00\x00"
+	const startMarkerLength = 2
+	var landscape bytes.Buffer
+	require.NoError(t, jpeg.Encode(&landscape, image.NewGray(image.Rect(0, 0, 120, 40)), nil))
+
+	converted := convertAndDecode(t, slices.Insert(landscape.Bytes(), startMarkerLength, []byte(exifSegment)...))
+
+	assert.Equal(t, image.Pt(40, 120), converted.Bounds().Size())
 }
 
 func TestConvertToJPEG_RejectsUnusableFiles(t *testing.T) {
