@@ -81,6 +81,20 @@ func TestImport_R17_RestoresNumericPhonesAndPostcodes(t *testing.T) {
 		[]string{*relations[0].Phone, relations[0].Postcode, *relations[1].Phone, relations[1].Postcode})
 }
 
+func TestImport_ReadsNumbersInTheirStoredFloatForm(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+
+	importFile(company, "", buildWorkbook(t, worksheet{"Klanten", [][]any{
+		{"Name", "Street", "Postcode", "City", "Phone", "Price", "G-account (%)"},
+		{"Aalders", "Dijk 1", "1234 AB", "Urk", "6.12345678E8", 20, "0.55000000000000004"},
+	}}))
+
+	relations := listRelations(company)
+	require.Len(t, relations, 1)
+	assert.Equal(t, new("+31612345678"), relations[0].Phone)
+	assert.Equal(t, new(55), listObjects(company, relations[0])[0].Orders[0].GAccountPercent)
+}
+
 func TestImport_R18_RejectsRowsWhoseLastCellIsAnEmptyPostcode(t *testing.T) {
 	rows := [][]any{{"Naam", "Straat", "Plaats", "Postcode"}}
 	for number := 2; number <= 11; number++ {

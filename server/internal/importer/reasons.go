@@ -28,6 +28,7 @@ const (
 	reasonInvalidDate        reason = "invalid_date"
 	reasonAmbiguousDate      reason = "ambiguous_date"
 	reasonInvalidWeekday     reason = "invalid_weekday"
+	reasonAmbiguousWeeks     reason = "ambiguous_week_numbers"
 	reasonInvalidInterval    reason = "invalid_interval"
 	reasonSeveralIntervals   reason = "several_intervals"
 	reasonDuplicateRow       reason = "duplicate_row"
@@ -59,6 +60,7 @@ var messageByReason = map[reason]translation{
 	reasonInvalidDate:        {"{column} ‘{detail}’ is geen datum. Schrijf dag-maand-jaar, zoals 23-2-2027.", "{column} ‘{detail}’ is not a date. Write day-month-year, such as 23-2-2027."},
 	reasonAmbiguousDate:      {"{column} ‘{detail}’: in dit bestand staat soms de maand voorop. Schrijf alle datums als dag-maand-jaar.", "{column} ‘{detail}’: this file has dates with the month first. Write all dates as day-month-year."},
 	reasonInvalidWeekday:     {"{column} ‘{detail}’ is geen dag van de week.", "{column} ‘{detail}’ is not a day of the week."},
+	reasonAmbiguousWeeks:     {"{column} ‘{detail}’ lijkt op een kommagetal. Zet een spatie na de komma, zoals 10, 20.", "{column} ‘{detail}’ looks like a decimal number. Put a space after the comma, as in 10, 20."},
 	reasonInvalidInterval:    {"{column} ‘{detail}’ is onduidelijk. Schrijf bijvoorbeeld 4 weken.", "{column} ‘{detail}’ is unclear. Write for example 4 weeks."},
 	reasonSeveralIntervals:   {"Vul één interval in, of alleen de weeknummers.", "Fill in one interval, or only the week numbers."},
 	reasonDuplicateRow:       {"Zelfde naam en postcode als rij {detail}.", "Same name and postcode as row {detail}."},

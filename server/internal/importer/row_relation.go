@@ -16,7 +16,10 @@ import (
 	"zeemplan/server/internal/textnorm"
 )
 
-const maxLeadDays = 14
+const (
+	maxLeadDays            = 14
+	enterpriseNumberLength = 10
+)
 
 // rowParser turns rows into entities. It needs no database.
 type rowParser struct {
@@ -95,7 +98,7 @@ func (p rowParser) readRelation(r *rowReader, name, postcode string) *model.Rela
 	result.Email = new(r.readText(columnEmail))
 	result.Phone = new(readPhone(r))
 	result.VATNumber = new(r.readText(columnVATNumber))
-	result.CocNumber = new(r.readText(columnCocNumber))
+	result.CocNumber = new(readChamberNumber(r, result.Country))
 	result.LeadDays = readValue(r, columnLeadDays, newIntegerParser(1, maxLeadDays))
 	result.AnnounceEmail = optional.GetOr(readValue(r, columnAnnounceEmail, parseBoolean), result.AnnounceEmail)
 	result.AnnounceSMS = optional.GetOr(readValue(r, columnAnnounceSMS, parseBoolean), result.AnnounceSMS)
@@ -108,13 +111,25 @@ func (p rowParser) readRelation(r *rowReader, name, postcode string) *model.Rela
 
 func readStreet(r *rowReader) string {
 	street, houseNumber := r.getText(columnStreet), trimZeroFraction(r.getText(columnHouseNumber))
-	if suffix := r.getText(columnHouseNumberSuffix); suffix != "" {
-		houseNumber += "-" + strings.TrimPrefix(suffix, "-")
+	suffix := trimZeroFraction(strings.TrimPrefix(r.getText(columnHouseNumberSuffix), "-"))
+	if suffix != "" {
+		suffix = "-" + suffix
 	}
+	street = strings.TrimSuffix(street, suffix)
 	if houseNumber != "" && !strings.HasSuffix(street, " "+houseNumber) {
 		street += " " + houseNumber
 	}
-	return r.checkText(columnStreet, street)
+	return r.checkText(columnStreet, street+suffix)
+}
+
+// readChamberNumber restores the leading zero that a numeric cell drops from a Belgian enterprise
+// number, whose checksum then confirms it.
+func readChamberNumber(r *rowReader, country string) string {
+	number := trimZeroFraction(r.readText(columnCocNumber))
+	if strings.EqualFold(country, "BE") && len(number) == enterpriseNumberLength-1 {
+		return "0" + number
+	}
+	return number
 }
 
 // readPhone prefers the mobile number, which can receive an SMS. It refuses letters, because

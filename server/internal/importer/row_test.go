@@ -52,6 +52,20 @@ func TestParsePercentage_ReadsAFormattedCellsFraction(t *testing.T) {
 	}
 }
 
+func TestParseRow_JoinsTheStreetWithItsNumberAndSuffixOnce(t *testing.T) {
+	for _, cells := range []string{"Dijk;12;A", "Dijk 12;;A", "Dijk 12;12;A", "Dijk 12-A;12;A"} {
+		rows := mustParseFile(t, "Naam;Postcode;Plaats;Straat;Huisnummer;Toevoeging\nA;8321AA;Urk;"+cells)
+
+		assert.Equal(t, "Dijk 12-A", rows[0].relation.Street, cells)
+	}
+}
+
+func TestParseRow_RestoresTheLeadingZeroOfAnEnterpriseNumber(t *testing.T) {
+	rows := mustParseFile(t, testHeader+";Land;Ondernemingsnummer\nA;Meir 2;2000;Antwerpen;BE;428759497")
+
+	assert.Equal(t, new("0428759497"), rows[0].relation.CocNumber)
+}
+
 func TestParseRow_RejectsWhatItCannotReadWithCertainty(t *testing.T) {
 	for _, testCase := range []struct {
 		headers, cells string
@@ -59,6 +73,8 @@ func TestParseRow_RejectsWhatItCannotReadWithCertainty(t *testing.T) {
 	}{
 		{"Prijs", "1.250", reasonAmbiguousAmount},
 		{"Prijs", "-5", reasonInvalidAmount},
+		{"Prijs", "18€50", reasonInvalidAmount},
+		{"Prijs", "15 20", reasonInvalidAmount},
 		{"Prijs", "1000000,01", reasonOutOfRange},
 		{"Prijs", "18;50", reasonTooManyCells},
 		{"Prijs;Btw", "18;12", "invalid_vat_rate"},
@@ -67,6 +83,8 @@ func TestParseRow_RejectsWhatItCannotReadWithCertainty(t *testing.T) {
 		{"Eerste datum", "30-2-2027", reasonInvalidDate},
 		{"Eerste datum;Einddatum", "02/03/2027;02/23/2027", reasonAmbiguousDate},
 		{"Frequentie", "4", reasonInvalidInterval},
+		{"Frequentie", "om de week", reasonInvalidInterval},
+		{"Weeknummers", "10.2", reasonAmbiguousWeeks},
 		{"Weken;Maanden", "4;1", reasonSeveralIntervals},
 		{"Weeknummers", "10-20", reasonInvalidInteger},
 		{"Contactpersoon", "Zo\ufffd", reasonDamagedText},

@@ -103,7 +103,7 @@ func (p rowParser) readSeries(r *rowReader, target *work) {
 		Minutes:          optional.GetOr(readValue(r, columnMinutes, parseMinutes), defaultMinutes),
 		Note:             optional.TrimText(new(r.readText(columnSeriesNote))),
 		Weekday:          readValue(r, columnWeekday, parseWeekday),
-		WeekNumbers:      optional.GetOr(readValue(r, columnWeekNumbers, newListParser(newIntegerParser(1, maxWeekNumber))), nil),
+		WeekNumbers:      optional.GetOr(readValue(r, columnWeekNumbers, parseWeekNumbers), nil),
 		ExcludedWeekdays: optional.GetOr(readValue(r, columnExcludedWeekdays, newListParser(parseWeekday)), nil),
 		EndDate:          readValue(r, columnEndDate, r.table.parseDate),
 	}

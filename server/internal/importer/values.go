@@ -21,7 +21,10 @@ const (
 type parser[T any] func(text string) (T, reason)
 
 var (
-	currencyRemover = strings.NewReplacer("€", "", "euro", "", "eur", "", " ", "", "'", "")
+	// currencyPattern matches only at the ends: removing the sign from 18€50 would give 1850.
+	currencyPattern = regexp.MustCompile(`^(€|euro?) ?| ?(€|euro?)$`)
+	// digitGroupPattern matches the space or apostrophe in 1 250, but not the space between two prices.
+	digitGroupPattern = regexp.MustCompile(`[ '](\d{3})\b`)
 	// ambiguousAmountPattern matches 1.250 and 1,250, whose separator has two readings.
 	ambiguousAmountPattern = regexp.MustCompile(`^[1-9]\d{0,2}[.,]\d{3}$`)
 	plainAmountPattern     = regexp.MustCompile(`^\d{1,9}([.,]\d{1,20})?$`)
@@ -33,6 +36,8 @@ var (
 	fractionPattern     = regexp.MustCompile(`^0[.,]\d\d?$`)
 	listItemPattern     = regexp.MustCompile(`[^\s,;/+.]+`)
 	intervalPattern     = regexp.MustCompile(`^(?:(?:1 ?x )?per |elke |iedere |om de |every )?(\d+)?[ -]?([a-z]*)\.?$`)
+	// truncatedWeekPairPattern matches 10,2: what Excel keeps of weeks 10,20 after reading them as a number.
+	truncatedWeekPairPattern = regexp.MustCompile(`^([6-9]|\d\d)[.,][1-5]$`)
 )
 
 var (
@@ -103,6 +108,13 @@ func newListParser[T any](parseItem parser[T]) parser[[]T] {
 	}
 }
 
+func parseWeekNumbers(text string) ([]int, reason) {
+	if truncatedWeekPairPattern.MatchString(text) {
+		return nil, reasonAmbiguousWeeks
+	}
+	return newListParser(newIntegerParser(1, maxWeekNumber))(trimZeroFraction(text))
+}
+
 // trimZeroFraction undoes the "2000.0" into which some programs turn a whole number.
 func trimZeroFraction(text string) string {
 	if !strings.ContainsAny(text, ".,") {
@@ -113,7 +125,8 @@ func trimZeroFraction(text string) string {
 
 // parseAmount returns cents. It rounds the long fraction of a calculated cell.
 func parseAmount(text string) (int64, reason) {
-	text = wholeEurosPattern.ReplaceAllString(currencyRemover.Replace(textnorm.FoldText(text)), ",00")
+	text = currencyPattern.ReplaceAllString(textnorm.FoldText(text), "")
+	text = wholeEurosPattern.ReplaceAllString(digitGroupPattern.ReplaceAllString(text, "$1"), ",00")
 	switch {
 	case ambiguousAmountPattern.MatchString(text):
 		return 0, reasonAmbiguousAmount
@@ -176,7 +189,8 @@ type interval struct {
 func newIntervalParser(defaultUnit contract.Recurrence) parser[interval] {
 	return func(text string) (interval, reason) {
 		match := intervalPattern.FindStringSubmatch(trimZeroFraction(textnorm.FoldText(text)))
-		if match == nil || match[1]+match[2] == "" {
+		// "Om de week" means every week to some and every other week to others.
+		if match == nil || match[1] == "" && (match[2] == "" || strings.HasPrefix(match[0], "om de ")) {
 			return interval{}, reasonInvalidInterval
 		}
 		result, failure := interval{unit: defaultUnit, count: 1}, reasonNone

@@ -4,7 +4,9 @@ import (
 	"archive/zip"
 	"bufio"
 	"bytes"
+	"regexp"
 	"slices"
+	"strconv"
 	"strings"
 
 	"github.com/xuri/excelize/v2"
@@ -12,7 +14,12 @@ import (
 	"zeemplan/server/internal/optional"
 )
 
-var rowEndTag = []byte("</row>")
+var (
+	rowEndTag = []byte("</row>")
+	// storedFloatPattern matches how programs store 612345678 and 0.55: 6.12345678E8 and
+	// 0.55000000000000004. It does not match Excel's display form 3.16E+10, which has lost digits.
+	storedFloatPattern = regexp.MustCompile(`^\d\.\d+E-?\d\d?$|^\d+\.\d{13,}$`)
+)
 
 // readWorkbook returns the visible worksheets with their raw values: a number has no formatting,
 // and a date is a serial number.
@@ -58,6 +65,9 @@ func readWorksheet(workbook *excelize.File, worksheet *sheet, rowLimit int) erro
 		if err != nil {
 			return newUnsupportedFileError(err)
 		}
+		for index, cell := range cells {
+			cells[index] = formatStoredFloat(cell)
+		}
 		if err := worksheet.appendRow(number, cells); err != nil {
 			return err
 		}
@@ -69,6 +79,16 @@ func readWorksheet(workbook *excelize.File, worksheet *sheet, rowLimit int) erro
 		return newUnsupportedFileError(err)
 	}
 	return nil
+}
+
+// formatStoredFloat returns the shortest decimal form of a number, and any other text unchanged.
+func formatStoredFloat(text string) string {
+	if !strings.Contains(text, ".") || !storedFloatPattern.MatchString(text) {
+		return text
+	}
+	// The pattern matches only valid numbers.
+	number, _ := strconv.ParseFloat(text, 64)
+	return strconv.FormatFloat(number, 'f', -1, 64)
 }
 
 // checkArchiveLimits refuses an oversized workbook before any of it is unpacked into memory or
