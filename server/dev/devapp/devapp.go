@@ -62,12 +62,17 @@ func New(ctx context.Context, options Options) (*App, error) {
 
 // RunJob runs a scheduled job to completion, due deliveries included.
 func (a *App) RunJob(ctx context.Context, name string) error {
+	if err := a.RunJobWithoutDeliveries(ctx, name); err != nil {
+		return err
+	}
+	return a.Outbox.Drain(ctx)
+}
+
+// RunJobWithoutDeliveries runs a scheduled job and leaves the messages that it queues to a dispatcher.
+func (a *App) RunJobWithoutDeliveries(ctx context.Context, name string) error {
 	index := slices.IndexFunc(a.Jobs, func(job scheduler.Job) bool { return job.Name == name })
 	if index < 0 {
 		return apperror.NotFound("job " + name)
 	}
-	if err := a.Jobs[index].Run(ctx); err != nil {
-		return err
-	}
-	return a.Outbox.Drain(ctx)
+	return a.Jobs[index].Run(ctx)
 }

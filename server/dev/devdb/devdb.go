@@ -35,6 +35,22 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 	})
 }
 
+// CreateCopy copies the database that sourceURL names, which must have no connections, and returns
+// the address of the copy.
+func CreateCopy(ctx context.Context, sourceURL string) (copyURL string, err error) {
+	err = runOnServer(ctx, sourceURL, func(connection *pgx.Conn, sourceName string) error {
+		copyName := sourceName + "_" + strings.ToLower(rand.Text()[:8])
+		if copyURL, err = BuildURL(copyName); err != nil {
+			return err
+		}
+		// The default strategy would write the whole database to the WAL.
+		_, err := connection.Exec(ctx, fmt.Sprintf("CREATE DATABASE %s TEMPLATE %s STRATEGY FILE_COPY",
+			pgx.Identifier{copyName}.Sanitize(), pgx.Identifier{sourceName}.Sanitize()))
+		return err
+	})
+	return copyURL, err
+}
+
 // Drop drops the database that databaseURL names, ending its connections.
 func Drop(ctx context.Context, databaseURL string) error {
 	return runOnServer(ctx, databaseURL, func(connection *pgx.Conn, name string) error {

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"mime/multipart"
 	"net/http"
-	"slices"
 	"sync/atomic"
 	"testing"
 	"time"
@@ -18,7 +17,6 @@ import (
 	"zeemplan/server/dev/fakes"
 	"zeemplan/server/dev/testserver"
 	"zeemplan/server/internal/calendar"
-	"zeemplan/server/internal/scheduler"
 )
 
 // killWhileBlocked takes a lock, runs startWork, and kills the server once it waits for that lock
@@ -94,8 +92,7 @@ func TestKillDuringAnnouncementRun_AnnouncesEveryCustomerOnce(t *testing.T) {
 	}
 	// Saving queues nothing at night, so the job runs too, as at yesterday's noon.
 	server.Clock.Set(new(today.AddDays(-1).Time().Add(11 * time.Hour)))
-	job := server.Jobs[slices.IndexFunc(server.Jobs, func(job scheduler.Job) bool { return job.Name == "send-announcements" })]
-	require.NoError(t, job.Run(t.Context()))
+	require.NoError(t, server.RunJobWithoutDeliveries(t.Context(), "send-announcements"))
 	waitUntil(t, server.Server, fmt.Sprintf("(SELECT count(*) FROM outbox WHERE status = 'sent') = %d", deliveredCountBeforeKill))
 	// Every worker is now inside an SMTP call.
 	require.Eventually(t, func() bool { return attemptCount.Load() >= deliveredCountBeforeKill+8 }, recoveryTimeout, pollInterval)

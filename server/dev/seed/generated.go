@@ -19,6 +19,10 @@ import (
 	"zeemplan/server/internal/relation"
 )
 
+// minAnalyzedCustomerCount is the size from which the history statements need planner statistics
+// that include the new company. For a smaller one, ANALYZE takes longer than a poor plan.
+const minAnalyzedCustomerCount = 1000
+
 //go:embed generated_history.sql
 var historyStatements string
 
@@ -139,8 +143,10 @@ func (g *generator) insertRows(tx *gorm.DB) error {
 	if err := planning.InsertSeries(tx, g.series, g.today); err != nil {
 		return err
 	}
-	if err := tx.Exec("ANALYZE assignments, assignment_lines, relations, objects").Error; err != nil {
-		return err
+	if len(g.relations) >= minAnalyzedCustomerCount {
+		if err := AnalyzeTables(tx); err != nil {
+			return err
+		}
 	}
 	for statement := range strings.SplitSeq(strings.TrimSuffix(historyStatements, ";\n"), ";\n") {
 		if err := tx.Exec(statement, map[string]any{"company": g.actor.CompanyID, "today": g.today}).Error; err != nil {
@@ -148,4 +154,9 @@ func (g *generator) insertRows(tx *gorm.DB) error {
 		}
 	}
 	return nil
+}
+
+// AnalyzeTables updates the planner statistics of the tables that GenerateCompany fills first.
+func AnalyzeTables(tx *gorm.DB) error {
+	return tx.Exec("ANALYZE assignments, assignment_lines, relations, objects").Error
 }
