@@ -68,7 +68,8 @@ func buildCredit(original model.Invoice, lines []model.InvoiceLine, creditID uui
 	credit.ID, credit.CreditedInvoiceID, credit.Status = creditID, &original.ID, contract.InvoiceStatusCredited
 	credit.NetCents, credit.VATCents = -original.NetCents, -original.VATCents
 	credit.GAccountCents, credit.TotalCents = -original.GAccountCents, -original.TotalCents
-	credit.Number, credit.PaidCents, credit.SentAt, credit.CreatedAt = nil, 0, nil, time.Time{}
+	credit.PaidCents, credit.PrepaidCents = 0, 0
+	credit.Number, credit.SentAt, credit.CreatedAt = nil, nil, time.Time{}
 	credit.Date, credit.DueDate = today, today
 	return invoicepdf.Document{Invoice: credit, Parties: *credit.Parties, Lines: creditLines, CreditedInvoice: &original}
 }

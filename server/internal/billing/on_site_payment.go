@@ -33,7 +33,7 @@ func findOnSitePayments(tx *gorm.DB, draftIDs []uuid.UUID) ([]onSitePayment, err
 		Order("booked.invoice_id, assignments.id"))
 }
 
-// bookOnSitePayments stores the payments and adds them to each draft's PaidCents.
+// bookOnSitePayments stores the payments and sets each draft's PaidCents and PrepaidCents.
 func bookOnSitePayments(tx *gorm.DB, companyID uuid.UUID, drafts []*invoicepdf.Document) error {
 	payments, err := findOnSitePayments(tx, getDocumentInvoiceIDs(drafts))
 	if err != nil {
@@ -56,6 +56,7 @@ func bookOnSitePayments(tx *gorm.DB, companyID uuid.UUID, drafts []*invoicepdf.D
 	}
 	for _, document := range drafts {
 		document.Invoice.PaidCents = paidCentsByInvoiceID[document.Invoice.ID]
+		document.Invoice.PrepaidCents = document.Invoice.PaidCents
 	}
 	if len(newPayments) == 0 {
 		return nil

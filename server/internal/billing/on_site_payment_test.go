@@ -3,6 +3,7 @@ package billing_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -20,6 +21,11 @@ func createWorkPaidOnSite(t *testing.T) (testserver.Company, testserver.JSON) {
 	return company, testserver.JSON{"assignmentIds": assignmentIDs}
 }
 
+func correctOnlyLine(company testserver.Company, patch testserver.JSON) {
+	work := company.Admin.ListAssignments(testserver.DefaultToday, testserver.DefaultToday)[0]
+	company.Admin.Patch("/assignments/"+work.ID.String()+"/lines/"+work.Lines[0].OrderID.String(), patch).RequireSuccess()
+}
+
 func TestIssueInvoice_BooksThePaymentOnSite(t *testing.T) {
 	company, body := createWorkPaidOnSite(t)
 
@@ -33,13 +39,54 @@ func TestIssueInvoice_BooksTheCollectedAmountAfterAPriceCorrection(t *testing.T)
 	for name, amountCents := range map[string]int64{"raised": 3000, "lowered": 2000} {
 		t.Run(name, func(t *testing.T) {
 			company, body := createWorkPaidOnSite(t)
-			work := company.Admin.ListAssignments(testserver.DefaultToday, testserver.DefaultToday)[0]
-			linePath := "/assignments/" + work.ID.String() + "/lines/" + work.Lines[0].OrderID.String()
-			company.Admin.Patch(linePath, testserver.JSON{"amountCents": amountCents}).RequireSuccess()
+			correctOnlyLine(company, testserver.JSON{"amountCents": amountCents})
 
 			assert.Equal(t, amountCents-2250, issueNewInvoice(company, body).OutstandingCents)
 		})
 	}
+}
+
+func TestIssueInvoice_BooksTheAmountThatTheCleanerSawBeforeAPriceEdit(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	customer := company.CreateCustomer(testserver.JSON{"paysOnSite": true}, nil)
+	assignment := company.CreateAssignment(customer, nil)
+	company.Admin.Patch("/orders/"+customer.Order.ID.String(), testserver.JSON{"amountCents": 5000}).RequireSuccess()
+	company.Employee.Patch("/assignments/"+assignment.ID.String(),
+		testserver.JSON{"status": "done", "onSitePaymentMethod": "cash", "onSitePaymentCents": 4840}).RequireSuccess()
+
+	invoice := issueNewInvoice(company, testserver.JSON{"assignmentIds": []uuid.UUID{assignment.ID}})
+
+	assert.EqualValues(t, 4840, invoice.PaidCents)
+}
+
+func TestIssueInvoice_BooksThePaymentForWaivedWorkAsACreditBalance(t *testing.T) {
+	company, body := createWorkPaidOnSite(t)
+	correctOnlyLine(company, testserver.JSON{"waived": true})
+
+	invoice := issueNewInvoice(company, body)
+
+	assert.Zero(t, invoice.TotalCents)
+	assert.EqualValues(t, -2250, invoice.OutstandingCents)
+}
+
+func TestWaivedWork_IsOfferedForInvoicingWhileItsPaymentIsNotBooked(t *testing.T) {
+	company, _ := createWorkPaidOnSite(t)
+
+	correctOnlyLine(company, testserver.JSON{"waived": true})
+
+	assert.Len(t, getSummary(company).UninvoicedMonths, 1)
+	relations := testserver.Decode[contract.UninvoicedRelationList](company.Admin.Get("/uninvoiced-relations")).Items
+	require.Len(t, relations, 1)
+	assert.Len(t, testserver.Decode[contract.UninvoicedWorkList](company.Admin.Get("/uninvoiced-work?relationId="+relations[0].RelationID.String())).Items, 1)
+}
+
+func TestWaivedWork_IsNotOfferedWhenACreditedInvoiceHoldsItsPayment(t *testing.T) {
+	company, body := createWorkPaidOnSite(t)
+	creditInvoice(company, issueNewInvoice(company, body), true)
+
+	correctOnlyLine(company, testserver.JSON{"waived": true})
+
+	assert.Empty(t, getSummary(company).UninvoicedMonths)
 }
 
 func TestIssueInvoice_PrintsThePaymentOnSite(t *testing.T) {

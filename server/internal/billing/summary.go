@@ -25,8 +25,8 @@ func (s *Service) GetInvoiceSummary(ctx context.Context, actor model.Actor, rela
 		Where("company_id = ? AND outstanding_cents <> 0", actor.CompanyID)
 	months := selectUninvoicedLines(tx, actor.CompanyID).
 		Select(`date_trunc('month', assignments.date)::date AS first_date, count(DISTINCT relations.id) AS customer_count,
-			sum(net_cents) AS net_cents`).
-		Where("billable").Group("first_date").Order("first_date")
+			` + billableNetSum + ` AS net_cents`).
+		Where(invoiceableCondition).Group("first_date").Order("first_date")
 	if relationID != nil {
 		balances, months = balances.Where(relationCondition, *relationID), months.Where(workRelationCondition, *relationID)
 	}

@@ -22,7 +22,6 @@ import (
 type ublSource struct {
 	InvoiceID        uuid.UUID
 	PDF              []byte
-	PaidOnSiteCents  int64
 	CurrentVATNumber string
 	CurrentCocNumber string
 	OriginalNumber   *string
@@ -75,9 +74,7 @@ func findUBLDocuments(tx *gorm.DB, invoices []model.Invoice) ([]ubl.Document, er
 	}
 	sources, err := database.FindAll[ublSource](tx.Table("invoices").
 		Select(`invoices.id AS invoice_id, pdf, originals.number AS original_number, originals.date AS original_date,
-			coalesce(relations.vat_number, '') AS current_vat_number, coalesce(relations.coc_number, '') AS current_coc_number,
-			(SELECT coalesce(sum(amount_cents), 0) FROM payments
-				WHERE invoice_id = invoices.id AND assignment_id IS NOT NULL) AS paid_on_site_cents`).
+			coalesce(relations.vat_number, '') AS current_vat_number, coalesce(relations.coc_number, '') AS current_coc_number`).
 		Joins("JOIN invoice_documents ON invoice_documents.invoice_id = invoices.id").
 		Joins("JOIN relations ON relations.company_id = invoices.company_id AND relations.id = invoices.relation_id").
 		Joins("LEFT JOIN invoices originals ON originals.id = invoices.credited_invoice_id").
@@ -98,7 +95,7 @@ func findUBLDocuments(tx *gorm.DB, invoices []model.Invoice) ([]ubl.Document, er
 // PDF, it counts only the payments that were booked at issue.
 func buildUBLDocument(invoice model.Invoice, lines []model.InvoiceLine, source ublSource) ubl.Document {
 	document := ubl.Document{Invoice: invoice, Parties: *invoice.Parties, Lines: lines, PDF: source.PDF}
-	document.Invoice.PaidCents = source.PaidOnSiteCents
+	document.Invoice.PaidCents = invoice.PrepaidCents
 	buyer := &document.Parties.Buyer
 	buyer.VATNumber, buyer.CocNumber = cmp.Or(buyer.VATNumber, source.CurrentVATNumber), cmp.Or(buyer.CocNumber, source.CurrentCocNumber)
 	if source.OriginalNumber != nil {

@@ -63,6 +63,17 @@ func TestDownloadInvoiceUBL_IsUnchangedByALaterPayment(t *testing.T) {
 	assert.Equal(t, expectedContent, string(requestUBL(company, invoice).Body))
 }
 
+func TestDownloadInvoiceUBL_KeepsThePrepaidAmountWhenThatPaymentIsDeleted(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	assignmentIDs := company.CreateDoneAssignments(createDutchBusiness(company), 1)
+	company.Employee.Patch("/assignments/"+assignmentIDs[0].String(), testserver.JSON{"onSitePaymentMethod": "cash"}).RequireSuccess()
+	invoice := issueNewInvoice(company, testserver.JSON{"assignmentIds": assignmentIDs})
+
+	company.Admin.Delete("/payments/" + listPayments(company)[0].ID.String()).RequireSuccess()
+
+	assert.Contains(t, string(requestUBL(company, invoice).Body), `<cbc:PrepaidAmount currencyID="EUR">48.40<`)
+}
+
 func TestDownloadInvoiceUBL_RefersACreditToItsOriginal(t *testing.T) {
 	company := testserver.Start(t).CreateCompany()
 	invoice := company.CreateIssuedInvoice(createDutchBusiness(company), 1)

@@ -17,11 +17,11 @@ func (s *Service) ListUninvoicedRelations(ctx context.Context, actor model.Actor
 	relations, err := database.FindAll[contract.UninvoicedRelation](selectUninvoicedLines(s.db.WithContext(ctx), actor.CompanyID).
 		Select(`listed.id AS relation_id, listed.name AS relation_name, listed.kind, clients.name AS parent_client_name,
 			count(DISTINCT relations.id) AS customer_count, count(DISTINCT assignments.id) AS assignment_count,
-			sum(assignment_lines.net_cents) AS net_cents`).
+			` + billableNetSum + ` AS net_cents`).
 		Joins("CROSS JOIN LATERAL (VALUES (relations.id), (relations.parent_client_id)) candidates (id)").
 		Joins("JOIN relations listed ON listed.id = candidates.id AND (listed.id = relations.id OR NOT listed.invoice_per_customer)").
 		Joins("LEFT JOIN relations clients ON clients.id = listed.parent_client_id").
-		Where("billable").Group("listed.id, clients.id").Order("listed.search_text"))
+		Where(invoiceableCondition).Group("listed.id, clients.id").Order("listed.search_text"))
 	return contract.UninvoicedRelationList{Items: relations}, err
 }
 
@@ -31,20 +31,28 @@ func (s *Service) ListUninvoicedWork(ctx context.Context, actor model.Actor, rel
 		Select(`assignments.id AS assignment_id, assignments.date, completion_note, on_site_payment_method IS NOT NULL AS is_paid_on_site,
 			relations.id AS relation_id, relations.name AS relation_name,
 			objects.id AS object_id, objects.label AS object_label, users.name AS employee_name,
-			string_agg(description, ', ' ORDER BY position) FILTER (WHERE billable) AS description,
+			string_agg(description, ', ' ORDER BY position) FILTER (WHERE `+invoiceableCondition+`) AS description,
 			string_agg(description, ', ' ORDER BY position) FILTER (WHERE NOT billable) AS omitted_description,
-			jsonb_agg(DISTINCT vat_mode) FILTER (WHERE billable) AS vat_modes,
-			sum(net_cents) FILTER (WHERE billable) AS net_cents`).
+			jsonb_agg(DISTINCT vat_mode) FILTER (WHERE `+invoiceableCondition+`) AS vat_modes,
+			`+billableNetSum+` AS net_cents`).
 		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
 		Joins("JOIN users ON users.id = assignments.employee_id").
 		Where(workRelationCondition, relationID).
-		Group("assignments.id, relations.id, objects.id, users.id").Having("bool_or(billable)").
+		Group("assignments.id, relations.id, objects.id, users.id").Having("bool_or(" + invoiceableCondition + ")").
 		Order("relations.search_text, objects.id, assignments.date, assignments.id"))
 	return contract.UninvoicedWorkList{Items: work}, err
 }
 
 // workRelationCondition takes the id of the customer or its paying client as its parameter.
 const workRelationCondition = "? IN (relations.id, relations.parent_client_id)"
+
+// invoiceableCondition holds for the lines that go on an invoice. A visit that was paid on site and
+// has no billable line goes on one at zero cents, because only issuing books its payment.
+const invoiceableCondition = `(assignment_lines.billable OR assignments.on_site_payment_cents > 0
+	AND NOT EXISTS (SELECT FROM assignment_lines siblings WHERE siblings.assignment_id = assignments.id AND siblings.billable)
+	AND NOT EXISTS (SELECT FROM payments WHERE payments.assignment_id = assignments.id))`
+
+const billableNetSum = "coalesce(sum(assignment_lines.net_cents) FILTER (WHERE billable), 0)"
 
 // selectUninvoicedLines selects all lines of the done assignments, billable or not.
 func selectUninvoicedLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {

@@ -48,16 +48,16 @@ func findAssignmentStatuses(query *gorm.DB, actor model.Actor, ids []uuid.UUID) 
 	return assignments, err
 }
 
-// selectWorkLines selects the billable lines of a company's done assignments by customer, object and date.
+// selectWorkLines selects the invoiceable lines of a company's done assignments by customer, object and date.
 func selectWorkLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {
 	return selectUninvoicedLines(tx, companyID).
-		Select(`assignment_id, category_id, description, 1 AS qty, amount_cents AS unit_cents, price_includes_vat,
-			vat_rate, vat_mode, g_account_percent, assignments.date AS work_date, relations.id AS customer_relation_id,
+		Select(`assignment_id, category_id, description, 1 AS qty, CASE WHEN billable THEN amount_cents ELSE 0 END AS unit_cents,
+			price_includes_vat, vat_rate, vat_mode, g_account_percent, assignments.date AS work_date, relations.id AS customer_relation_id,
 			relations.name AS customer_name, relations.parent_client_id, objects.label AS object_label,
 			objects.address AS object_address, coalesce(clients.invoice_per_customer, false) AS invoice_per_customer`).
 		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
 		Joins("LEFT JOIN relations clients ON clients.id = relations.parent_client_id").
-		Where("billable").
+		Where(invoiceableCondition).
 		Order("relations.search_text, relations.id, objects.id, assignments.date, assignment_id, position")
 }
 

@@ -28,10 +28,12 @@ type Invoice struct {
 	GAccountCents      int64
 	TotalCents         int64
 	PaidCents          int64
-	CreditedInvoiceID  *uuid.UUID
-	Parties            *InvoiceParties `gorm:"serializer:json"`
-	SentAt             *time.Time
-	CreatedAt          time.Time
+	// PrepaidCents is PaidCents as it was at issue.
+	PrepaidCents      int64
+	CreditedInvoiceID *uuid.UUID
+	Parties           *InvoiceParties `gorm:"serializer:json"`
+	SentAt            *time.Time
+	CreatedAt         time.Time
 }
 
 // InvoiceParties is the snapshot that an invoice stores at issue.

@@ -43,10 +43,14 @@ func (s *Service) addAmountsToCollect(ctx context.Context, assignments []contrac
 	return assignments, err
 }
 
-// recordCollectedAmount stores the amount to collect once, so that an admin's later correction of
-// the lines does not change what counts as received.
-func recordCollectedAmount(tx *gorm.DB, assignment *model.Assignment) error {
+// recordCollectedAmount stores reportedCents, or else the current amount to collect. It does so
+// once, so that an admin's later correction of the lines does not change what counts as received.
+func recordCollectedAmount(tx *gorm.DB, assignment *model.Assignment, reportedCents *int64) error {
 	if assignment.OnSitePaymentMethod == nil || assignment.OnSitePaymentCents != nil {
+		return nil
+	}
+	if reportedCents != nil {
+		assignment.OnSitePaymentCents = reportedCents
 		return nil
 	}
 	lines, err := database.FindAll[onSiteLine](tx.Table("assignment_lines").Where("assignment_id = ? AND performed", assignment.ID))

@@ -37,7 +37,7 @@ func (s *Service) applyProgress(tx *gorm.DB, assignment *model.Assignment, patch
 			return err
 		}
 	}
-	return recordCollectedAmount(tx, assignment)
+	return recordCollectedAmount(tx, assignment, patch.OnSitePaymentCents)
 }
 
 // recordOnSitePayment does not check paysOnSite: money that was received must be recorded even if

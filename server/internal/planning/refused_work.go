@@ -30,6 +30,7 @@ type refusedWork struct {
 	CompletionNote      *string
 	UnperformedOrderIDs *[]uuid.UUID `gorm:"column:unperformed_order_ids;serializer:json"`
 	OnSitePaymentMethod *contract.OnSitePaymentMethod
+	OnSitePaymentCents  *int64
 }
 
 func (refusedWork) TableName() string { return "refused_work" }
@@ -65,6 +66,7 @@ func (s *Service) ReportRefusedWork(ctx context.Context, actor model.Actor, inpu
 		CompletionNote:      optional.TrimText(input.CompletionNote),
 		UnperformedOrderIDs: input.UnperformedOrderIds,
 		OnSitePaymentMethod: input.OnSitePaymentMethod,
+		OnSitePaymentCents:  input.OnSitePaymentCents,
 	}).Error
 }
 

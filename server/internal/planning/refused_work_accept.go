@@ -52,6 +52,7 @@ func buildDonePatch(report refusedWork) contract.AssignmentPatch {
 		DoneAt:              &report.DoneAt,
 		UnperformedOrderIds: report.UnperformedOrderIDs,
 		OnSitePaymentMethod: report.OnSitePaymentMethod,
+		OnSitePaymentCents:  report.OnSitePaymentCents,
 	}
 	if report.CompletionNote != nil {
 		patch.CompletionNote.Set(*report.CompletionNote)

@@ -60,6 +60,17 @@ func TestAcceptRefusedWork_LeavesBillableWorkOfTheReporter(t *testing.T) {
 	}
 }
 
+func TestAcceptRefusedWork_KeepsTheReportedAmount(t *testing.T) {
+	company, assignment := arrangeRemovedWork(t, deleteAssignmentsSQL)
+	report := company.CreateRefusedWork(assignment, testserver.JSON{"onSitePaymentMethod": "cash", "onSitePaymentCents": 6000})
+
+	acceptRefusedWork(company, report).RequireSuccess()
+
+	draft := testserver.Decode[contract.Invoice](company.Admin.Post("/invoices", testserver.JSON{"assignmentIds": []uuid.UUID{assignment.ID}}))
+	invoice := testserver.Decode[contract.Invoice](company.Admin.Post("/invoices/"+draft.ID.String()+"/issue", testserver.JSON{}))
+	assert.Equal(t, int64(6000), invoice.PaidCents)
+}
+
 func TestAcceptRefusedWork_DoesNotDuplicateWorkThatAColleagueFinished(t *testing.T) {
 	company, assignment := arrangeRemovedWork(t, reassignAssignmentsSQL)
 	reportProgress(company.Admin, assignment, testserver.JSON{"status": "done"})

@@ -119,6 +119,16 @@ test('a refused Done is reported with the note that followed it', async () => {
   ]);
 });
 
+test('a refused Done is reported with the amount that was received', async () => {
+  const payment = { onSitePaymentMethod: 'cash', onSitePaymentCents: 4840 } as const;
+  const { server, store } = await startWithQueue({ ...DONE, ...payment });
+  server.fixtures.assignments = [];
+
+  await store.dispatch(replayQueue(USER_ID));
+
+  expect(server.listRequests('POST /refused-work')[0].body).toMatchObject(payment);
+});
+
 test('a refused Done that was undone is not reported', async () => {
   const { server, store } = await startWithQueue(DONE, { status: 'planned' });
   server.fixtures.assignments = [];

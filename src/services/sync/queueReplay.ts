@@ -40,7 +40,7 @@ function buildDoneReport(change: QueuedChange, queue: Queue): RefusedWorkInput |
     .filter(isRelated)
     .map(other => other.patch);
   const { completionNote }: ProgressPatch = Object.assign({}, ...relatedPatches);
-  const { doneAt, unperformedOrderIds, onSitePaymentMethod } = patch;
+  const { doneAt, unperformedOrderIds, onSitePaymentMethod, onSitePaymentCents } = patch;
   return {
     assignmentId,
     relationName,
@@ -49,6 +49,7 @@ function buildDoneReport(change: QueuedChange, queue: Queue): RefusedWorkInput |
     completionNote,
     unperformedOrderIds,
     onSitePaymentMethod,
+    onSitePaymentCents,
   };
 }
 

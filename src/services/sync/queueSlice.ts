@@ -11,6 +11,7 @@ export type ProgressPatch = Pick<
   | 'completionNote'
   | 'unperformedOrderIds'
   | 'onSitePaymentMethod'
+  | 'onSitePaymentCents'
 >;
 
 export interface QueuedChange {

@@ -27,6 +27,22 @@ test("finished work shows the cleaner's note and the unticked line", async () =>
   expect(screen.getByText('Unticked by the cleaner')).toBeOnTheScreen();
 });
 
+test('finished work shows that it was paid on site', async () => {
+  await openAssignment({ status: 'done', onSitePaymentMethod: 'cash' });
+
+  expect(screen.getByText(/paid in cash/)).toBeOnTheScreen();
+});
+
+test('waived work that was paid on site can still be invoiced', async () => {
+  await openAssignment({
+    status: 'done',
+    onSitePaymentMethod: 'cash',
+    lines: [{ orderId: 'order-1', description: 'Frames', performed: true, waived: true }],
+  });
+
+  expect(screen.getByRole('button', { name: 'Create invoice' })).toBeOnTheScreen();
+});
+
 test('announced work can move without telling the customer', async () => {
   const server = await openAssignment({ status: 'announced' });
   await pressControl('button', 'Reschedule');

@@ -35,10 +35,11 @@ export function ExpandedVisit({ visit, routeNumber, isOverdue, onOpenSheet }: Pr
     }
   }
 
-  function markDone(onSitePaymentMethod?: OnSitePaymentMethod): void {
+  function markDone(onSitePaymentMethod?: OnSitePaymentMethod, onSitePaymentCents?: number): void {
     reportProgress({
       status: 'done',
       onSitePaymentMethod,
+      onSitePaymentCents,
       // Repeated here, so that a refused Done tells the admin what was left out.
       unperformedOrderIds: unperformedOrderIds.length > 0 ? unperformedOrderIds : undefined,
     });

@@ -9,7 +9,7 @@ import { colors, radius } from '../../../theme';
 
 interface Props {
   lines: AssignmentLine[];
-  onPaid(method: OnSitePaymentMethod): void;
+  onPaid(method: OnSitePaymentMethod, amountCents: number): void;
 }
 
 const METHODS = ['cash', 'card'] as const;
@@ -37,7 +37,7 @@ export function OnSitePayment({ lines, onPaid }: Props): ReactElement {
             stretch
             variant="secondary"
             label={t(`worklist.doneAndPaid.${method}`)}
-            onPress={() => onPaid(method)}
+            onPress={() => onPaid(method, amountCents)}
           />
         ))}
       </Row>

@@ -128,6 +128,21 @@ test('offline, an unticked line leaves the amount to collect', async () => {
   expect(await screen.findByText(/48\.40/)).toBeVisible();
 });
 
+test('a payment on site reports the amount that the cleaner saw', async () => {
+  const server = createEmployeeServer('Fam. Mulder');
+  Object.assign(server.fixtures.assignments[0], {
+    amountToCollectCents: 4840,
+    lines: [
+      { orderId: 'order-1', description: 'Windows', performed: true, amountToCollectCents: 4840 },
+    ],
+  });
+  await renderSignedInApp(server);
+
+  await pressControl('button', 'Paid in cash');
+
+  await waitForLastPatch(server, { onSitePaymentMethod: 'cash', onSitePaymentCents: 4840 });
+});
+
 test('the navigation button opens the whole address', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   await renderSignedInApp(createEmployeeServer('Fam. Mulder'));

@@ -115,6 +115,7 @@ export const assignments = {
   notPerformed: 'Unticked by the cleaner',
   waived: 'Waived',
   nothingToInvoice: 'Nothing is invoiced for this visit.',
+  paidButWaived: 'The customer has paid already. An invoice of € 0 makes that a credit balance.',
   correctLine: 'Correct line',
   correctLineHint: 'For this visit only',
   lineDescription: 'Description',

@@ -124,6 +124,7 @@ export const assignments: typeof english = {
   notPerformed: 'Niet gedaan volgens de medewerker',
   waived: 'Kwijtgescholden',
   nothingToInvoice: 'Voor deze beurt wordt niets gefactureerd.',
+  paidButWaived: 'De klant heeft al betaald. Een factuur van € 0 maakt daar een tegoed van.',
   correctLine: 'Regel corrigeren',
   correctLineHint: 'Alleen voor deze beurt',
   lineDescription: 'Omschrijving',

@@ -50,7 +50,15 @@ export function LinesSection({ assignment }: { assignment: Assignment }): ReactE
         ))}
         {canCorrect && !assignment.lines.some(isBillable) && (
           <Column padding="md">
-            <Banner tone="neutral" icon="cash-off" text={t('assignments.nothingToInvoice')} />
+            <Banner
+              tone="neutral"
+              icon="cash-off"
+              text={t(
+                assignment.onSitePaymentMethod
+                  ? 'assignments.paidButWaived'
+                  : 'assignments.nothingToInvoice',
+              )}
+            />
           </Column>
         )}
       </TitledSection>

@@ -4,7 +4,7 @@ import type { Assignment } from '../../../../services/api';
 import { ActionRow, Card, ListItem, StatusBadge } from '../../../../shared/components';
 import { useToday } from '../../../../shared/hooks';
 import { formatDate, formatTime, getCompanyDate } from '../../../../shared/utils/dates';
-import { capitalizeText } from '../../../../shared/utils/text';
+import { capitalizeText, joinDetails } from '../../../../shared/utils/text';
 import { isUnfinished } from '../../assignmentStatus';
 import { NoteRow } from './NoteRow';
 
@@ -16,7 +16,8 @@ interface Props {
 export function StatusCard({ assignment, onReschedule }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { date, originalDate, doneAt, skipReason, completionNote } = assignment;
+  const { date, originalDate, doneAt, skipReason, completionNote, onSitePaymentMethod } =
+    assignment;
   const isOverdue = isUnfinished(assignment) && date < today;
 
   function describeHistory(): string | undefined {
@@ -35,7 +36,10 @@ export function StatusCard({ assignment, onReschedule }: Props): ReactElement {
     <Card>
       <ListItem
         title={capitalizeText(formatDate(date, 'full'))}
-        subtitle={describeHistory()}
+        subtitle={joinDetails(
+          describeHistory(),
+          onSitePaymentMethod && t(`worklist.paid.${onSitePaymentMethod}`),
+        )}
         trailing={<StatusBadge status={isOverdue ? 'overdue' : assignment.status} />}
       />
       {skipReason ? (

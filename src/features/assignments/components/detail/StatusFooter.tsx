@@ -47,7 +47,9 @@ export function StatusFooter({ assignment, onSkip, onReschedule }: Props): React
   }
 
   if (status === 'done' || status === 'skipped') {
-    const canInvoice = status === 'done' && assignment.lines.some(isBillable);
+    const canInvoice =
+      status === 'done' &&
+      (assignment.lines.some(isBillable) || Boolean(assignment.onSitePaymentMethod));
     return (
       <FormFooter>
         <Button
