@@ -23,8 +23,6 @@ import (
 	"zeemplan/server/internal/statistics"
 )
 
-const minGzipByteCount = 1024
-
 // Services are the services behind the handlers.
 type Services struct {
 	Announcements *announcement.Service
@@ -52,7 +50,6 @@ func NewRouter(services Services, logger *slog.Logger) *echo.Echo {
 	router.Use(
 		logRequest,
 		middleware.Recover(),
-		middleware.GzipWithConfig(middleware.GzipConfig{Level: 1, MinLength: minGzipByteCount}),
 		newLoginLimitMiddleware(services.Limiter),
 		newAuthenticationMiddleware(services.Accounts),
 		authorizeRole,

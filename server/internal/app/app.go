@@ -103,10 +103,14 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 // requests and deliveries in progress, and closes the database.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer func() { _ = a.Database.Close() }()
+	handler, err := api.CompressResponses(a.Router)
+	if err != nil {
+		return err
+	}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error {
 		server := echo.StartConfig{Listener: listener, HideBanner: true, HidePort: true, BeforeServeFunc: setTimeouts}
-		return server.Start(ctx, a.Router)
+		return server.Start(ctx, handler)
 	})
 	group.Go(func() error {
 		a.Events.Run(ctx)

@@ -1,0 +1,23 @@
+package api
+
+import (
+	"net/http"
+
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
+)
+
+// compressedContentTypes are the formats that are compressed inside.
+var compressedContentTypes = []string{
+	"application/pdf", "application/zip", "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet", "image/jpeg", "image/png",
+}
+
+// CompressResponses wraps handler in gzip. It takes a third of the time of Echo's middleware.
+func CompressResponses(handler http.Handler) (http.Handler, error) {
+	wrapHandler, err := gzhttp.NewWrapper(
+		gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false), gzhttp.ExceptContentTypes(compressedContentTypes))
+	if err != nil {
+		return nil, err
+	}
+	return wrapHandler(handler), nil
+}
