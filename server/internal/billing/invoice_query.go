@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/contract"
@@ -48,11 +49,7 @@ func (s *Service) GetInvoice(ctx context.Context, actor model.Actor, id uuid.UUI
 func (s *Service) ListInvoices(ctx context.Context, actor model.Actor, params contract.ListInvoicesParams) (contract.InvoiceList, error) {
 	query := s.selectInvoices(ctx, actor).Order("invoices.date DESC, invoices.id DESC")
 	if params.Status != nil {
-		query = query.Where(statusExpression+" = ?", calendar.GetToday(s.clock), *params.Status)
-		if *params.Status == contract.InvoiceStatusSent || *params.Status == contract.InvoiceStatusOverdue {
-			// The planner cannot derive this from the expression, and needs it to use the partial index.
-			query = query.Where("invoices.status = 'sent'")
-		}
+		query = query.Where(buildStatusCondition(*params.Status, calendar.GetToday(s.clock)))
 	}
 	if params.RelationID != nil {
 		query = query.Where(relationCondition, *params.RelationID)
@@ -77,6 +74,18 @@ func (s *Service) ListInvoices(ctx context.Context, actor model.Actor, params co
 	invoices, nextCursor, err := database.FindPage(query, optional.GetOr(params.Limit, defaultPageSize),
 		func(invoice contract.Invoice) dateSortKey { return dateSortKey{invoice.Date, invoice.ID} })
 	return contract.InvoiceList{Items: invoices, NextCursor: nextCursor}, err
+}
+
+// buildStatusCondition is the inverse of statusExpression, in a form that can use an index.
+func buildStatusCondition(status contract.InvoiceStatus, today calendar.Date) clause.Expr {
+	switch status {
+	case contract.InvoiceStatusSent:
+		return gorm.Expr("invoices.status = 'sent' AND invoices.due_date >= ?", today)
+	case contract.InvoiceStatusOverdue:
+		return gorm.Expr("invoices.status = 'sent' AND invoices.due_date < ?", today)
+	default:
+		return gorm.Expr("invoices.status = ?", status)
+	}
 }
 
 func (s *Service) selectInvoices(ctx context.Context, actor model.Actor) *gorm.DB {

@@ -14,6 +14,7 @@ import (
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
 
 	"zeemplan/server/internal/calendar"
@@ -47,6 +48,7 @@ func Open(url string, clock calendar.Clock) (*Database, error) {
 		NowFunc:                func() time.Time { return clock.Now().Truncate(time.Microsecond) },
 		CreateBatchSize:        createBatchSize,
 		SkipDefaultTransaction: true,
+		ClauseBuilders:         map[string]clause.ClauseBuilder{"LIMIT": buildLiteralLimit},
 		// Callers report errors; GORM's own log would contain customers' data.
 		Logger: logger.Discard,
 	})

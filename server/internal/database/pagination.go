@@ -3,8 +3,10 @@ package database
 import (
 	"encoding/base64"
 	"encoding/json"
+	"strconv"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"zeemplan/server/internal/apperror"
 )
@@ -17,6 +19,17 @@ func DecodeCursor[Key any](cursor string) (Key, error) {
 		return key, apperror.Invalid("cursor", "invalid", "must be the nextCursor of a previous page")
 	}
 	return key, nil
+}
+
+// buildLiteralLimit writes the limit into the statement's text. With a parameter, PostgreSQL plans
+// a page anew for each request, which takes longer than reading it.
+func buildLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
+	limit, isLimit := limitClause.Expression.(clause.Limit)
+	if !isLimit || limit.Limit == nil || *limit.Limit < 0 || limit.Offset > 0 {
+		limitClause.Build(builder)
+		return
+	}
+	_, _ = builder.WriteString("LIMIT " + strconv.Itoa(*limit.Limit))
 }
 
 // FindPage returns at most limit rows and, when more exist, a cursor that encodes the sort key of

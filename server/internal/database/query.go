@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -74,7 +75,11 @@ func InlineDate(date calendar.Date) clause.Expr { return gorm.Expr("DATE '" + da
 // parameter per element, of which a statement allows 65,535.
 type UUIDArray []uuid.UUID
 
-// Value implements driver.Valuer.
+// Value implements driver.Valuer with a type that pgx sends in binary.
 func (a UUIDArray) Value() (driver.Value, error) {
-	return "{" + strings.Join(uuid.UUIDs(a).Strings(), ",") + "}", nil
+	elements := make([]pgtype.UUID, len(a))
+	for index, id := range a {
+		elements[index] = pgtype.UUID{Bytes: id, Valid: true}
+	}
+	return elements, nil
 }

@@ -4,13 +4,15 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/contract"
 )
 
-// UnfinishedStatuses are the statuses of work that is still to be done.
-var UnfinishedStatuses = []contract.AssignmentStatus{contract.AssignmentStatusPlanned, contract.AssignmentStatusAnnounced}
+// UnfinishedStatuses are the statuses of work that is still to be done, for "status IN ?". They are
+// literals because a cached plan cannot match parameters to a partial index.
+var UnfinishedStatuses = gorm.Expr("('planned', 'announced')")
 
 // Series is a recurrence rule for work on one object.
 type Series struct {

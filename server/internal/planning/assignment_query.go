@@ -92,12 +92,12 @@ func findAssignmentPage(query *gorm.DB, cursor *string, limit *int) (contract.As
 // neither amounts nor invoices.
 func (s *Service) selectAssignments(ctx context.Context, actor model.Actor) *gorm.DB {
 	statusColumns := "CASE assignments.status WHEN 'invoiced' THEN 'done' ELSE assignments.status END AS status"
-	lineFields := "'orderId', order_id, 'description', description, 'performed', performed"
+	lineColumns := `order_id AS "orderId", description, performed`
 	if actor.IsAdmin() {
 		statusColumns = "assignments.status, assignments.invoice_id"
 		statusColumns += `, (SELECT json_agg(channel ORDER BY channel) FROM failed_announcements
 			WHERE assignment_id = assignments.id AND announced_date >= '` + calendar.GetToday(s.clock).String() + `') AS failed_channels`
-		lineFields += ", 'waived', waived, 'amountCents', amount_cents, 'netCents', net_cents"
+		lineColumns += `, waived, amount_cents AS "amountCents", net_cents AS "netCents"`
 	}
 	return filterVisibleAssignments(s.db.WithContext(ctx).Table("assignments"), actor).
 		Select(`assignments.id, assignments.series_id, assignments.date, assignments.original_date, assignments.minutes,
@@ -106,8 +106,8 @@ func (s *Service) selectAssignments(ctx context.Context, actor model.Actor) *gor
 			assignments.relation_id, relations.name AS relation_name, relations.phone,
 			assignments.object_id, objects.label AS object_label, objects.address, objects.notes AS object_notes,
 			` + routePositionColumn + ` AS route_position, objects.address_sort_key, ` + statusColumns + `,
-			(SELECT coalesce(json_agg(json_build_object(` + lineFields + `) ORDER BY position), '[]')
-				FROM assignment_lines WHERE assignment_id = assignments.id) AS lines`).
+			to_json(ARRAY(SELECT line FROM (
+				SELECT ` + lineColumns + ` FROM assignment_lines WHERE assignment_id = assignments.id ORDER BY position) line)) AS lines`).
 		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
 		Joins("JOIN relations ON relations.company_id = assignments.company_id AND relations.id = assignments.relation_id").
 		Joins("JOIN users ON users.id = assignments.employee_id")

@@ -47,7 +47,10 @@ func (s *Service) findCountedPage(ctx context.Context, actor model.Actor, condit
 	if err != nil {
 		return contract.CountedAssignmentList{}, err
 	}
-	list := contract.CountedAssignmentList{Items: page.Items, NextCursor: page.NextCursor}
+	list := contract.CountedAssignmentList{Items: page.Items, NextCursor: page.NextCursor, TotalCount: int64(len(page.Items))}
+	if isOnlyPage := cursor == nil && page.NextCursor == nil; isOnlyPage {
+		return list, nil
+	}
 	err = filterVisibleAssignments(s.db.WithContext(ctx).Table("assignments"), actor).Where(condition).Count(&list.TotalCount).Error
 	return list, err
 }

@@ -36,8 +36,8 @@ type assignmentMove struct {
 type reschedulePlan struct {
 	moves    []assignmentMove
 	unplaced []movableAssignment
-	// occupancy is the state before the moves, and covers each of their targets.
-	occupancy map[employeeDay]contract.EmployeeOccupancy
+	// firstDate and lastDate enclose the targets of the moves.
+	firstDate, lastDate calendar.Date
 }
 
 func (s *Service) buildReschedulePlan(ctx context.Context, actor model.Actor, input contract.RescheduleInput) (reschedulePlan, error) {
@@ -52,18 +52,17 @@ func (s *Service) buildReschedulePlan(ctx context.Context, actor model.Actor, in
 		return reschedulePlan{}, apperror.Conflict("all_finished", "every assignment in assignmentIds is done or invoiced")
 	}
 
-	isSpread := optional.GetOr(input.Spread, false)
-	from := optional.GetOr(input.Date, assignments[0].Date)
-	to := optional.GetOr(input.Date, assignments[len(assignments)-1].Date)
-	if isSpread {
-		to = from.NextWeekday(7)
+	plan := reschedulePlan{
+		firstDate: optional.GetOr(input.Date, assignments[0].Date),
+		lastDate:  optional.GetOr(input.Date, assignments[len(assignments)-1].Date),
 	}
-	var plan reschedulePlan
-	if plan.occupancy, err = s.findEmployeeOccupancy(ctx, actor, from, to); err != nil {
-		return reschedulePlan{}, err
-	}
-	if isSpread {
-		plan.moves, plan.unplaced = spreadAssignments(assignments, input.EmployeeID, from, to, plan.occupancy)
+	if optional.GetOr(input.Spread, false) {
+		plan.lastDate = plan.firstDate.NextWeekday(7)
+		occupancy, err := s.findEmployeeOccupancy(ctx, actor, plan.firstDate, plan.lastDate)
+		if err != nil {
+			return reschedulePlan{}, err
+		}
+		plan.moves, plan.unplaced = spreadAssignments(assignments, input.EmployeeID, plan.firstDate, plan.lastDate, occupancy)
 		return plan, nil
 	}
 	for _, assignment := range assignments {

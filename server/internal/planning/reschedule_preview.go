@@ -16,6 +16,10 @@ func (s *Service) PreviewReschedule(ctx context.Context, actor model.Actor, inpu
 	if err != nil {
 		return contract.ReschedulePreview{}, err
 	}
+	occupancy, err := s.findEmployeeOccupancy(ctx, actor, plan.firstDate, plan.lastDate)
+	if err != nil {
+		return contract.ReschedulePreview{}, err
+	}
 	preview := contract.ReschedulePreview{
 		MovedCount:              len(plan.moves),
 		AnnouncedCustomerCount:  countAnnouncedCustomers(plan.moves),
@@ -23,7 +27,7 @@ func (s *Service) PreviewReschedule(ctx context.Context, actor model.Actor, inpu
 		UnplacedRelationNames:   []string{},
 	}
 	for day, addedMinutes := range sumAddedMinutes(plan.moves) {
-		employee := plan.occupancy[day]
+		employee := occupancy[day]
 		preview.CapacityMinutes += employee.CapacityMinutes
 		preview.PlannedMinutesBefore += employee.PlannedMinutes
 		preview.PlannedMinutesAfter += employee.PlannedMinutes + addedMinutes
