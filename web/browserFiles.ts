@@ -3,7 +3,12 @@ import type { FileServices } from '../src/services/device';
 const ACCEPTED_TYPES = { spreadsheet: '.xlsx,.xls,.csv,.tsv,.txt', image: 'image/png,image/jpeg' };
 
 export const browserFiles: FileServices = {
-  async saveFile(name, content) {
+  async downloadFile(request, name) {
+    const response = await fetch(request);
+    if (!response.ok) {
+      return response;
+    }
+    const content = await response.blob();
     return { uri: URL.createObjectURL(content), name, mimeType: content.type };
   },
 

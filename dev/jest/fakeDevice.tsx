@@ -14,7 +14,11 @@ export function createFakeDevice(): DeviceServices {
       },
     },
     files: {
-      saveFile: async (name, content) => ({ uri: `file:///${name}`, name, mimeType: content.type }),
+      async downloadFile(request, name) {
+        const response = await fetch(request);
+        const mimeType = response.headers.get('Content-Type') ?? '';
+        return response.ok ? { uri: `file:///${name}`, name, mimeType } : response;
+      },
       shareFile: jest.fn(async () => {}),
       pickFile: jest.fn(async () => null),
     },

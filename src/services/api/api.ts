@@ -1,5 +1,4 @@
 import type { LocalFile } from '../device';
-import type { ApiClient } from './apiClient';
 import {
   generatedApi,
   type AnnouncementList,
@@ -88,18 +87,7 @@ export const api = generatedApi
 
       downloadFile: build.query<LocalFile, DownloadRequest>({
         keepUnusedDataFor: 0,
-        async queryFn({ path, params, fileName, timeout }, { extra }, _options, sendRequest) {
-          const result = await sendRequest({
-            url: path,
-            params,
-            timeout,
-            responseHandler: response => (response.ok ? response.blob() : response.json()),
-          });
-          const { files } = (extra as ApiClient).environment.device;
-          return result.error
-            ? { error: result.error }
-            : { data: await files.saveFile(fileName, result.data as Blob) };
-        },
+        query: ({ path, ...request }) => ({ url: path, ...request }),
       }),
     }),
   });

@@ -1,5 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { fetchBaseQuery, type BaseQueryApi, type FetchArgs } from '@reduxjs/toolkit/query';
+import {
+  fetchBaseQuery,
+  type BaseQueryApi,
+  type FetchArgs,
+  type FetchBaseQueryArgs,
+} from '@reduxjs/toolkit/query';
 import { REQUEST_TIMEOUT_MS } from '../../config';
 import type { Environment, Tokens } from '../device';
 import { signedOut } from '../session';
@@ -10,7 +15,11 @@ export type ApiResult =
 
 export interface ApiRequest extends Omit<FetchArgs, 'headers'> {
   headers?: Record<string, string | undefined>;
+  /** Stores the response on the device under this name. The result's data is then a LocalFile. */
+  fileName?: string;
 }
+
+type FetchQuery = ReturnType<typeof fetchBaseQuery>;
 
 const UNAUTHORIZED = 401;
 
@@ -23,12 +32,12 @@ const SESSION_ENDED: ApiFailure = {
 
 /** Sends requests with the access token, refreshing it when needed. One instance serves a store. */
 export class ApiClient {
-  private readonly fetchQuery: ReturnType<typeof fetchBaseQuery>;
+  private readonly fetchQuery: FetchQuery;
   private pendingRefresh: Promise<ApiResult> | null = null;
   private unansweredWrite: { signature: string; idempotencyKey: string } | null = null;
 
   constructor(readonly environment: Environment) {
-    this.fetchQuery = fetchBaseQuery({ baseUrl: environment.apiUrl, timeout: REQUEST_TIMEOUT_MS });
+    this.fetchQuery = this.createFetchQuery();
   }
 
   sendRequest(request: ApiRequest, api: BaseQueryApi): Promise<ApiResult> {
@@ -99,7 +108,7 @@ export class ApiClient {
   }
 
   private async sendOnce(
-    request: ApiRequest,
+    { fileName, ...request }: ApiRequest,
     tokens: Tokens | null,
     api: BaseQueryApi,
   ): Promise<ApiResult> {
@@ -108,7 +117,21 @@ export class ApiClient {
       ...request.headers,
       Authorization: tokens ? `Bearer ${tokens.accessToken}` : undefined,
     };
-    const result = await this.fetchQuery({ ...request, headers }, api, {});
+    const fetchQuery = fileName
+      ? this.createFetchQuery(input => this.fetchFile(input as Request, fileName))
+      : this.fetchQuery;
+    const result = await fetchQuery({ ...request, headers }, api, {});
     return result.error ? { error: convertFetchError(result.error) } : { data: result.data };
+  }
+
+  private createFetchQuery(fetchFn?: FetchBaseQueryArgs['fetchFn']): FetchQuery {
+    const baseUrl = this.environment.apiUrl;
+    return fetchBaseQuery({ baseUrl, timeout: REQUEST_TIMEOUT_MS, fetchFn });
+  }
+
+  /** Lets the device download the body, and responds with the LocalFile as JSON. */
+  private async fetchFile(request: Request, fileName: string): Promise<Response> {
+    const result = await this.environment.device.files.downloadFile(request, fileName);
+    return 'uri' in result ? new Response(JSON.stringify(result)) : result;
   }
 }

@@ -27,7 +27,8 @@ export interface PickedFile {
 }
 
 export interface FileServices {
-  saveFile(name: string, content: Blob): Promise<LocalFile>;
+  /** Stores the body of a 2xx response as a file. Resolves to any other response itself. */
+  downloadFile(request: Request, name: string): Promise<LocalFile | Response>;
   /** Offers the file to other apps. Resolves also when the user cancels. */
   shareFile(file: LocalFile): Promise<void>;
   /** Resolves to null when the user cancels. */

@@ -1,11 +1,12 @@
-import { writeFile } from '@dr.pogodin/react-native-fs';
+import { downloadFile, stopDownload, type DownloadResultT } from '@dr.pogodin/react-native-fs';
 import { pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import { nativeFiles } from './nativeFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
-  writeFile: jest.fn(),
+  downloadFile: jest.fn(),
+  stopDownload: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
@@ -15,26 +16,54 @@ jest.mock('@react-native-documents/picker', () => ({
   types: { allFiles: '*/*', images: 'image/*' },
 }));
 
-class FakeFileReader {
-  result = '';
-  onload = () => {};
+const PDF_URL = 'http://api.test/invoices/1/pdf';
 
-  async readAsDataURL(content: Blob): Promise<void> {
-    this.result = `data:${content.type};base64,${btoa(await content.text())}`;
-    this.onload();
-  }
+function mockDownload(result: Partial<DownloadResultT>): void {
+  jest.mocked(downloadFile).mockReturnValue({
+    jobId: 7,
+    promise: Promise.resolve({ jobId: 7, statusCode: 200, bytesWritten: 4, ...result }),
+  });
 }
 
 test('a file is saved inside the cache directory, whatever its name', async () => {
-  globalThis.FileReader = FakeFileReader as never;
+  mockDownload({ headers: { 'content-type': 'application/pdf' } });
 
-  const file = await nativeFiles.saveFile(
-    '../F 1.pdf',
-    new Blob(['%PDF'], { type: 'application/pdf' }),
+  const file = await nativeFiles.downloadFile(new Request(PDF_URL), '../F 1.pdf');
+
+  expect(downloadFile).toHaveBeenLastCalledWith(
+    expect.objectContaining({ fromUrl: PDF_URL, toFile: '/cache/..-F-1.pdf' }),
   );
-
-  expect(writeFile).toHaveBeenCalledWith('/cache/..-F-1.pdf', btoa('%PDF'), 'base64');
   expect(file).toMatchObject({ uri: 'file:///cache/..-F-1.pdf', mimeType: 'application/pdf' });
+});
+
+test('a download sends the headers of its request', async () => {
+  mockDownload({});
+  const headers = { authorization: 'Bearer access-1' };
+
+  await nativeFiles.downloadFile(new Request(PDF_URL, { headers }), 'a.pdf');
+
+  expect(downloadFile).toHaveBeenLastCalledWith(expect.objectContaining({ headers }));
+});
+
+test('a refused download resolves to the error response', async () => {
+  mockDownload({ statusCode: 401, body: '{"code":"invalid_token"}' });
+
+  const response = (await nativeFiles.downloadFile(new Request(PDF_URL), 'a.pdf')) as Response;
+
+  expect(response.status).toBe(401);
+  expect(await response.json()).toEqual({ code: 'invalid_token' });
+});
+
+test('an aborted request stops its download with a timeout error', async () => {
+  jest.mocked(downloadFile).mockReturnValue({ jobId: 7, promise: new Promise(() => {}) });
+  const controller = new AbortController();
+  const request = new Request(PDF_URL, { signal: controller.signal });
+  const download = nativeFiles.downloadFile(request, 'a.pdf');
+
+  controller.abort();
+
+  await expect(download).rejects.toMatchObject({ name: 'TimeoutError' });
+  expect(stopDownload).toHaveBeenCalledWith(7);
 });
 
 test('sharing does not fail when the user cancels', async () => {

@@ -1,25 +1,46 @@
-import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  downloadFile,
+  stopDownload,
+  type DownloadResultT,
+} from '@dr.pogodin/react-native-fs';
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import Share from 'react-native-share';
+import { REQUEST_TIMEOUT_MS } from '../../../config';
 import type { FileServices } from '../types';
 
 // Providers label CSV files inconsistently, so any file can be picked and the server judges it.
 const PICKER_TYPES = { spreadsheet: types.allFiles, image: types.images };
 
-function encodeBase64(content: Blob): Promise<string> {
+/** Starts the download, and stops it when request.signal aborts. */
+function runDownload(request: Request, path: string): Promise<DownloadResultT> {
+  const headers: Record<string, string> = {};
+  request.headers.forEach((value: string, name: string) => (headers[name] = value));
+  const { jobId, promise } = downloadFile({
+    fromUrl: request.url,
+    toFile: path,
+    headers,
+    cacheable: false,
+    connectionTimeout: REQUEST_TIMEOUT_MS,
+  });
   return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).split(',')[1]);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(content);
+    promise.then(resolve, reject);
+    request.signal?.addEventListener('abort', () => {
+      stopDownload(jobId);
+      reject(Object.assign(new Error(`download to ${path} timed out`), { name: 'TimeoutError' }));
+    });
   });
 }
 
 export const nativeFiles: FileServices = {
-  async saveFile(name, content) {
+  // Native code writes the body to disk, so a large archive never enters JavaScript memory.
+  async downloadFile(request, name) {
     const path = `${CachesDirectoryPath}/${name.replace(/[^\w.-]+/g, '-')}`;
-    await writeFile(path, await encodeBase64(content), 'base64');
-    return { uri: `file://${path}`, name, mimeType: content.type };
+    const { statusCode, headers, body } = await runDownload(request, path);
+    const response = new Response(body, { status: statusCode, headers });
+    return response.ok
+      ? { uri: `file://${path}`, name, mimeType: response.headers.get('Content-Type') ?? '' }
+      : response;
   },
 
   async shareFile(file) {
