@@ -4,6 +4,7 @@ import { i18n } from '../i18n';
 import { useGetProfileQuery } from '../services/api';
 import { useDevice } from '../services/device';
 import { profileLoaded, resolveLanguage, selectLanguage, useProfile } from '../services/session';
+import { useLanguageSync } from './useLanguageSync';
 import { useSync } from './useSync';
 
 /** Keeps the language, the stored profile, syncing and the crash reporter in step with the session. */
@@ -15,6 +16,7 @@ export function useSessionEffects(): void {
   const { currentData: loadedProfile } = useGetProfileQuery(undefined, { skip: userId === null });
 
   useSync(userId);
+  useLanguageSync();
 
   useLayoutEffect(() => {
     i18n.changeLanguage(language);

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pressControl, renderSignedInApp } from '../../../dev/jest/renderApp';
+import { setOnline } from '../../../dev/jest/syncHelpers';
 import { buildUser } from '../../../dev/memoryApi/builders/account';
 import { buildAssignment } from '../../../dev/memoryApi/builders/assignments';
 import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
@@ -33,6 +34,21 @@ test('the chosen language is stored on the server', async () => {
   await openMoreTab(server);
 
   await pressControl('radio', 'Nederlands');
+
+  await waitForBody(server, 'PATCH /me', { language: 'nl' });
+});
+
+test('a language chosen offline is stored on the server after reconnecting', async () => {
+  const server = new MemoryApi();
+  const runtime = await renderSignedInApp(server);
+  await pressControl('tab', 'More');
+  await screen.findByText('My account');
+  act(() => setOnline(server, runtime, false));
+  await pressControl('radio', 'Nederlands');
+  await screen.findByText('Mijn account');
+  expect(server.listRequests('PATCH /me')).toEqual([]);
+
+  act(() => setOnline(server, runtime, true));
 
   await waitForBody(server, 'PATCH /me', { language: 'nl' });
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../services/sync';
 import { Button, Card, ListItem, Tile } from '../../../shared/components';
 
 interface Props {
@@ -10,6 +11,7 @@ interface Props {
 
 export function FileCard({ name, subtitle, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   return (
     <Card>
       <ListItem
@@ -17,7 +19,14 @@ export function FileCard({ name, subtitle, onChange }: Props): ReactElement {
         title={name}
         subtitle={subtitle}
         trailing={
-          onChange && <Button variant="link" label={t('common.change')} onPress={onChange} />
+          onChange && (
+            <Button
+              variant="link"
+              label={t('common.change')}
+              disabled={!isOnline}
+              onPress={onChange}
+            />
+          )
         }
       />
     </Card>

@@ -44,6 +44,7 @@ export function HelpSection({ file }: { file?: PickedFile }): ReactElement | nul
           message={t('imports.help.confirmMessage')}
           confirmLabel={t('imports.help.confirm')}
           confirmVariant="primary"
+          requiresConnection
           onCancel={() => setFileToSend(null)}
           onConfirm={() => {
             setFileToSend(null);

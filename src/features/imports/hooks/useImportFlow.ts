@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { toApiFailure, type ApiFailure, type ImportJob } from '../../../services/api';
 import { useDevice } from '../../../services/device';
 import { useAction } from '../../../shared/hooks';
@@ -26,6 +26,7 @@ export function useImportFlow(): ImportFlow {
   const [state, setState] = useState<ImportState>({ step: 'template' });
   const [sendCheck] = useCheckImportMutation();
   const [sendConfirmation, { isLoading: isConfirming }] = useConfirmImportMutation();
+  const restart = useCallback(() => setState({ step: 'template' }), []);
 
   async function checkFile(upload: ImportUpload): Promise<void> {
     const pendingState: ImportState = { step: 'file', upload };
@@ -60,6 +61,6 @@ export function useImportFlow(): ImportFlow {
     pickFile,
     checkFile,
     confirmImport,
-    restart: () => setState({ step: 'template' }),
+    restart,
   };
 }

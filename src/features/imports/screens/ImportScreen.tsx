@@ -8,6 +8,7 @@ import {
   ScrollContent,
   Stepper,
 } from '../../../shared/components';
+import { useAndroidBack } from '../../../shared/hooks';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { CheckStep } from '../components/CheckStep';
 import { FileStep } from '../components/FileStep';
@@ -21,6 +22,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const { t } = useTranslation();
   const flow = useImportFlow();
   const { state } = flow;
+  useAndroidBack(['file', 'check'].includes(state.step) && !flow.isConfirming, flow.restart);
   return (
     <Screen>
       <ScreenHeader title={t('imports.title')} leading="close">

@@ -7,6 +7,7 @@ import {
   type Invoice,
   type InvoiceEmail,
 } from '../../../services/api';
+import { useIsOnline } from '../../../services/sync';
 import {
   AppText,
   Banner,
@@ -32,7 +33,7 @@ const MESSAGE_LINE_COUNT = 10;
 
 interface Props {
   invoice: Invoice;
-  /** Adds a Back button to the footer. */
+  /** Adds a Back button to the footer. It deletes the draft, so the button is disabled offline. */
   onBack?(): void;
   onFinished(): void;
 }
@@ -59,6 +60,7 @@ function SendInvoiceForm({
   onFinished,
 }: Props & { defaultEmail: InvoiceEmail }): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [view, setView] = useState<'pdf' | 'email'>('pdf');
   const [isAddingEmail, setIsAddingEmail] = useState(false);
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
@@ -152,6 +154,7 @@ function SendInvoiceForm({
           <Button
             variant="secondary"
             label={t('common.back')}
+            disabled={!isOnline}
             onPress={() => (form.hasUnsavedChanges ? setIsConfirmingBack(true) : onBack())}
           />
         )}

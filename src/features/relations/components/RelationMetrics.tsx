@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetRelationQuery, useGetRelationSummaryQuery } from '../../../services/api';
+import { useIsOnline } from '../../../services/sync';
 import { Banner, MetricsPanel } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks';
 import { formatWholeEuros } from '../../../shared/utils/money';
@@ -10,6 +11,7 @@ import { formatVisitDate } from '../relationText';
 /** The collapsing part of RelationHeader: the first child of a tab's content. */
 export function RelationMetrics({ relationId }: { relationId: string }): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const today = useToday();
   const setActive = useRelationActivation(relationId);
   const { currentData: relation } = useGetRelationQuery({ relationId });
@@ -42,8 +44,8 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
           tone="warning"
           icon="account-off-outline"
           text={t('relations.removal.inactiveNotice')}
-          actionLabel={t('relations.removal.reactivate')}
-          onPress={() => setActive(true)}
+          actionLabel={isOnline ? t('relations.removal.reactivate') : undefined}
+          onPress={isOnline ? () => setActive(true) : undefined}
         />
       )}
     </>

@@ -30,6 +30,7 @@ export function RemoveButton({ label, name, message, remove }: Props): ReactElem
         title={t('relations.removal.deleteTitle', { name })}
         message={message}
         confirmLabel={t('common.delete')}
+        requiresConnection
         onCancel={() => setIsConfirming(false)}
         onConfirm={() => {
           setIsConfirming(false);

@@ -76,6 +76,7 @@ export function LogoSection(): ReactElement {
         title={t('settings.logo.removeTitle')}
         message={t('settings.logo.removeMessage')}
         confirmLabel={t('common.delete')}
+        requiresConnection
         onConfirm={removeLogo}
         onCancel={() => setIsConfirming(false)}
       />

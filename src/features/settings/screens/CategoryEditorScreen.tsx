@@ -100,6 +100,7 @@ function DeleteCategoryButton({ category }: { category: Category }): ReactElemen
         title={t('settings.categories.deleteTitle', { name: category.name })}
         message={t('settings.categories.deleteMessage', { count: category.orderCount })}
         confirmLabel={t('common.delete')}
+        requiresConnection
         onConfirm={() => runAction(removeCategory)}
         onCancel={() => setIsConfirming(false)}
       />

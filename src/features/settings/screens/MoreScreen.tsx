@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateProfileMutation } from '../../../services/api';
 import { useProfile } from '../../../services/session';
 import {
   Avatar,
@@ -14,7 +13,6 @@ import {
   ScrollContent,
   Tile,
 } from '../../../shared/components';
-import { useAction } from '../../../shared/hooks';
 import { AdminMenu } from '../components/AdminMenu';
 import { BlockedRemindersBanner } from '../components/BlockedRemindersBanner';
 import { SignOutButton } from '../components/SignOutButton';
@@ -23,8 +21,6 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
-  const runAction = useAction();
-  const [updateProfile] = useUpdateProfileMutation();
   const isAdmin = profile?.role === 'admin';
 
   return (
@@ -54,11 +50,7 @@ export function MoreScreen(): ReactElement {
             onPress={() => navigation.navigate('Profile')}
           />
         </Card>
-        <LanguageSegments
-          onChosen={language =>
-            runAction(() => updateProfile({ profilePatch: { language } }).unwrap())
-          }
-        />
+        <LanguageSegments />
         <SignOutButton />
       </ScrollContent>
     </Screen>

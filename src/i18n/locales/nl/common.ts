@@ -33,7 +33,7 @@ export const common: typeof english = {
   showPassword: 'Wachtwoord tonen',
   hidePassword: 'Wachtwoord verbergen',
   insert: '{{name}} invoegen',
-  connectToSend: 'Verbind om te versturen',
+  connectToSend: 'Eerst verbinden',
   noAppForLink: 'Dit apparaat heeft geen app om dit te openen.',
   skipReasons: {
     nobodyHome: 'Niemand thuis',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { getLanguage, type Language } from '../../../i18n';
+import { getLanguage } from '../../../i18n';
 import { languageChosen } from '../../../services/session';
 import { Segments } from './Segments';
 
@@ -11,11 +11,7 @@ export const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
 ] as const;
 
-export function LanguageSegments({
-  onChosen,
-}: {
-  onChosen?(language: Language): void;
-}): ReactElement {
+export function LanguageSegments(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   return (
@@ -23,10 +19,7 @@ export function LanguageSegments({
       label={t('common.language')}
       options={LANGUAGE_OPTIONS}
       value={getLanguage()}
-      onChange={language => {
-        dispatch(languageChosen(language));
-        onChosen?.(language);
-      }}
+      onChange={language => dispatch(languageChosen(language))}
     />
   );
 }
