@@ -18,6 +18,7 @@ export * from './ui/ConfirmDialog';
 export * from './ui/DateField';
 export * from './ui/EmptyState';
 export * from './ui/Field';
+export * from './ui/FieldScrollView';
 export * from './ui/FilterPills';
 export * from './ui/Icon';
 export * from './ui/IconButton';

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import {
   AppText,
   Banner,
   Button,
   Column,
+  FieldScrollView,
   FocusedStatusBar,
   LanguageSegments,
   Logo,
@@ -28,7 +29,7 @@ export function SignInScreen(): ReactElement {
     <Screen>
       <FocusedStatusBar />
       <SafeAreaView style={styles.page}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FieldScrollView contentContainerStyle={styles.content}>
           <Column gap="lg" style={styles.form}>
             <Column align="center" gap="xs">
               <Logo />
@@ -85,7 +86,7 @@ export function SignInScreen(): ReactElement {
               <LanguageSegments />
             </Column>
           </Column>
-        </ScrollView>
+        </FieldScrollView>
       </SafeAreaView>
     </Screen>
   );
@@ -93,7 +94,7 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.card },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  content: { alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   form: { width: '100%', maxWidth: sizes.dialogMaxWidth },
   name: { marginTop: spacing.sm },
   links: {

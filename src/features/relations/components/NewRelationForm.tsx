@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Relation, RelationKind } from '../../../services/api';
-import { Button, Row, SendButton } from '../../../shared/components';
+import { Button, FieldScrollView, Row, SendButton } from '../../../shared/components';
 import { FailureBanner } from '../../../shared/forms';
 import { spacing } from '../../../theme';
 import { useRelationForm } from '../hooks/useRelationForm';
@@ -33,11 +33,11 @@ export function NewRelationForm({
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      <FieldScrollView contentContainerStyle={styles.fields}>
         <AddressFields form={form} />
         {kind === 'customer' && <DirectPriceFields control={form.control} />}
         <ContactFields form={form} />
-      </ScrollView>
+      </FieldScrollView>
       <FailureBanner error={form.failure} />
       <Row>
         <Button variant="secondary" label={t('common.back')} onPress={onBack} />

@@ -10,6 +10,7 @@ import {
   QueryList,
   Screen,
   Segments,
+  StaleDataBanner,
 } from '../../../shared/components';
 import { formatInteger } from '../../../shared/utils/money';
 import { calculateRange } from '../chartScale';
@@ -81,8 +82,11 @@ export function StatisticsScreen(): ReactElement {
             {renderGroup(item)}
           </CardSlice>
         )}
+        // Below the chart the banner would be off screen, so the header starts with it.
+        staleBanner={<></>}
         header={
           <>
+            <StaleDataBanner query={query} />
             {filter.relation && (
               <RelationFilterCard
                 relation={filter.relation}

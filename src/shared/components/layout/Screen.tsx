@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../../theme';
+import { FieldScrollView } from '../ui/FieldScrollView';
 
 /** The root of every screen. It shrinks for the keyboard on both platforms, as Android draws edge to edge. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -20,13 +21,12 @@ interface ScrollContentProps {
 
 export function ScrollContent({ refresh, children }: ScrollContentProps): ReactElement {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       refreshControl={refresh && <RefreshControl {...refresh} />}
       contentContainerStyle={[styles.content, useListPadding()]}
     >
       {children}
-    </ScrollView>
+    </FieldScrollView>
   );
 }
 
@@ -45,5 +45,5 @@ export function useListPadding(): {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  content: { flexGrow: 1, gap: spacing.md },
+  content: { gap: spacing.md },
 });

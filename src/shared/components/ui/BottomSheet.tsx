@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { AppText } from './AppText';
+import { FieldScrollView } from './FieldScrollView';
 
 interface Props {
   isVisible: boolean;
@@ -81,13 +82,9 @@ export function BottomSheet({
           {isFullHeight ? (
             <View style={[styles.content, styles.fullHeight]}>{children}</View>
           ) : (
-            <ScrollView
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
+            <FieldScrollView bounces={false} contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FieldScrollView>
           )}
           {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </View>

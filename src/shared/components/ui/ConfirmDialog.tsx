@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { AppText } from './AppText';
 import { Button, SendButton } from './Button';
@@ -35,6 +36,7 @@ export function ConfirmDialog({
   onDismiss,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const ConfirmButton = requiresConnection ? SendButton : Button;
   return (
     <Modal
@@ -47,7 +49,15 @@ export function ConfirmDialog({
       onRequestClose={onCancel}
       onDismiss={onDismiss}
     >
-      <View style={styles.scrim}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg },
+        ]}
+      >
         <Column gap="lg" padding="xl" style={styles.dialog}>
           <Column gap="sm">
             <AppText role="heading" variant="heading">
@@ -64,18 +74,18 @@ export function ConfirmDialog({
             />
           </Column>
         </Column>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
+  scrim: { backgroundColor: colors.scrim },
+  content: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xxl,
-    backgroundColor: colors.scrim,
+    paddingHorizontal: spacing.xxl,
   },
   dialog: {
     width: '100%',

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { AppText } from './AppText';
+import { useFocusedFieldRef } from './FieldScrollView';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
 import { Touchable } from './Touchable';
 
 export interface FieldProps {
@@ -20,10 +20,12 @@ export function Field({
   hint,
   error,
   stretch,
+  isFocused = false,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldProps & { isFocused?: boolean; children: ReactNode }): ReactElement {
+  const ref = useFocusedFieldRef(isFocused, error);
   return (
-    <Column gap="xs" stretch={stretch}>
+    <View ref={ref} collapsable={false} style={[styles.field, stretch && styles.stretch]}>
       <AppText variant="label">{label}</AppText>
       {children}
       {error ? <FieldError text={error} /> : null}
@@ -32,7 +34,7 @@ export function Field({
           {hint}
         </AppText>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
@@ -74,6 +76,11 @@ export function PickerField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  stretch: { flex: 1, minWidth: 0 },
+});
 
 export const fieldStyles = StyleSheet.create({
   box: {

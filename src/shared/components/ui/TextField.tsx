@@ -29,6 +29,7 @@ interface InputBoxProps extends InputProps {
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  onFocusChange?(isFocused: boolean): void;
 }
 
 function InputBox({
@@ -36,9 +37,16 @@ function InputBox({
   leading,
   trailing,
   onChange,
+  onFocusChange,
   ...inputProps
 }: InputBoxProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
   return (
     <View
       style={[fieldStyles.box, isFocused && fieldStyles.focused, isInvalid && fieldStyles.invalid]}
@@ -48,8 +56,8 @@ function InputBox({
         placeholderTextColor={colors.textSecondary}
         {...inputProps}
         onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
         style={[styles.input, inputProps.multiline && styles.multiline]}
       />
       {trailing}
@@ -72,14 +80,16 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error} stretch={stretch}>
+    <Field label={label} hint={hint} error={error} stretch={stretch} isFocused={isFocused}>
       <InputBox
         aria-label={label}
         {...KIND_PROPS[kind]}
         {...inputProps}
         secureTextEntry={kind === 'password' && !isRevealed}
         isInvalid={!!error}
+        onFocusChange={setIsFocused}
         leading={kind === 'amount' && <AppText color="textSecondary">€</AppText>}
         trailing={
           kind === 'password' && (
