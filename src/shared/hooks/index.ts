@@ -2,6 +2,7 @@ export * from './useAction';
 export * from './useAndroidBack';
 export * from './useDebouncedValue';
 export * from './useFileExport';
+export * from './useIsCompactLayout';
 export * from './useIsWideLayout';
 export * from './useOpenLink';
 export * from './usePullToRefresh';

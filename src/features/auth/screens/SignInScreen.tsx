@@ -14,6 +14,7 @@ import {
   Screen,
 } from '../../../shared/components';
 import { describeFailure, FormTextField } from '../../../shared/forms';
+import { useIsCompactLayout } from '../../../shared/hooks';
 import { colors, sizes, spacing } from '../../../theme';
 import { useOpenAccountPage } from '../hooks/useOpenAccountPage';
 import { useSignInForm } from '../hooks/useSignInForm';
@@ -22,6 +23,7 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { control, submit, setFocus, isSaving, failure } = useSignInForm();
   const openAccountPage = useOpenAccountPage();
+  const isCompact = useIsCompactLayout();
   const isUnknownAccount = failure?.code === 'unknown_account';
   const canRetry = failure !== null && failure.kind !== 'refused';
 
@@ -30,9 +32,9 @@ export function SignInScreen(): ReactElement {
       <FocusedStatusBar />
       <SafeAreaView style={styles.page}>
         <FieldScrollView contentContainerStyle={styles.content}>
-          <Column gap="lg" style={styles.form}>
+          <Column gap={isCompact ? 'sm' : 'lg'} style={styles.form}>
             <Column align="center" gap="xs">
-              <Logo />
+              <Logo size={isCompact ? sizes.compactIllustration : sizes.logo} />
               <AppText role="heading" variant="display" style={styles.name}>
                 Zeemplan
               </AppText>
@@ -94,7 +96,12 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.card },
-  content: { alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  content: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.md,
+  },
   form: { width: '100%', maxWidth: sizes.dialogMaxWidth },
   name: { marginTop: spacing.sm },
   links: {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../../../../dev/jest/fakeDevice';
 import { createSignedInRuntime, pressControl, renderApp } from '../../../../dev/jest/renderApp';
 import { MemoryApi } from '../../../../dev/memoryApi/MemoryApi';
@@ -12,7 +12,8 @@ async function chooseFile(server: MemoryApi): Promise<void> {
   renderApp(await createSignedInRuntime(server, device));
   await pressControl('tab', 'Relations');
   await pressControl('button', 'Import or export');
-  await pressControl('button', 'Choose file');
+  const button = await screen.findByRole('button', { name: 'Choose file' });
+  await act(async () => fireEvent.press(button));
 }
 
 test('one tap continues with a file that Excel for Windows saved', async () => {

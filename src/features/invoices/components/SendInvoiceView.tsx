@@ -28,6 +28,7 @@ import { buildInvoicePdfRequest } from '../invoicePdfRequest';
 import { getInvoiceTitle } from '../invoiceText';
 import { MissingDetails } from './MissingDetails';
 import { MissingDetailsSheet } from './MissingDetailsSheet';
+import { PeppolNotice } from './PeppolNotice';
 
 const MESSAGE_LINE_COUNT = 10;
 
@@ -100,9 +101,7 @@ function SendInvoiceForm({
             onPress={() => setIsAddingEmail(true)}
           />
         )}
-        {defaultEmail.requiresEInvoice && (
-          <Banner tone="warning" icon="file-code-outline" text={t('accounting.ubl.peppolNotice')} />
-        )}
+        {defaultEmail.requiresEInvoice && <PeppolNotice />}
         {failure && (
           <MissingDetails
             fields={failure.fields}

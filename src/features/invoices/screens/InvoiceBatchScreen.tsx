@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import { toggleValue } from '../../../shared/utils/collections';
 import { getPeriodRange, type IsoDate } from '../../../shared/utils/dates';
 import { MissingDetails } from '../components/MissingDetails';
+import { PeppolNotice } from '../components/PeppolNotice';
 import { SelectionHeading } from '../components/SelectionHeading';
 import { BatchFooter } from '../components/batch/BatchFooter';
 import { ProposalRow } from '../components/batch/ProposalRow';
@@ -81,6 +82,7 @@ export function InvoiceBatchScreen({ navigation }: ScreenProps<'InvoiceBatch'>):
         header={
           <>
             <MissingDetails fields={blocked.flatMap(proposal => proposal.blockingFields)} />
+            {issuable.some(proposal => proposal.requiresEInvoice) && <PeppolNotice />}
             {issuable.length > 0 && (
               <SelectionHeading
                 selectedCount={selected.length}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRetryAnnouncementMutation, type Announcement } from '../../../services/api';
 import {
   AppText,
@@ -52,9 +53,9 @@ export function AnnouncementCard({ announcement, onPress }: Props): ReactElement
                 announcement.objectLabel,
               )}
             </AppText>
-            <Row gap="sm">
+            <Row gap="xs" style={styles.status}>
               <AnnouncementBadge status={status} />
-              <AppText variant="small" color="textSecondary" stretch>
+              <AppText variant="small" color="textSecondary">
                 {joinDetails(
                   t(`messages.channels.${channel}`),
                   `${formatDate(getCompanyDate(instant), 'dayMonthShort')} ${formatTime(instant)}`,
@@ -81,3 +82,7 @@ export function AnnouncementCard({ announcement, onPress }: Props): ReactElement
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { flexWrap: 'wrap' },
+});

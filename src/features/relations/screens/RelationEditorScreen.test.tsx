@@ -5,6 +5,7 @@ import { MemoryApi } from '../../../../dev/memoryApi/MemoryApi';
 async function fillNewRelation(server: MemoryApi) {
   await renderSignedInApp(server);
   await pressControl('tab', 'Relations');
+  await screen.findByText('No relations yet.');
   await pressControl('button', 'New relation');
   await fillFields({
     Name: 'Fam. Smit',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../../theme';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { AppText } from '../ui/AppText';
 import { FieldError } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
@@ -39,6 +40,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactLayout();
   return (
     <View
       style={[
@@ -60,9 +62,9 @@ export function ScreenHeader({
         <Column stretch>
           <AppText
             role="heading"
-            variant={leading && !onBrand ? 'heading' : 'title'}
+            variant={leading && (!onBrand || isCompact) ? 'heading' : 'title'}
             color={onBrand ? 'onBrand' : 'text'}
-            numberOfLines={1}
+            numberOfLines={leading ? 2 : 1}
           >
             {title}
           </AppText>

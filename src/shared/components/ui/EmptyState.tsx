@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, sizes, spacing, tones, type Tone } from '../../../theme';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
@@ -15,10 +16,21 @@ interface Props {
 }
 
 export function EmptyState({ icon, tone = 'info', title, message, children }: Props): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const size = isCompact ? sizes.compactIllustration : sizes.illustration;
   return (
-    <View style={styles.container}>
-      <View style={[styles.illustration, { backgroundColor: tones[tone].fill }]}>
-        <Icon name={icon} size="iconIllustration" color={tones[tone].text} />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <View
+        style={[
+          styles.illustration,
+          { width: size, height: size, backgroundColor: tones[tone].fill },
+        ]}
+      >
+        <Icon
+          name={icon}
+          size={isCompact ? 'iconLarge' : 'iconIllustration'}
+          color={tones[tone].text}
+        />
       </View>
       <Column gap="sm" style={styles.block}>
         <AppText variant="heading" align="center">
@@ -48,9 +60,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxxl,
   },
+  compact: { gap: spacing.md, paddingHorizontal: 0, paddingVertical: spacing.sm },
   illustration: {
-    width: sizes.illustration,
-    height: sizes.illustration,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

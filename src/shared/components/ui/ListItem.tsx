@@ -4,14 +4,13 @@ import { colors, sizes, spacing } from '../../../theme';
 import { useIsOpenDetail } from '../../navigation/openDetail';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
 import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
-  /** Defaults to a chevron when the item can be pressed. */
+  /** Defaults to a chevron when the item can be pressed. Wraps below the text if it leaves that too narrow. */
   trailing?: ReactNode;
   /** The id or route name that onPress opens. The item is marked while that is open beside the list. */
   detailKey?: string;
@@ -29,20 +28,31 @@ export function ListItem({
   onLongPress,
 }: Props): ReactElement {
   const isOpen = useIsOpenDetail(detailKey);
-  const content = (
+  const text = (
+    <View style={styles.text}>
+      <AppText variant="strong" numberOfLines={2}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
+  const content = trailing ? (
     <>
       {leading}
-      <Column stretch>
-        <AppText variant="strong" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        ) : null}
-      </Column>
-      {trailing ?? (onPress && <Icon name="chevron-right" />)}
+      <View style={styles.wrappingRow}>
+        {text}
+        {trailing}
+      </View>
+    </>
+  ) : (
+    <>
+      {leading}
+      {text}
+      {onPress && <Icon name="chevron-right" />}
     </>
   );
   return onPress ? (
@@ -98,6 +108,15 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 }
 
 const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.listTextMinWidth },
+  wrappingRow: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
   openRow: { backgroundColor: colors.selectedRow },
   row: {
     minHeight: sizes.touchTarget,

@@ -5,11 +5,11 @@ import { colors, radius, sizes, spacing } from '../../../theme';
 import { Card } from './Card';
 import { Column, Row } from './Stack';
 
-/** Grey rows in the shape of a list, shown during the first load. */
+/** Grey rows in the shape of a list, shown during the first load. They take focus, so that a keyboard can scroll them. */
 export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <View accessible tabIndex={0} role="progressbar" aria-label={t('common.loading')}>
       <Card>
         {Array.from({ length: rowCount }, (_, index) => (
           <Row key={index} padding="md">

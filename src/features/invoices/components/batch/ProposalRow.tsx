@@ -38,6 +38,7 @@ export function ProposalRow({ proposal, showsMonth, isSelected, onToggle }: Prop
         showsMonth && formatMonth(proposal.firstDate),
         t('invoices.visits', { count: proposal.assignmentIds.length }),
         describeVatTerms(proposal),
+        proposal.requiresEInvoice && 'Peppol',
         !proposal.hasEmail && t('invoices.batch.byPost'),
       )}
       isChecked={isSelected}

@@ -8,6 +8,7 @@ import {
   DateField,
   ListItem,
 } from '../../../../shared/components';
+import { useIsCompactLayout } from '../../../../shared/hooks';
 import { groupItems } from '../../../../shared/utils/collections';
 import { formatDateRange, getPeriodRange, type DateRange } from '../../../../shared/utils/dates';
 import type { InvoiceBuilder, WorkPeriod } from '../../hooks/useInvoiceBuilder';
@@ -16,6 +17,7 @@ import { RelationKindTile } from './RelationStep';
 
 export function PeriodCard({ builder }: { builder: InvoiceBuilder }): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const [isOpen, setIsOpen] = useState(false);
   const { relation, period, allWork, updateChoices } = builder;
   const workByMonth = groupItems(allWork, work => getPeriodRange(work.date, 'month').from);
@@ -30,7 +32,7 @@ export function PeriodCard({ builder }: { builder: InvoiceBuilder }): ReactEleme
     <>
       <Card>
         <ListItem
-          leading={<RelationKindTile kind={relation.kind} />}
+          leading={!isCompact && <RelationKindTile kind={relation.kind} />}
           title={relation.name}
           subtitle={range ? formatDateRange(range) : t('invoices.allWork')}
           trailing={

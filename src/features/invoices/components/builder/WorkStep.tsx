@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UninvoicedWork } from '../../../../services/api';
@@ -13,12 +13,13 @@ import {
   Skeleton,
 } from '../../../../shared/components';
 import { DiscardDialog } from '../../../../shared/forms';
+import { useIsCompactLayout } from '../../../../shared/hooks';
 import { toggleValue } from '../../../../shared/utils/collections';
 import { joinDetails } from '../../../../shared/utils/text';
 import { spacing } from '../../../../theme';
 import { hasTypedInput, type InvoiceBuilder } from '../../hooks/useInvoiceBuilder';
 import { SelectionHeading } from '../SelectionHeading';
-import { TotalBar } from '../TotalBar';
+import { TotalBar, TotalRow } from '../TotalBar';
 import { ManualLines } from './ManualLines';
 import { PeriodCard } from './PeriodCard';
 import { TotalsFailure } from './TotalsFailure';
@@ -34,6 +35,7 @@ const MANUAL_LINES_ROW = 'manualLines';
 
 export function WorkStep({ builder, onBack, onNext }: Props): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
   const { relation, choices, updateChoices, workQuery, periodWork, selectedWork } = builder;
   const otherWorkCount = builder.allWork.length - periodWork.length;
@@ -92,6 +94,17 @@ export function WorkStep({ builder, onBack, onNext }: Props): ReactElement {
     );
   }
 
+  function renderTotals(): ReactNode {
+    if (!builder.totals) {
+      return builder.totalsFailure && <TotalsFailure builder={builder} />;
+    }
+    return isCompact ? (
+      <TotalRow label={t('invoices.batch.total')} cents={builder.totals.totalCents} />
+    ) : (
+      <TotalBar totals={builder.totals} />
+    );
+  }
+
   return (
     <>
       <QueryList
@@ -126,15 +139,7 @@ export function WorkStep({ builder, onBack, onNext }: Props): ReactElement {
           item === MANUAL_LINES_ROW ? renderManualLines() : renderWork(item, index)
         }
       />
-      <FormFooter
-        summary={
-          builder.totals ? (
-            <TotalBar totals={builder.totals} />
-          ) : (
-            builder.totalsFailure && <TotalsFailure builder={builder} />
-          )
-        }
-      >
+      <FormFooter summary={renderTotals()}>
         <Button
           variant="secondary"
           label={t('common.back')}
