@@ -1,6 +1,6 @@
 import type { AppPage } from '../support/AppPage';
 import type { Login } from '../support/devServer';
-import { openBelgianInvoiceMenu } from '../support/eInvoices';
+import { openBelgianBatch, openBelgianInvoiceMenu } from '../support/eInvoices';
 import { captureScreen, captureStates, DEMO_OWNER, test } from '../support/screenshots';
 
 async function openAccounting(app: AppPage, login: Login): Promise<void> {
@@ -32,6 +32,12 @@ test('accounting of an empty company', async ({ app, company }) => {
   await app.pressButton(t('accounting.ledger.save'));
   await app.getText(t('errors.reasons.invalid_ledger_code')).waitFor();
   await captureScreen(app, 'ledger-codes-error');
+});
+
+test('batch of a Belgian company', async ({ app }) => {
+  await openBelgianBatch(app);
+  await app.getText(app.t('accounting.ubl.peppolNotice')).waitFor();
+  await captureScreen(app, 'e-invoice-batch');
 });
 
 test('e-invoice of a Belgian company', async ({ app }) => {

@@ -1,5 +1,5 @@
 import { chooseFile, CUSTOMER_LINES } from '../support/imports';
-import { captureScreen, test } from '../support/screenshots';
+import { captureScreen, captureStates, test } from '../support/screenshots';
 
 test('import', async ({ app, company }) => {
   const { t } = app;
@@ -28,6 +28,7 @@ test('import', async ({ app, company }) => {
   await app.pressButton(t('imports.another'));
   await app.getText('klanten-2026.csv').scrollIntoViewIfNeeded();
   await captureScreen(app, 'import-past');
-  await app.pressButton(/klanten-2026/);
-  await captureScreen(app, 'import-detail');
+  await captureStates(app, 'import-detail', /^\/imports\/[^/]+$/, () =>
+    app.pressButton(/klanten-2026/),
+  );
 });

@@ -1,19 +1,29 @@
+import type { Invoice } from '../../src/services/api';
 import type { AppPage } from '../support/AppPage';
 import { requestJson, setServerClock } from '../support/devServer';
-import { TODAY } from '../support/fixtures';
+import { expect, TODAY } from '../support/fixtures';
 import { issueInvoice } from '../support/invoices';
 import { captureScreen, captureStates, DEMO_OWNER, test } from '../support/screenshots';
 import type { TestCompany } from '../support/TestCompany';
-
-const PDF_RENDER_MS = 3000;
 
 function matchText(text: string): RegExp {
   return new RegExp(text.replace(/[.*+?()]/g, '\\$&'));
 }
 
-async function waitForPdf({ page }: AppPage): Promise<void> {
-  await page.locator('iframe').waitFor();
-  await page.waitForTimeout(PDF_RENDER_MS);
+function waitForPdf({ page }: AppPage): Promise<void> {
+  return page.locator('iframe').waitFor();
+}
+
+/** Sends the invoice while e-mail fails, and waits until that failure is recorded. */
+async function failDelivery(company: TestCompany, invoiceId: string): Promise<void> {
+  const getInvoice = () => company.sendRequest<Invoice>('GET', `/invoices/${invoiceId}`);
+  await requestJson('PUT', '/dev/failing-channel', { channel: 'email' });
+  try {
+    await company.sendRequest('POST', `/invoices/${invoiceId}/send`, {});
+    await expect.poll(async () => (await getInvoice()).deliveryError).not.toBeNull();
+  } finally {
+    await requestJson('PUT', '/dev/failing-channel', { channel: '' });
+  }
 }
 
 function closeSheet(app: AppPage): Promise<void> {
@@ -69,10 +79,12 @@ test.describe('with its own company', () => {
     }
     await openInvoices(app, company);
     await captureScreen(app, 'invoices-empty');
-    await app.pressButton(t('invoices.new'));
-    await captureScreen(app, 'invoice-builder-relation');
-    await app.pressButton(/Lindenhof/);
-    await captureScreen(app, 'invoice-builder-work');
+    await captureStates(app, 'invoice-builder-relation', /uninvoiced/, () =>
+      app.pressButton(t('invoices.new')),
+    );
+    await captureStates(app, 'invoice-builder-work', /uninvoiced-work$/, () =>
+      app.pressButton(/Lindenhof/),
+    );
     await app.pressButton(t('invoices.builder.changePeriod'));
     await captureScreen(app, 'invoice-builder-period');
     await app.chooseOption(matchText(t('invoices.allWork')));
@@ -157,11 +169,9 @@ test.describe('with its own company', () => {
     await setServerClock(`${TODAY}T09:00:00Z`);
     await company.renewToken();
     const undelivered = await issueInvoice(company, customer, '2027-01-05');
-    await requestJson('PUT', '/dev/failing-channel', { channel: 'email' });
-    await company.sendRequest('POST', `/invoices/${undelivered.id}/send`, {});
+    await failDelivery(company, undelivered.id);
     await openInvoices(app, company);
     await app.pressButton(matchText(t('invoices.delivery.undelivered')));
-    await requestJson('PUT', '/dev/failing-channel', { channel: '' });
     await captureScreen(app, 'invoice-detail-undelivered');
     await app.pressButton(t('common.back'));
     await captureStates(app, 'invoice-detail', new RegExp(`${overdue.id}$`), () =>

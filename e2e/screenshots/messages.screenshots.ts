@@ -1,7 +1,9 @@
 import type { AppPage } from '../support/AppPage';
-import { test, TODAY } from '../support/fixtures';
+import { TODAY } from '../support/fixtures';
 import { exhaustSmsAttempts } from '../support/messages';
-import { captureScreen, captureStates } from '../support/screenshots';
+import { captureScreen, captureStates, test } from '../support/screenshots';
+
+test.use({ now: `${TODAY}T09:00:00Z` });
 
 async function openSettings(app: AppPage): Promise<void> {
   await app.openTab(app.t('settings.more'));

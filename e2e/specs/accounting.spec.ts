@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { AppPage } from '../support/AppPage';
-import { openBelgianInvoiceMenu } from '../support/eInvoices';
+import { openBelgianBatch, openBelgianInvoiceMenu } from '../support/eInvoices';
 import { expect, test, TODAY } from '../support/fixtures';
 import { issueInvoice } from '../support/invoices';
 
@@ -35,4 +35,10 @@ test('an invoice to a business is exported as UBL', async ({ app }) => {
   expect(await downloadExport(app, app.t('accounting.ubl.export'))).toContain(
     '<cbc:ID>F0001</cbc:ID>',
   );
+});
+
+test('a batch with a Belgian business shows the Peppol notice', async ({ app }) => {
+  await openBelgianBatch(app);
+
+  await expect(app.getText(app.t('accounting.ubl.peppolNotice'))).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import type { Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { AppPage } from './AppPage';
 import { ROOT_DIRECTORY } from './environment';
 import { expect, test as base } from './fixtures';
@@ -9,12 +9,66 @@ export const DEMO_OWNER = { email: 'marit@glashelder.example', password: 'zeempl
 export const DEMO_CLEANER = { email: 'daan@glashelder.example', password: 'zeemplan-dev' };
 
 const ANIMATION_MS = 300;
+/** A PNG of the PDF viewer before it has drawn the page compresses to less than this. */
+const MIN_RENDERED_PDF_BYTES = 4000;
 
-/** The demo company is seeded around the real date. */
-export const test = base.extend({ now: null });
+export interface ScreenshotOptions {
+  /** The system's text size. Chromium applies it only with isMobile. */
+  textSizePercent: number;
+}
+
+export const test = base.extend<ScreenshotOptions>({
+  // The demo company is seeded around the real date.
+  now: null,
+
+  textSizePercent: [100, { option: true }],
+
+  page: async ({ page, textSizePercent }, provide) => {
+    if (textSizePercent !== 100) {
+      await page.addInitScript(adoptStyles, buildTextSizeStyles(textSizePercent));
+    }
+    await provide(page);
+  },
+});
+
+/** The browser ignores maxFontSizeMultiplier, so this repeats the tab bar's limit. Icons never scale. */
+function buildTextSizeStyles(percent: number): string {
+  return `body { text-size-adjust: ${percent}% }
+    [role=tablist] { text-size-adjust: ${Math.min(percent, 115)}% }
+    [style*=MaterialDesignIcons] { text-size-adjust: 100% }`;
+}
+
+function adoptStyles(css: string): void {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync(css);
+  document.adoptedStyleSheets = [sheet];
+}
 
 function failRequest(route: Route): Promise<void> {
   return route.fulfill({ status: 500, json: { code: 'internal_error', message: '', fields: [] } });
+}
+
+/** The browser's PDF viewer reports nothing to the page, so this looks at its pixels. */
+async function waitForPdfRendering(page: Page): Promise<void> {
+  for (const frame of await page.locator('iframe').filter({ visible: true }).all()) {
+    // A snackbar over the frame would count as content.
+    const captureFrame = () => frame.screenshot({ style: '[role=status] { display: none }' });
+    await expect
+      .poll(async () => (await captureFrame()).length, { message: 'the PDF is rendered' })
+      .toBeGreaterThan(MIN_RENDERED_PDF_BYTES);
+  }
+}
+
+async function checkAccessibility(page: Page, name: string): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'], iframes: false })
+    .exclude('iframe')
+    .setLegacyMode()
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+  expect.soft(findings, `accessibility of ${name}`).toEqual([]);
 }
 
 async function saveScreenshot({ page }: AppPage, name: string): Promise<void> {
@@ -22,17 +76,14 @@ async function saveScreenshot({ page }: AppPage, name: string): Promise<void> {
   await page.screenshot({
     path: path.join(ROOT_DIRECTORY, 'screenshots', test.info().project.name, `${name}.png`),
   });
-  const { violations } = await new AxeBuilder({ page }).exclude('iframe').setLegacyMode().analyze();
-  const findings = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
-  expect.soft(findings, `accessibility of ${name}`).toEqual([]);
+  await checkAccessibility(page, name);
 }
 
 /** Waits for the data, saves screenshots/<project>/<name>.png and checks its accessibility. */
 export async function captureScreen(app: AppPage, name: string): Promise<void> {
   await app.page.waitForTimeout(ANIMATION_MS);
   await expect(app.page.getByRole('progressbar', { name: app.t('common.loading') })).toHaveCount(0);
+  await waitForPdfRendering(app.page);
   await saveScreenshot(app, name);
 }
 
