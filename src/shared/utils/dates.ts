@@ -44,7 +44,8 @@ const companyTimeFormat = new Intl.DateTimeFormat('en-GB', {
 });
 
 export function parseDate(date: IsoDate): Moment {
-  return moment.utc(date, moment.HTML5_FMT.DATE).locale(getLanguage());
+  // Date.parse reads a date without a time as UTC, several times faster than moment's parser.
+  return moment.utc(Date.parse(date)).locale(getLanguage());
 }
 
 export function toIsoDate(date: Moment): IsoDate {

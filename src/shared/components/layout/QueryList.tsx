@@ -16,7 +16,7 @@ export interface ListQuery extends QueryResult {
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
-  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
+  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'drawDistance'
 > {
   ref?: Ref<FlashListRef<Item>>;
   query: ListQuery;
@@ -28,18 +28,23 @@ interface Props<Item> extends Pick<
   emptyState?: ReactElement;
 }
 
+/** How far beyond the viewport rows are rendered, in points. */
+const DRAW_DISTANCE = 250;
+
 /** A virtualized list with pull to refresh, paging, and the loading, empty, error and offline states. */
 export function QueryList<Item>({
   query,
   header,
   staleBanner,
   emptyState,
+  drawDistance = DRAW_DISTANCE,
   ...listProps
 }: Props<Item>): ReactElement {
   return (
     <FlashList
       {...listProps}
       {...usePullToRefresh(query.refetch)}
+      drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

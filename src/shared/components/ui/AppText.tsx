@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   colors,
@@ -8,6 +8,7 @@ import {
   type TextVariant,
   type Tone,
 } from '../../../theme';
+import { createTokenStyles } from '../../utils/styles';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -23,7 +24,7 @@ interface Props extends TextProps {
 
 const MAX_FONT_SCALE = 1.6;
 
-export function AppText({
+function AppTextView({
   variant = 'body',
   color = 'text',
   tone,
@@ -38,8 +39,9 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        typography[variant],
-        { color: tone ? tones[tone].text : colors[color], textAlign: align },
+        variantStyles[variant],
+        tone ? toneStyles[tone] : colorStyles[color],
+        align && styles[align],
         tabular && styles.tabular,
         stretch && styles.stretch,
         style,
@@ -48,7 +50,16 @@ export function AppText({
   );
 }
 
+export const AppText = memo(AppTextView);
+
+const variantStyles = StyleSheet.create({ ...typography });
+const colorStyles = createTokenStyles(colors, color => ({ color }));
+const toneStyles = createTokenStyles(tones, tone => ({ color: tone.text }));
+
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
   stretch: { flex: 1 },
 });

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, sizes, spacing, tones, type Tone } from '../../../theme';
+import { createTokenStyles } from '../../utils/styles';
 import { AppText } from './AppText';
 
 const STATUS_TONES = {
@@ -20,8 +21,8 @@ const STATUS_TONES = {
 
 export function Badge({ tone, label }: { tone: Tone; label: string }): ReactElement {
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
-      <View style={[styles.dot, { backgroundColor: tones[tone].text }]} />
+    <View style={[styles.badge, fillStyles[tone]]}>
+      <View style={[styles.dot, dotStyles[tone]]} />
       <AppText variant="badge" tone={tone} numberOfLines={1}>
         {label}
       </AppText>
@@ -29,10 +30,15 @@ export function Badge({ tone, label }: { tone: Tone; label: string }): ReactElem
   );
 }
 
-export function StatusBadge({ status }: { status: keyof typeof STATUS_TONES }): ReactElement {
+function StatusBadgeView({ status }: { status: keyof typeof STATUS_TONES }): ReactElement {
   const { t } = useTranslation();
   return <Badge tone={STATUS_TONES[status]} label={t(`common.status.${status}`)} />;
 }
+
+export const StatusBadge = memo(StatusBadgeView);
+
+const fillStyles = createTokenStyles(tones, tone => ({ backgroundColor: tone.fill }));
+const dotStyles = createTokenStyles(tones, tone => ({ backgroundColor: tone.text }));
 
 const styles = StyleSheet.create({
   badge: {

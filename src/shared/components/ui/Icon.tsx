@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { colors, sizes } from '../../../theme';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
@@ -10,7 +10,9 @@ interface Props {
   color?: string;
 }
 
-/** Icons are decorative: the control that holds one carries the label. */
-export function Icon({ name, size = 'icon', color = colors.textSecondary }: Props): ReactElement {
+function IconView({ name, size = 'icon', color = colors.textSecondary }: Props): ReactElement {
   return <MaterialDesignIcons aria-hidden name={name} size={sizes[size]} color={color} />;
 }
+
+/** Icons are decorative: the control that holds one carries the label. */
+export const Icon = memo(IconView);

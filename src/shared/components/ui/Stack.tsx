@@ -1,27 +1,45 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type FlexAlignType, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../../../theme';
+import { createTokenStyles } from '../../utils/styles';
 
 interface Props extends ViewProps {
   gap?: keyof typeof spacing;
   padding?: keyof typeof spacing;
-  align?: FlexAlignType;
+  align?: keyof typeof alignStyles;
   /** Takes the remaining space of the parent. */
   stretch?: boolean;
 }
 
 export function Column({ gap, padding, align, stretch, style, ...props }: Props): ReactElement {
-  const layout = {
-    gap: gap && spacing[gap],
-    padding: padding && spacing[padding],
-    alignItems: align,
-  };
-  return <View {...props} style={[layout, stretch && styles.stretch, style]} />;
+  return (
+    <View
+      {...props}
+      style={[
+        gap && gapStyles[gap],
+        padding && paddingStyles[padding],
+        align && alignStyles[align],
+        stretch && styles.stretch,
+        style,
+      ]}
+    />
+  );
 }
 
 export function Row({ gap = 'md', align = 'center', style, ...props }: Props): ReactElement {
   return <Column {...props} gap={gap} align={align} style={[styles.row, style]} />;
 }
+
+const gapStyles = createTokenStyles(spacing, gap => ({ gap }));
+const paddingStyles = createTokenStyles(spacing, padding => ({ padding }));
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
