@@ -26,10 +26,13 @@ export function getWorkRange(period: WorkPeriod, today: IsoDate): DateRange {
 }
 
 /** Overdue work that was closed today stays in its section, so that it can be undone there. */
-function belongsToOverdue(visit: Assignment, today: IsoDate): boolean {
-  return (
-    visit.date < today &&
-    (isUnfinished(visit) || getCompanyDate(visit.doneAt ?? visit.updatedAt) === today)
+function findOverdueVisits(assignments: Assignment[], today: IsoDate): Assignment[] {
+  const yesterday = addPeriods(today, -1, 'day');
+  // Converting to the company's time zone is slow, so the text comparison drops older instants first.
+  const isToday = (instant: string) => instant > yesterday && getCompanyDate(instant) === today;
+  return assignments.filter(
+    visit =>
+      visit.date < today && (isUnfinished(visit) || isToday(visit.doneAt ?? visit.updatedAt)),
   );
 }
 
@@ -40,10 +43,9 @@ export function buildSections(
   today: IsoDate,
 ): VisitSection[] {
   const { from, to } = getWorkRange(period, today);
-  const overdue =
-    period === 'nextWeek' ? [] : assignments.filter(visit => belongsToOverdue(visit, today));
+  const overdue = period === 'nextWeek' ? [] : findOverdueVisits(assignments, today);
   const planned = assignments.filter(
-    visit => visit.date >= from && visit.date <= to && !belongsToOverdue(visit, today),
+    visit => visit.date >= from && visit.date <= to && !overdue.includes(visit),
   );
   return [[OVERDUE_SECTION, overdue] as const, ...groupItems(planned, visit => visit.date)]
     .map(([key, visits]) => ({ key, visits }))

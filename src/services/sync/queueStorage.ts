@@ -47,7 +47,9 @@ export function updateQueue(
       if (queue !== storedQueue) {
         await AsyncStorage.setItem(key, JSON.stringify({ version: QUEUE_VERSION, ...queue }));
       }
-      if (selectProfile(getState())?.id === userId) {
+      // Each read yields new objects, and an equal queue would render the work list again.
+      const hasChanged = JSON.stringify(queue) !== JSON.stringify(getState().queue);
+      if (hasChanged && selectProfile(getState())?.id === userId) {
         dispatch(queueStored(queue));
       }
       return queue;

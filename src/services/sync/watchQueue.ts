@@ -3,6 +3,9 @@ import { replayQueue } from './queueReplay';
 import { getRetryDelayMs } from './retryDelay';
 import type { SyncState, SyncStore } from './types';
 
+/** Lets the screen draw a tap before its request is prepared. */
+const NEW_CHANGE_DELAY_MS = 100;
+
 function selectNewestChangeId({ queue }: SyncState): string | undefined {
   return queue.pending[queue.pending.length - 1]?.id;
 }
@@ -15,19 +18,15 @@ export function watchQueue(store: SyncStore, userId: string): () => void {
   let isStopped = false;
   let isReplaying = false;
   let failureCount = 0;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let replayTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function startReplay(): Promise<void> {
-    if (isReplaying) {
-      return;
-    }
-    clearTimeout(retryTimer);
     isReplaying = true;
     const isComplete = await store.dispatch(replayQueue(userId));
     isReplaying = false;
     failureCount = isComplete ? 0 : failureCount + 1;
     if (!isStopped && (!isComplete || store.getState().queue.pending.length > 0)) {
-      retryTimer = setTimeout(startReplay, getRetryDelayMs(failureCount));
+      replayTimer = setTimeout(startReplay, getRetryDelayMs(failureCount));
     }
   }
 
@@ -40,15 +39,16 @@ export function watchQueue(store: SyncStore, userId: string): () => void {
     if (hasBecomeActive) {
       failureCount = 0;
     }
-    if (state.queue.pending.length > 0 && (hasBecomeActive || hasNewChange)) {
-      startReplay();
+    if (state.queue.pending.length > 0 && (hasBecomeActive || hasNewChange) && !isReplaying) {
+      clearTimeout(replayTimer);
+      replayTimer = setTimeout(startReplay, hasBecomeActive ? 0 : NEW_CHANGE_DELAY_MS);
     }
   });
   startReplay();
 
   return () => {
     isStopped = true;
-    clearTimeout(retryTimer);
+    clearTimeout(replayTimer);
     unsubscribe();
   };
 }

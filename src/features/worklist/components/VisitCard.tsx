@@ -2,34 +2,29 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Assignment } from '../../../services/api';
 import { spacing } from '../../../theme';
-import { isUnfinished } from '../../assignments';
+import type { VisitVariant } from '../workListRows';
 import { ClosedVisit } from './ClosedVisit';
 import { CollapsedVisit } from './CollapsedVisit';
 import { ExpandedVisit } from './ExpandedVisit';
 import type { VisitSheet } from './VisitSheets';
 
 interface Props {
+  variant: VisitVariant;
   visit: Assignment;
   routeNumber: number;
   isOverdue: boolean;
-  isExpanded: boolean;
   /** A change to this visit has not reached the server. */
   isPending: boolean;
   onExpand(assignmentId: string): void;
   onOpenSheet(sheet: VisitSheet): void;
 }
 
-function VisitCardContent({ isExpanded, isPending, onExpand, ...props }: Props): ReactElement {
-  const { visit, onOpenSheet } = props;
+function VisitCardContent({ variant, ...props }: Props): ReactElement {
   return (
     <View style={styles.card}>
-      {!isUnfinished(visit) ? (
-        <ClosedVisit visit={visit} isPending={isPending} onOpenSheet={onOpenSheet} />
-      ) : isExpanded ? (
-        <ExpandedVisit {...props} />
-      ) : (
-        <CollapsedVisit {...props} onExpand={onExpand} />
-      )}
+      {variant === 'closed' && <ClosedVisit {...props} />}
+      {variant === 'collapsed' && <CollapsedVisit {...props} />}
+      {variant === 'expanded' && <ExpandedVisit {...props} />}
     </View>
   );
 }

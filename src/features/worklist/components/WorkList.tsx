@@ -22,7 +22,7 @@ interface Props {
 const FOLD_TOGGLE_ROW: WorkListRow = { type: 'foldToggle', key: 'foldToggle' };
 
 export function WorkList({ period, periodControl }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const today = useToday();
   const { query, assignments, queue } = useOwnWork();
   const [chosenId, setChosenId] = useState<string | null>(null);
@@ -35,8 +35,11 @@ export function WorkList({ period, periodControl }: Props): ReactElement {
   const nextVisit = period === 'day' ? openVisits[0] : undefined;
   const expandedVisit = openVisits.find(visit => visit.id === chosenId) ?? nextVisit;
   const foldableIds = findFoldableIds(visits);
-  const hasHeadings = period !== 'day' || sections[0]?.key === OVERDUE_SECTION;
-  const rows = buildRows(sections, isUnfolded ? new Set() : foldableIds, hasHeadings);
+  const rows = buildRows(sections, {
+    expandedId: expandedVisit?.id,
+    hiddenIds: isUnfolded ? new Set() : foldableIds,
+    hasHeadings: period !== 'day' || sections[0]?.key === OVERDUE_SECTION,
+  });
   const pendingIds = new Set(queue.pending.map(change => change.assignmentId));
 
   function getHeading(sectionKey: string): string {
@@ -63,14 +66,14 @@ export function WorkList({ period, periodControl }: Props): ReactElement {
             onPress={() => setIsUnfolded(!isUnfolded)}
           />
         );
-      case 'visit':
+      default:
         return (
           <VisitCard
+            variant={row.type}
             visit={row.visit}
             routeNumber={row.routeNumber}
             isOverdue={row.visit.date < today}
-            isExpanded={row.key === expandedVisit?.id}
-            isPending={pendingIds.has(row.key)}
+            isPending={pendingIds.has(row.visit.id)}
             onExpand={setChosenId}
             onOpenSheet={setSheet}
           />
@@ -81,6 +84,8 @@ export function WorkList({ period, periodControl }: Props): ReactElement {
   return (
     <>
       <QueryList
+        // Memoized rows hold formatted dates and durations, so another language mounts them again.
+        key={i18n.language}
         query={query}
         data={foldableIds.size > 0 ? [FOLD_TOGGLE_ROW, ...rows] : rows}
         keyExtractor={row => row.key}
