@@ -26,12 +26,7 @@ export function AssignmentRow({
     formatMinutes(assignment.minutes),
     assignment.skipReason,
   );
-  const status = (
-    <Column gap="xs" align="flex-end">
-      <StatusBadge status={assignment.status} />
-      {isSelected !== undefined && <FailedChannelsText assignment={assignment} />}
-    </Column>
-  );
+  const status = <StatusBadge status={assignment.status} />;
   return isSelected === undefined ? (
     <>
       <ListItem
@@ -42,14 +37,19 @@ export function AssignmentRow({
         onPress={onPress}
         onLongPress={onLongPress}
       />
-      <FailedMessageLine assignment={assignment} />
+      {assignment.failedChannels?.length ? <FailedMessageLine assignment={assignment} /> : null}
     </>
   ) : (
     <ChoiceRow
       role="checkbox"
       label={assignment.relationName}
       hint={details}
-      trailing={status}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          {status}
+          <FailedChannelsText assignment={assignment} />
+        </Column>
+      }
       isChecked={isSelected}
       disabled={isFinished(assignment)}
       onPress={onPress}

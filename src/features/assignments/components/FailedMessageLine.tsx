@@ -8,16 +8,12 @@ import { sizes, spacing, tones } from '../../../theme';
 import { FailedChannelsText } from './FailedChannelsText';
 
 /** Names the channels on which the customer was not reached, and opens the log to send again. */
-export function FailedMessageLine({ assignment }: { assignment: Assignment }): ReactElement | null {
+export function FailedMessageLine({ assignment }: { assignment: Assignment }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, failedChannels } = assignment;
-  if (!failedChannels?.length) {
-    return null;
-  }
   return (
     <Touchable
-      onPress={() => navigation.navigate('MessageLog', { assignmentId: id })}
+      onPress={() => navigation.navigate('MessageLog', { assignmentId: assignment.id })}
       style={styles.line}
     >
       <Icon name="message-alert-outline" size="iconSmall" color={tones.danger.text} />

@@ -1,22 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
-  Button,
-  Card,
-  CardSlice,
-  Column,
-  ListItem,
-  QueryList,
-  Tile,
-} from '../../../shared/components';
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, CardSlice, Column, QueryList } from '../../../shared/components';
 import { getPeriodRange, type IsoDate } from '../../../shared/utils/dates';
 import { buildAgendaRows, type AgendaRow } from '../agendaRows';
 import type { PlanningData } from '../hooks/usePlanningData';
 import type { PlanningView } from '../hooks/usePlanningView';
 import type { Selection } from '../hooks/useSelection';
 import { DayHeading } from './DayHeading';
+import { EmptyDayCard } from './EmptyDayCard';
 import { SelectableAssignment } from './SelectableAssignment';
 
 export interface AssignmentViewProps {
@@ -31,12 +31,11 @@ export interface AssignmentViewProps {
 export function Agenda({
   view,
   data: { assignments, days, query },
-  selection,
+  selection: { selected, toggleAssignment },
   header,
   onOpenDayMenu,
 }: AssignmentViewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const listRef = useRef<FlashListRef<AgendaRow>>(null);
   const rows = useMemo(
     () => assignments && buildAgendaRows(assignments, view.date),
@@ -49,55 +48,50 @@ export function Agenda({
     listRef.current?.scrollToOffset({ offset: 0 });
   }, [periodStart]);
 
-  function renderRow({ item: row }: { item: AgendaRow }): ReactElement {
-    switch (row.type) {
-      case 'heading':
-        return (
-          <DayHeading
-            date={row.date}
-            occupancy={days?.find(day => day.date === row.date)}
-            onOpenMenu={() => onOpenDayMenu(row.date)}
-          />
-        );
-      case 'assignment':
-        return (
-          <CardSlice isFirst={row.isFirst} isLast={row.isLast}>
-            <SelectableAssignment
-              assignment={row.assignment}
-              isSelected={selection.selected?.has(row.key)}
-              onToggle={selection.toggleAssignment}
-            />
-          </CardSlice>
-        );
-      case 'emptyDay':
-        return (
-          <Card>
-            <ListItem
-              leading={<Tile icon="calendar-plus" />}
-              title={t('planning.day.empty')}
-              subtitle={t('planning.day.plan')}
-              onPress={() => navigation.navigate('AssignmentEditor', { date: row.date })}
-            />
-          </Card>
-        );
-      case 'earlierDays':
-        return (
-          <Column padding="sm">
-            <Button
-              variant="link"
-              icon="history"
-              label={t('planning.earlierDays', { count: row.assignmentCount })}
-              onPress={() => showEarlierDays(row.firstDate)}
-            />
-          </Column>
-        );
-    }
-  }
+  // A new period first renders only its visible rows, and those beyond the viewport afterwards.
+  const isNewPeriod = useDeferredValue(periodStart) !== periodStart;
 
-  function showEarlierDays(firstDate: IsoDate): void {
-    view.selectDate(firstDate);
-    listRef.current?.scrollToOffset({ offset: 0 });
-  }
+  const renderRow = useCallback(
+    ({ item: row }: { item: AgendaRow }): ReactElement => {
+      switch (row.type) {
+        case 'heading':
+          return (
+            <DayHeading
+              date={row.date}
+              occupancy={days?.find(day => day.date === row.date)}
+              onOpenMenu={onOpenDayMenu}
+            />
+          );
+        case 'assignment':
+          return (
+            <CardSlice isFirst={row.isFirst} isLast={row.isLast}>
+              <SelectableAssignment
+                assignment={row.assignment}
+                isSelected={selected?.has(row.key)}
+                onToggle={toggleAssignment}
+              />
+            </CardSlice>
+          );
+        case 'emptyDay':
+          return <EmptyDayCard date={row.date} />;
+        case 'earlierDays':
+          return (
+            <Column padding="sm">
+              <Button
+                variant="link"
+                icon="history"
+                label={t('planning.earlierDays', { count: row.assignmentCount })}
+                onPress={() => {
+                  view.selectDate(row.firstDate);
+                  listRef.current?.scrollToOffset({ offset: 0 });
+                }}
+              />
+            </Column>
+          );
+      }
+    },
+    [days, onOpenDayMenu, selected, t, toggleAssignment, view],
+  );
 
   return (
     <QueryList
@@ -107,6 +101,7 @@ export function Agenda({
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={renderRow}
+      drawDistance={isNewPeriod ? 0 : undefined}
       header={header}
     />
   );

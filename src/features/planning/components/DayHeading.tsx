@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { DayOccupancy } from '../../../services/api';
@@ -13,10 +13,10 @@ import { OccupancyBar, OccupancyText } from './OccupancyBar';
 interface Props {
   date: IsoDate;
   occupancy: DayOccupancy | undefined;
-  onOpenMenu(): void;
+  onOpenMenu(date: IsoDate): void;
 }
 
-export function DayHeading({ date, occupancy, onOpenMenu }: Props): ReactElement {
+function DayHeadingView({ date, occupancy, onOpenMenu }: Props): ReactElement {
   const { t } = useTranslation();
   const employees = occupancy?.employees ?? [];
   // With one employee the day's own figure says the same.
@@ -34,7 +34,7 @@ export function DayHeading({ date, occupancy, onOpenMenu }: Props): ReactElement
           <Column style={styles.bar}>
             <OccupancyBar workload={occupancy} />
           </Column>
-          <DayMenuButton date={date} onPress={onOpenMenu} />
+          <DayMenuButton date={date} onPress={() => onOpenMenu(date)} />
         </Row>
       </Row>
       {overbooked.length > 0 && (
@@ -52,6 +52,8 @@ export function DayHeading({ date, occupancy, onOpenMenu }: Props): ReactElement
     </Column>
   );
 }
+
+export const DayHeading = memo(DayHeadingView);
 
 export function DayMenuButton({ date, onPress }: { date: IsoDate; onPress(): void }): ReactElement {
   const { t } = useTranslation();

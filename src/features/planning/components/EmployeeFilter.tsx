@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterPills } from '../../../shared/components';
 import { groupItems } from '../../../shared/utils/collections';
@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** Renders nothing for an owner who works alone. */
-export function EmployeeFilter({ employeeId, onChange }: Props): ReactElement | null {
+function EmployeeFilterView({ employeeId, onChange }: Props): ReactElement | null {
   const { t } = useTranslation();
   const employees = useEmployeeOptions();
   if (employees.length < 2 && employeeId === undefined) {
@@ -30,3 +30,5 @@ export function EmployeeFilter({ employeeId, onChange }: Props): ReactElement | 
     />
   );
 }
+
+export const EmployeeFilter = memo(EmployeeFilterView);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PlanningStatus } from '../../../services/api';
@@ -9,7 +9,7 @@ import { spacing } from '../../../theme';
 const MIN_BANNER_WIDTH = 140;
 
 /** The banners for overdue and skipped work. Together they share a row and use short texts. */
-export function PlanningAlerts({ status }: { status: PlanningStatus }): ReactElement | null {
+function PlanningAlertsView({ status }: { status: PlanningStatus }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { overdueCount, replanCount } = status;
@@ -45,6 +45,8 @@ export function PlanningAlerts({ status }: { status: PlanningStatus }): ReactEle
     </View>
   );
 }
+
+export const PlanningAlerts = memo(PlanningAlertsView);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionSheet, DateSheet, IconButton, MetricsHeader } from '../../../shared/components';
@@ -10,7 +10,7 @@ import { describePeriod } from '../period';
 import { UnitSegments } from './UnitSegments';
 import { WeekSheet } from './WeekSheet';
 
-export function PlanningHeader({ view }: { view: PlanningView }): ReactElement {
+function PlanningHeaderView({ view }: { view: PlanningView }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
@@ -103,6 +103,8 @@ export function PlanningHeader({ view }: { view: PlanningView }): ReactElement {
     </>
   );
 }
+
+export const PlanningHeader = memo(PlanningHeaderView);
 
 const styles = StyleSheet.create({
   segments: { width: sizes.dialogMaxWidth, marginRight: spacing.lg },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../shared/components';
 import { sizes } from '../../../theme';
@@ -12,14 +12,13 @@ import { PlanningAlerts } from './PlanningAlerts';
 import { RefusedWorkBanner } from './RefusedWorkBanner';
 import { WeekStrip } from './WeekStrip';
 
-interface Props {
+interface Props extends Pick<PlanningData, 'days' | 'status'> {
   view: PlanningView;
-  data: PlanningData;
   isWide: boolean;
 }
 
 /** Everything above the period's work: totals, calendar, alerts and the employee filter. */
-export function PlanningOverview({ view, data: { days, status }, isWide }: Props): ReactElement {
+function PlanningOverviewView({ view, days, status, isWide }: Props): ReactElement {
   const filter = <EmployeeFilter employeeId={view.employeeId} onChange={view.selectEmployee} />;
   const alerts = status && <PlanningAlerts status={status} />;
   return (
@@ -43,6 +42,8 @@ export function PlanningOverview({ view, data: { days, status }, isWide }: Props
     </>
   );
 }
+
+export const PlanningOverview = memo(PlanningOverviewView);
 
 const styles = StyleSheet.create({
   wideAlerts: { width: sizes.dialogMaxWidth },

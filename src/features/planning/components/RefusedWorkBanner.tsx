@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListRefusedWorkQuery } from '../../../services/api';
 import { Banner } from '../../../shared/components';
 
-export function RefusedWorkBanner(): ReactElement | null {
+function RefusedWorkBannerView(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useListRefusedWorkQuery().currentData?.items.length ?? 0;
@@ -17,3 +17,5 @@ export function RefusedWorkBanner(): ReactElement | null {
     />
   );
 }
+
+export const RefusedWorkBanner = memo(RefusedWorkBannerView);

@@ -16,7 +16,8 @@ export function WeekStrip({ view, days }: Props): ReactElement {
       <Row gap="xxs" padding="xs">
         {listDates(getPeriodRange(view.date, 'week')).map((date, index) => (
           <DayCell
-            key={date}
+            // Keyed by weekday, so that another week updates the cells instead of mounting new ones.
+            key={index}
             variant="strip"
             date={date}
             occupancy={days?.[index]}

@@ -1,7 +1,11 @@
-import { useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useMemo, useState } from 'react';
 import { useToday } from '../../../shared/hooks';
+import type { AdminTabParamList } from '../../../shared/navigation/routes';
 import { addPeriods, type IsoDate, type PeriodUnit } from '../../../shared/utils/dates';
 import { getOpeningDate } from '../period';
+
+export type PlanningScreenProps = BottomTabScreenProps<AdminTabParamList, 'Planning'>;
 
 /** What the planning shows, and the functions that change it. */
 export interface PlanningView {
@@ -18,30 +22,36 @@ export interface PlanningView {
   stepPeriod(count: number): void;
 }
 
-/** The date is a route param, so that other screens can open the planning at a date. */
-export function usePlanningView(
-  routeDate: IsoDate | undefined,
-  selectDate: (date: IsoDate) => void,
-): PlanningView {
+/**
+ * The date is a route param, so that other screens can open the planning at a date. The result keeps
+ * its identity until one of its values changes.
+ */
+export function usePlanningView({ route, navigation }: PlanningScreenProps): PlanningView {
   const today = useToday();
   const [unit, selectUnit] = useState<PeriodUnit>('week');
   const [employeeId, selectEmployee] = useState<string>();
-  const date = routeDate ?? today;
+  const date = route.params?.date ?? today;
 
-  function openPeriod(periodDate: IsoDate, periodUnit: PeriodUnit): void {
-    selectUnit(periodUnit);
-    selectDate(getOpeningDate(periodDate, periodUnit, today));
-  }
+  return useMemo(() => {
+    function selectDate(selectedDate: IsoDate): void {
+      navigation.setParams({ date: selectedDate });
+    }
 
-  return {
-    today,
-    date,
-    unit,
-    employeeId,
-    selectDate,
-    selectUnit,
-    selectEmployee,
-    openPeriod,
-    stepPeriod: count => openPeriod(addPeriods(date, count, unit), unit),
-  };
+    function openPeriod(periodDate: IsoDate, periodUnit: PeriodUnit): void {
+      selectUnit(periodUnit);
+      selectDate(getOpeningDate(periodDate, periodUnit, today));
+    }
+
+    return {
+      today,
+      date,
+      unit,
+      employeeId,
+      selectDate,
+      selectUnit,
+      selectEmployee,
+      openPeriod,
+      stepPeriod: count => openPeriod(addPeriods(date, count, unit), unit),
+    };
+  }, [date, employeeId, navigation, today, unit]);
 }

@@ -1,9 +1,9 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Assignment } from '../../../services/api';
 import { QueryView, Screen, ScrollContent } from '../../../shared/components';
 import { useIsWideLayout, usePullToRefresh } from '../../../shared/hooks';
-import type { AdminTabParamList } from '../../../shared/navigation/routes';
+import type { IsoDate } from '../../../shared/utils/dates';
 import { Agenda } from '../components/Agenda';
 import { DayMenu } from '../components/DayMenu';
 import { MonthCalendar } from '../components/MonthCalendar';
@@ -17,20 +17,19 @@ import { SetupChecklist } from '../components/SetupChecklist';
 import { WeekGrid } from '../components/WeekGrid';
 import { YearOverview } from '../components/YearOverview';
 import { usePlanningData } from '../hooks/usePlanningData';
-import { usePlanningView } from '../hooks/usePlanningView';
+import { usePlanningView, type PlanningScreenProps } from '../hooks/usePlanningView';
 import { useSelection } from '../hooks/useSelection';
 
-export function PlanningScreen({
-  route,
-  navigation,
-}: BottomTabScreenProps<AdminTabParamList, 'Planning'>): ReactElement {
+export function PlanningScreen(props: PlanningScreenProps): ReactElement {
+  const { language } = useTranslation().i18n;
   const isWide = useIsWideLayout();
-  const view = usePlanningView(route.params?.date, date => navigation.setParams({ date }));
+  const view = usePlanningView(props);
   const isAggregateView = view.unit === 'year' || (view.unit === 'month' && isWide);
   const data = usePlanningData(view, !isAggregateView);
   const refresh = usePullToRefresh(data.query.refetch);
   const selection = useSelection();
-  const [dayMenu, setDayMenu] = useState({ date: view.date, isVisible: false });
+  const [dayMenu, setDayMenu] = useState<{ date: IsoDate; isVisible: boolean } | null>(null);
+  const openDayMenu = useCallback((date: IsoDate) => setDayMenu({ date, isVisible: true }), []);
   const [movingAssignments, setMovingAssignments] = useState<Assignment[] | null>(null);
 
   function renderContent(): ReactElement {
@@ -43,7 +42,9 @@ export function PlanningScreen({
         </ScrollContent>
       );
     }
-    const overview = <PlanningOverview view={view} data={data} isWide={isWide} />;
+    const overview = (
+      <PlanningOverview view={view} days={data.days} status={data.status} isWide={isWide} />
+    );
     if (isAggregateView) {
       const Calendar = view.unit === 'year' ? YearOverview : MonthCalendar;
       return (
@@ -62,24 +63,27 @@ export function PlanningScreen({
         data={data}
         selection={selection}
         header={overview}
-        onOpenDayMenu={date => setDayMenu({ date, isVisible: true })}
+        onOpenDayMenu={openDayMenu}
       />
     );
   }
 
   return (
-    <Screen>
+    // Memoized rows hold formatted dates and durations, so another language mounts them again.
+    <Screen key={language}>
       <PlanningHeader view={view} />
       {renderContent()}
       <SelectionBar selection={selection} isAboveTabBar={!isWide} onMove={setMovingAssignments} />
-      <DayMenu
-        {...dayMenu}
-        employeeId={view.employeeId}
-        assignments={data.assignments?.filter(({ date }) => date === dayMenu.date) ?? []}
-        onMove={setMovingAssignments}
-        onStartSelection={selection.startSelection}
-        onClose={() => setDayMenu({ ...dayMenu, isVisible: false })}
-      />
+      {dayMenu && (
+        <DayMenu
+          {...dayMenu}
+          employeeId={view.employeeId}
+          assignments={data.assignments?.filter(({ date }) => date === dayMenu.date) ?? []}
+          onMove={setMovingAssignments}
+          onStartSelection={selection.startSelection}
+          onClose={() => setDayMenu({ ...dayMenu, isVisible: false })}
+        />
+      )}
       {movingAssignments && (
         <RescheduleSheet
           assignments={movingAssignments}
