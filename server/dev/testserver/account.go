@@ -1,6 +1,10 @@
 package testserver
 
 import (
+	"bytes"
+	"image"
+	"image/png"
+	"net/http"
 	"net/url"
 	"regexp"
 	"slices"
@@ -33,4 +37,11 @@ func (s *Server) GetEmailedPath(email string) string {
 	}
 	require.FailNow(s.t, "no link was e-mailed to "+email)
 	return ""
+}
+
+// UploadLogo gives the company a small black logo.
+func (c Company) UploadLogo() {
+	var content bytes.Buffer
+	require.NoError(c.server.t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 40, 20))))
+	c.Admin.SendFile(http.MethodPut, "/company/logo", "logo.png", content.Bytes()).RequireSuccess()
 }

@@ -11,13 +11,30 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"zeemplan/server/dev/testserver"
 )
 
 // listInvalidValues returns JSON values that no request may accept for schema.
-func listInvalidValues(schema *openapi3.Schema) []string {
+func (b *valueBuilder) listInvalidValues(schema *openapi3.Schema) []string {
 	switch {
+	case schema.Type.Is("array"):
+		values := []string{`"text"`}
+		for _, item := range b.listInvalidValues(schema.Items.Value) {
+			values = append(values, "["+item+"]")
+		}
+		return values
+	case schema.Type.Is("object"):
+		values := []string{`"text"`}
+		for name, property := range schema.Properties {
+			for _, member := range b.listInvalidValues(property.Value) {
+				object, err := json.Marshal(testserver.MergeJSON(b.buildValue("object", schema).(testserver.JSON), testserver.JSON{name: json.RawMessage(member)}))
+				require.NoError(b.t, err)
+				values = append(values, string(object))
+			}
+		}
+		return values
 	case schema.Format == "date", schema.Format == "date-time":
 		return []string{`5`, `"2027-02-30"`, `"0000-00-00"`, `"99999-01-01"`}
 	case schema.Format == "uuid", len(schema.Enum) > 0:
@@ -28,6 +45,19 @@ func listInvalidValues(schema *openapi3.Schema) []string {
 		return []string{`"five"`, `1e400`, `9223372036854775807`, `-9223372036854775808`}
 	default:
 		return []string{`"text"`}
+	}
+}
+
+// listInvalidParameterValues returns query values that no request may accept for schema.
+func listInvalidParameterValues(schema *openapi3.Schema) []string {
+	values := []string{"a\x00b", "\xff", strings.Repeat("9", 5000)}
+	switch {
+	case schema.Format == "date":
+		return append(values, "2027-02-30", "0000-00-00", "99999-01-01")
+	case schema.Type.Is("integer"):
+		return append(values, "9223372036854775807", "-1")
+	default:
+		return values
 	}
 }
 
@@ -49,6 +79,7 @@ func TestOperations_NameAnInvalidBodyMember(t *testing.T) {
 	server := testserver.Start(t)
 	company := server.CreateCompany()
 	ids := createResources(server, company)
+	builder := valueBuilder{t: t, ids: ids}
 
 	for _, operation := range listOperations() {
 		schema := getJSONSchema(operation)
@@ -56,7 +87,7 @@ func TestOperations_NameAnInvalidBodyMember(t *testing.T) {
 			continue
 		}
 		for name, property := range schema.Properties {
-			for _, value := range listInvalidValues(property.Value) {
+			for _, value := range builder.listInvalidValues(property.Value) {
 				request := operation.buildRequest(t, ids)
 				request.body = testserver.MergeJSON(request.body.(testserver.JSON), testserver.JSON{name: json.RawMessage(value)})
 
@@ -76,12 +107,30 @@ func TestOperations_NameAnInvalidQueryParameter(t *testing.T) {
 			if parameter.Value.In != openapi3.ParameterInQuery {
 				continue
 			}
-			for _, value := range []string{"a\x00b", "\xff", strings.Repeat("9", 5000)} {
+			for _, value := range listInvalidParameterValues(parameter.Value.Schema.Value) {
 				request := operation.buildRequest(t, ids).omitOptionalQuery()
 				maps.Copy(request.query, url.Values{parameter.Value.Name: {value}})
 
 				assertRefusalNames(t, request.send(company.Admin), parameter.Value.Name, fmt.Sprintf("%s ?%s=%q", operation.id, parameter.Value.Name, value))
 			}
+		}
+	}
+}
+
+func TestOperations_RefuseAMalformedPathID(t *testing.T) {
+	server := testserver.Start(t)
+	company := server.CreateCompany()
+	ids := createResources(server, company)
+
+	for _, operation := range listOperations() {
+		for _, parameter := range operation.parameters {
+			if parameter.Value.In != openapi3.ParameterInPath {
+				continue
+			}
+			request := operation.buildRequest(t, ids)
+			request.path = strings.Replace(request.path, ids[parameter.Value.Name].String(), "a%00b", 1)
+
+			assertRefusalNames(t, request.send(company.Admin), parameter.Value.Name, operation.id)
 		}
 	}
 }

@@ -42,14 +42,10 @@ func TestOperations_AnswerNotFoundForEachIDOfAnotherCompany(t *testing.T) {
 	server := testserver.Start(t)
 	foreignIDs := createResources(server, server.CreateCompany())
 	company := server.CreateCompany()
+	ownIDs := createResources(server, company)
 
 	for _, operation := range listOperations("member", "admin") {
-		idNames := operation.buildRequest(t, foreignIDs).pathAndBodyIDNames
-		if len(idNames) == 0 {
-			continue
-		}
-		ownIDs := createResources(server, company)
-		for _, idName := range idNames {
+		for _, idName := range operation.buildRequest(t, foreignIDs).pathAndBodyIDNames {
 			response := operation.buildRequest(t, ownIDs.replaceID(idName, foreignIDs)).send(company.Admin)
 
 			assert.Equal(t, http.StatusNotFound, response.Status, "%s with a foreign %s: %s", operation.id, idName, response.Body)

@@ -28,6 +28,7 @@ type sampleRequest struct {
 	query, optionalQuery url.Values
 	body                 any
 	pathAndBodyIDNames   []string
+	queryIDNames         []string
 	isUpload             bool
 }
 
@@ -68,7 +69,7 @@ func (o operation) buildRequest(t *testing.T, ids resourceIDs) sampleRequest {
 			request.body = builder.buildValue("body", content.Schema.Value)
 		}
 	}
-	request.pathAndBodyIDNames = builder.idNames
+	request.pathAndBodyIDNames, request.queryIDNames = builder.idNames, queryBuilder.idNames
 	return request
 }
 

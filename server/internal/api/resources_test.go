@@ -20,14 +20,16 @@ func (ids resourceIDs) replaceID(name string, source resourceIDs) resourceIDs {
 
 // createResources creates one resource of each kind. A new id name in openapi.yaml needs an entry.
 func createResources(_ *testserver.Server, company testserver.Company) resourceIDs {
-	customer := company.CreateCustomer(nil, nil)
+	customer := company.CreateCustomer(testserver.JSON{"cocNumber": "68750110"}, nil)
 	assignment := company.CreateAssignment(customer, nil)
 	absence := testserver.JSON{"startDate": "2027-06-01", "endDate": "2027-06-01"}
 	invoice := company.CreateIssuedInvoice(customer, 1)
-	importFile := []byte("name,street,postcode,city\nAalders,Dijk 1,8321 AA,Urk")
+	importFile := []byte("name,street,postcode,city\nAalders,Dijk 1,8321 AA,Urk\nBakker,Dijk 2,not a postcode,Urk")
+	company.UploadLogo()
+	company.Admin.Patch("/company", testserver.JSON{"accountingLink": true}).RequireSuccess()
 	return resourceIDs{
 		"announcementId":  company.CreateAnnouncement().ID,
-		"batchId":         company.CreateInvoiceBatch(company.CreateDoneAssignments(customer, 1)).ID,
+		"batchId":         company.CreatePrintableBatch().ID,
 		"invoiceIds":      invoice.ID,
 		"paymentId":       company.CreatePayment(invoice, 100).ID,
 		"targetInvoiceId": invoice.ID,

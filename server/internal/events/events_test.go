@@ -119,6 +119,20 @@ func TestSocket_TellsNothingOfAnotherCompany(t *testing.T) {
 	assert.Equal(t, []string{"company"}, readResourcesUntil(t, connection, "company"))
 }
 
+func TestSocket_TellsNothingOfAnotherCompanysWorkInvoicesOrOverdueCount(t *testing.T) {
+	server := testserver.Start(t)
+	company, otherCompany := server.CreateCompany(), server.CreateCompany()
+	connection := openReadySocket(t, server.StartSecondInstance().URL, company.Admin.IssueAccessToken())
+
+	customer := otherCompany.CreateCustomer(nil, nil)
+	otherCompany.CreateAssignment(customer, testserver.JSON{"startDate": "2027-01-07"})
+	otherCompany.CreateIssuedInvoice(customer, 1)
+	require.NoError(t, server.RunJob(t.Context(), "count-overdue-assignments"))
+	company.Admin.Patch("/company", testserver.JSON{"name": "Last write"}).RequireSuccess()
+
+	assert.Equal(t, events.Event{Type: "changed", Resources: []string{"company"}}, readEvent(t, connection))
+}
+
 func TestSocket_ReportsADeliveryStatus(t *testing.T) {
 	server := testserver.Start(t)
 	company := server.CreateCompany()
