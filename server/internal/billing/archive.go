@@ -20,8 +20,8 @@ import (
 	"zeemplan/server/internal/ubl"
 )
 
-// archiveChunkSize is the number of invoices whose files are in memory at once.
-const archiveChunkSize = 100
+// documentChunkSize is the number of invoices whose files are in memory at once.
+const documentChunkSize = 100
 
 var missingUBLNotes = map[contract.Language]struct{ fileName, introduction string }{
 	contract.LanguageNL: {"zonder-ubl.txt", "Van deze zakelijke facturen kon geen UBL-bestand worden gemaakt. Kies bij de factuur ‘UBL exporteren’ om te zien waarom."},
@@ -56,7 +56,7 @@ func (s *Service) PrepareArchive(ctx context.Context, actor model.Actor, from, t
 func (a Archive) Write(output io.Writer) error {
 	writer := zip.NewWriter(output)
 	var refusedNumbers []string
-	for ids := range slices.Chunk(a.invoiceIDs, archiveChunkSize) {
+	for ids := range slices.Chunk(a.invoiceIDs, documentChunkSize) {
 		documents, err := a.findDocuments(ids)
 		if err != nil {
 			return err

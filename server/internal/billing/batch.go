@@ -39,16 +39,13 @@ func (s *Service) CreateInvoiceBatch(ctx context.Context, actor model.Actor, ass
 		if _, err := findAssignmentStatuses(tx, actor, assignmentIDs); err != nil {
 			return err
 		}
-		work, err := findWorkLines(tx, actor.CompanyID, assignmentIDs)
+		pricedLines := selectPricedLines(tx, actor.CompanyID).Where("assignments.id = ANY(?)", database.UUIDArray(assignmentIDs))
+		proposals, err := s.findSortedProposals(tx, actor.CompanyID, pricedLines)
 		if err != nil {
 			return err
 		}
-		if len(work) == 0 {
+		if len(proposals) == 0 {
 			return apperror.Conflict("already_invoiced", "no assignment in assignmentIds has work left to invoice")
-		}
-		proposals, err := s.buildSortedProposals(tx, actor.CompanyID, work)
-		if err != nil {
-			return err
 		}
 		return insertBatch(tx, batch, proposals)
 	})

@@ -29,7 +29,12 @@ func (s *Service) invoiceItems(tx *gorm.DB, items []invoiceBatchItem) error {
 			itemsWithWork = append(itemsWithWork, item)
 		}
 	}
-	proposals, err := s.buildProposals(tx, companyID, mapSlice(itemsWithWork, func(item invoiceBatchItem) []workLine { return workByItemID[item.ID] }))
+	groups := mapSlice(itemsWithWork, func(item invoiceBatchItem) []workLine { return workByItemID[item.ID] })
+	payersByID, err := findRelationsByID(tx, companyID, mapSlice(groups, func(work []workLine) uuid.UUID { return getPayerID(work[0]) }))
+	if err != nil {
+		return err
+	}
+	proposals, err := s.buildProposals(tx, companyID, groups, func(payer payerSummary) model.Relation { return payersByID[payer.ID] })
 	if err != nil {
 		return err
 	}
@@ -80,14 +85,13 @@ func issueAndSend(tx *gorm.DB, companyID uuid.UUID, drafts []*invoicepdf.Documen
 	if err := issueDrafts(tx, companyID, drafts); err != nil {
 		return err
 	}
+	var deliveries []invoiceDelivery
 	for _, document := range drafts {
 		if address := document.Parties.Buyer.Email; address != "" {
-			if err := queueInvoiceEmail(tx, document.Invoice, address, contract.SendInvoiceInput{}); err != nil {
-				return err
-			}
+			deliveries = append(deliveries, invoiceDelivery{document.Invoice, address})
 		}
 	}
-	return nil
+	return queueInvoiceEmails(tx, deliveries, contract.SendInvoiceInput{})
 }
 
 func buildItemResult(item invoiceBatchItem, proposal proposal) invoiceBatchItem {

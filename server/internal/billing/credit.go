@@ -70,6 +70,6 @@ func buildCredit(original model.Invoice, lines []model.InvoiceLine, creditID uui
 	credit.GAccountCents, credit.TotalCents = -original.GAccountCents, -original.TotalCents
 	credit.PaidCents, credit.PrepaidCents = 0, 0
 	credit.Number, credit.SentAt, credit.CreatedAt = nil, nil, time.Time{}
-	credit.Date, credit.DueDate = today, today
+	credit.Date, credit.DueDate, credit.LastReminderDate = today, today, nil
 	return invoicepdf.Document{Invoice: credit, Parties: *credit.Parties, Lines: creditLines, CreditedInvoice: &original}
 }

@@ -9,6 +9,7 @@ import (
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
+	"zeemplan/server/internal/apperror"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/invoicepdf"
@@ -23,7 +24,8 @@ func (s *Service) GetInvoicePDF(ctx context.Context, actor model.Actor, id uuid.
 		return nil, err
 	}
 	if invoice.Status != contract.InvoiceStatusDraft {
-		return findStoredPDF(tx, id)
+		pdfsByInvoiceID, err := findStoredPDFs(tx, []uuid.UUID{id})
+		return pdfsByInvoiceID[id], err
 	}
 	document, err := s.findDraftPreview(tx, invoice)
 	if err != nil {
@@ -48,9 +50,17 @@ func (s *Service) findDraftPreview(tx *gorm.DB, invoice model.Invoice) (invoicep
 	return document, err
 }
 
-func findStoredPDF(tx *gorm.DB, invoiceID uuid.UUID) ([]byte, error) {
-	document, err := database.FindOne[model.InvoiceDocument](tx.Where("invoice_id = ?", invoiceID), "invoice document")
-	return document.PDF, err
+// findStoredPDFs returns the PDF of each issued invoice. invoiceIDs must not repeat.
+func findStoredPDFs(tx *gorm.DB, invoiceIDs database.UUIDArray) (map[uuid.UUID][]byte, error) {
+	documents, err := database.FindAll[model.InvoiceDocument](tx.Where("invoice_id = ANY(?)", invoiceIDs))
+	if err == nil && len(documents) != len(invoiceIDs) {
+		return nil, apperror.NotFound("invoice document")
+	}
+	pdfsByInvoiceID := make(map[uuid.UUID][]byte, len(documents))
+	for _, document := range documents {
+		pdfsByInvoiceID[document.InvoiceID] = document.PDF
+	}
+	return pdfsByInvoiceID, err
 }
 
 // findLogo returns the company's logo as JPEG, or nil.

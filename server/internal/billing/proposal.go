@@ -1,9 +1,11 @@
 package billing
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,7 +17,6 @@ import (
 	"zeemplan/server/internal/invoicepdf"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/optional"
-	"zeemplan/server/internal/textnorm"
 )
 
 // proposal is one invoice of a batch.
@@ -45,58 +46,55 @@ type vatTerms struct {
 // ListInvoiceProposals returns the invoices that a batch would create from the work in a period.
 func (s *Service) ListInvoiceProposals(ctx context.Context, actor model.Actor, params contract.ListInvoiceProposalsParams) (contract.InvoiceProposalList, error) {
 	tx := s.db.WithContext(ctx)
-	query := selectWorkLines(tx, actor.CompanyID)
+	query := selectPricedLines(tx, actor.CompanyID)
 	if params.From != nil {
 		query = query.Where("assignments.date >= ?", *params.From)
 	}
 	if params.To != nil {
 		query = query.Where("assignments.date <= ?", *params.To)
 	}
-	work, err := database.FindAll[workLine](query)
-	if err != nil {
-		return contract.InvoiceProposalList{}, err
-	}
-	proposals, err := s.buildSortedProposals(tx, actor.CompanyID, work)
+	proposals, err := s.findSortedProposals(tx, actor.CompanyID, query)
 	return contract.InvoiceProposalList{Items: mapSlice(proposals, convertProposal)}, err
 }
 
-// buildSortedProposals groups work into invoices, in the order of their recipients' names.
-func (s *Service) buildSortedProposals(tx *gorm.DB, companyID uuid.UUID, work []workLine) ([]proposal, error) {
-	proposals, err := s.buildProposals(tx, companyID, groupByInvoice(work))
-	sortKeyByName := make(map[string]string, len(proposals))
-	for _, proposal := range proposals {
-		sortKeyByName[proposal.Parties.Buyer.Name] = textnorm.FoldText(proposal.Parties.Buyer.Name)
-	}
-	slices.SortStableFunc(proposals, func(a, b proposal) int {
-		return cmp.Compare(sortKeyByName[a.Parties.Buyer.Name], sortKeyByName[b.Parties.Buyer.Name])
-	})
-	return proposals, err
-}
-
-// buildProposals returns one proposal for each group. No group may be empty.
-func (s *Service) buildProposals(tx *gorm.DB, companyID uuid.UUID, groups [][]workLine) ([]proposal, error) {
-	company, err := model.FindCompany(tx, companyID)
+// findSortedProposals groups the lines of a selectPricedLines query into invoices, in the order of
+// their recipients' names. They have totals and blocking fields, but too few details to be issued.
+func (s *Service) findSortedProposals(tx *gorm.DB, companyID uuid.UUID, pricedLines *gorm.DB) ([]proposal, error) {
+	work, err := database.FindAll[workLine](pricedLines)
 	if err != nil {
 		return nil, err
 	}
-	payersByID, err := findRelationsByID(tx, companyID, mapSlice(groups, func(work []workLine) uuid.UUID { return getPayerID(work[0]) }))
+	return s.buildProposals(tx, companyID, groupByInvoice(work), func(payer payerSummary) model.Relation {
+		return model.Relation{ID: payer.ID, Name: payer.Name, Email: payer.Email, Country: payer.Country, VATNumber: payer.VATNumber}
+	})
+}
+
+// buildProposals returns one proposal for each group. No group may be empty.
+func (s *Service) buildProposals(tx *gorm.DB, companyID uuid.UUID, groups [][]workLine, getRecipient func(payerSummary) model.Relation) ([]proposal, error) {
+	company, err := model.FindCompany(tx, companyID)
 	if err != nil {
 		return nil, err
 	}
 	today := calendar.GetToday(s.clock)
 	return mapSlice(groups, func(work []workLine) proposal {
 		_, payerError := chooseRecipientID(contract.InvoiceInput{}, work)
-		draft, draftError := calculateDraft(draftSource{company: company, recipient: payersByID[getPayerID(work[0])], work: work, today: today})
+		draft, draftError := calculateDraft(draftSource{company: company, recipient: getRecipient(work[0].Payer), work: work, today: today})
 		return proposal{Document: draft.Document, blockingError: cmp.Or(payerError, draftError, checkIssuable(draft.Document))}
 	}), nil
 }
 
+// groupByInvoice returns the lines of each invoice, by payer, customer and date. An assignment's lines are adjacent.
 func groupByInvoice(work []workLine) [][]workLine {
-	keyByAssignmentID := map[uuid.UUID]proposalKey{}
-	for _, assignmentLines := range collection.GroupBy(work, getAssignmentID) {
-		keyByAssignmentID[getAssignmentID(assignmentLines[0])] = buildProposalKey(assignmentLines)
+	assignments := collection.GroupBy(work, getAssignmentID)
+	slices.SortFunc(assignments, func(a, b []workLine) int { return compareWorkLines(&a[0], &b[0]) })
+	return mapSlice(collection.GroupBy(assignments, buildProposalKey), func(group [][]workLine) []workLine { return slices.Concat(group...) })
+}
+
+func compareWorkLines(a, b *workLine) int {
+	if order := strings.Compare(a.Payer.SearchText, b.Payer.SearchText); order != 0 {
+		return order
 	}
-	return collection.GroupBy(work, func(line workLine) proposalKey { return keyByAssignmentID[getAssignmentID(line)] })
+	return cmp.Or(strings.Compare(a.CustomerName, b.CustomerName), a.WorkDate.DaysSince(*b.WorkDate), bytes.Compare(a.AssignmentID[:], b.AssignmentID[:]))
 }
 
 func buildProposalKey(assignmentLines []workLine) proposalKey {
@@ -105,7 +103,7 @@ func buildProposalKey(assignmentLines []workLine) proposalKey {
 		return vatTerms{mode: line.VATMode, gAccountPercent: optional.GetOr(line.GAccountPercent, 0)}
 	})
 	key := proposalKey{payerID: getPayerID(first), month: getWorkMonth(first), vatTerms: terms}
-	if first.InvoicePerCustomer {
+	if first.Payer.InvoicePerCustomer {
 		key.customerID = first.CustomerRelationID
 	}
 	if !hasCommonTerms {

@@ -3,6 +3,7 @@ package billing
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -21,17 +22,20 @@ func (s *Service) SendPaymentReminders(ctx context.Context, actor model.Actor, i
 		if err != nil {
 			return err
 		}
+		var dueReminders []reminder
 		for _, reminder := range reminders {
-			skipReason, err := queueReminder(tx, reminder)
-			if err != nil {
+			if skipReason := getSkipReason(reminder); skipReason != "" {
+				result.Skipped = append(result.Skipped,
+					contract.SkippedReminder{InvoiceID: reminder.invoice.ID, RelationName: reminder.recipient.Name, Reason: skipReason})
+			} else {
+				dueReminders = append(dueReminders, reminder)
+			}
+		}
+		result.QueuedCount = len(dueReminders)
+		for chunk := range slices.Chunk(dueReminders, documentChunkSize) {
+			if err := queueReminders(tx, chunk); err != nil {
 				return err
 			}
-			if skipReason == "" {
-				result.QueuedCount++
-				continue
-			}
-			result.Skipped = append(result.Skipped,
-				contract.SkippedReminder{InvoiceID: reminder.invoice.ID, RelationName: reminder.recipient.Name, Reason: skipReason})
 		}
 		return nil
 	})
@@ -65,27 +69,36 @@ func (s *Service) lockReminders(tx *gorm.DB, companyID uuid.UUID, invoiceIDs []u
 	}), err
 }
 
-// queueReminder returns why it queued nothing, or an empty reason.
-func queueReminder(tx *gorm.DB, reminder reminder) (contract.ReminderSkipReason, error) {
+// getSkipReason returns why the reminder must not be sent, or an empty reason.
+func getSkipReason(reminder reminder) contract.ReminderSkipReason {
 	invoice := reminder.invoice
-	if invoice.Status != contract.InvoiceStatusSent || !invoice.DueDate.Before(reminder.today) {
-		return contract.ReminderSkipReasonNotOverdue, nil
+	switch {
+	case invoice.Status != contract.InvoiceStatusSent || !invoice.DueDate.Before(reminder.today):
+		return contract.ReminderSkipReasonNotOverdue
+	case reminder.recipient.Email == nil:
+		return contract.ReminderSkipReasonNoEmailAddress
+	case invoice.LastReminderDate != nil && !invoice.LastReminderDate.Before(reminder.today):
+		return contract.ReminderSkipReasonRemindedToday
+	default:
+		return ""
 	}
-	if reminder.recipient.Email == nil {
-		return contract.ReminderSkipReasonNoEmailAddress, nil
-	}
-	message, err := buildInvoiceMessage(tx, invoice, *reminder.recipient.Email)
+}
+
+// queueReminders takes at least one reminder.
+func queueReminders(tx *gorm.DB, reminders []reminder) error {
+	deliveries := mapSlice(reminders, func(reminder reminder) invoiceDelivery {
+		return invoiceDelivery{reminder.invoice, *reminder.recipient.Email}
+	})
+	messages, err := buildInvoiceMessages(tx, deliveries)
 	if err != nil {
-		return "", err
+		return err
 	}
-	message.DeduplicationKey = fmt.Sprintf("paymentReminder:%s:%s", invoice.ID, reminder.today)
-	message.Subject, message.Body = composeReminder(reminder)
-	messageID, err := outbox.Enqueue(tx, message)
-	if err != nil {
-		return "", err
+	for index, reminder := range reminders {
+		messages[index].DeduplicationKey = fmt.Sprintf("paymentReminder:%s:%s", reminder.invoice.ID, reminder.today)
+		messages[index].Subject, messages[index].Body = composeReminder(reminder)
 	}
-	if messageID == uuid.Nil {
-		return contract.ReminderSkipReasonRemindedToday, nil
+	if _, err := outbox.EnqueueAll(tx, messages); err != nil {
+		return err
 	}
-	return "", tx.Model(&invoice).Update("last_reminder_date", reminder.today).Error
+	return updateInvoices(tx, mapSlice(deliveries, getDeliveryInvoiceID), "last_reminder_date", reminders[0].today)
 }

@@ -44,7 +44,7 @@ func (s *Service) SendInvoice(ctx context.Context, actor model.Actor, id uuid.UU
 		if err != nil {
 			return err
 		}
-		return queueInvoiceEmail(tx, invoice, address, input)
+		return queueInvoiceEmails(tx, []invoiceDelivery{{invoice, address}}, input)
 	})
 	if err != nil {
 		return contract.Invoice{}, err
@@ -80,35 +80,53 @@ func findRecipientAddress(tx *gorm.DB, invoice model.Invoice) (string, error) {
 	return *recipient.Email, nil
 }
 
-func queueInvoiceEmail(tx *gorm.DB, invoice model.Invoice, address string, input contract.SendInvoiceInput) error {
-	message, err := buildInvoiceMessage(tx, invoice, address)
+// invoiceDelivery is an issued invoice with the address to send it to.
+type invoiceDelivery struct {
+	invoice model.Invoice
+	address string
+}
+
+func getDeliveryInvoiceID(delivery invoiceDelivery) uuid.UUID { return delivery.invoice.ID }
+
+func queueInvoiceEmails(tx *gorm.DB, deliveries []invoiceDelivery, input contract.SendInvoiceInput) error {
+	messages, err := buildInvoiceMessages(tx, deliveries)
 	if err != nil {
 		return err
 	}
-	if err := attachUBL(tx, &message, invoice); err != nil {
+	for index, delivery := range deliveries {
+		invoice, message := delivery.invoice, &messages[index]
+		if err := attachUBL(tx, message, invoice); err != nil {
+			return err
+		}
+		defaultEmail := composeDefaultEmail(invoice, *invoice.Parties)
+		// Each request is a deliberate send; the Idempotency-Key header deduplicates retries.
+		message.DeduplicationKey = "invoice:" + database.NewID().String()
+		message.Subject = strings.ReplaceAll(optional.GetOr(input.Subject, defaultEmail.Subject), numberPlaceholder, *invoice.Number)
+		message.Body = optional.GetOr(input.Message, defaultEmail.Message)
+	}
+	if _, err := outbox.EnqueueAll(tx, messages); err != nil {
 		return err
 	}
-	defaultEmail := composeDefaultEmail(invoice, *invoice.Parties)
-	// Each request is a deliberate send; the Idempotency-Key header deduplicates retries.
-	message.DeduplicationKey = "invoice:" + database.NewID().String()
-	message.Subject = strings.ReplaceAll(optional.GetOr(input.Subject, defaultEmail.Subject), numberPlaceholder, *invoice.Number)
-	message.Body = optional.GetOr(input.Message, defaultEmail.Message)
-	if _, err := outbox.Enqueue(tx, message); err != nil {
-		return err
-	}
-	return tx.Model(&invoice).Update("sent_at", tx.NowFunc()).Error
+	return updateInvoices(tx, mapSlice(deliveries, getDeliveryInvoiceID), "sent_at", tx.NowFunc())
 }
 
-// buildInvoiceMessage returns an e-mail with an issued invoice attached, without its text.
-func buildInvoiceMessage(tx *gorm.DB, invoice model.Invoice, address string) (outbox.Message, error) {
-	pdf, err := findStoredPDF(tx, invoice.ID)
-	return outbox.Message{
-		CompanyID:   invoice.CompanyID,
-		Channel:     contract.ChannelEmail,
-		Recipient:   address,
-		SenderName:  invoice.Parties.Seller.Name,
-		ReplyTo:     optional.TrimText(&invoice.Parties.Seller.Email),
-		InvoiceID:   &invoice.ID,
-		Attachments: []mail.Attachment{{FileName: *invoice.Number + ".pdf", ContentType: "application/pdf", Content: pdf}},
-	}, err
+// buildInvoiceMessages returns an e-mail for each delivery, with the PDF attached and without text.
+func buildInvoiceMessages(tx *gorm.DB, deliveries []invoiceDelivery) ([]outbox.Message, error) {
+	pdfsByInvoiceID, err := findStoredPDFs(tx, mapSlice(deliveries, getDeliveryInvoiceID))
+	return mapSlice(deliveries, func(delivery invoiceDelivery) outbox.Message {
+		invoice := delivery.invoice
+		return outbox.Message{
+			CompanyID:   invoice.CompanyID,
+			Channel:     contract.ChannelEmail,
+			Recipient:   delivery.address,
+			SenderName:  invoice.Parties.Seller.Name,
+			ReplyTo:     optional.TrimText(&invoice.Parties.Seller.Email),
+			InvoiceID:   &invoice.ID,
+			Attachments: []mail.Attachment{{FileName: *invoice.Number + ".pdf", ContentType: "application/pdf", Content: pdfsByInvoiceID[invoice.ID]}},
+		}
+	}), err
+}
+
+func updateInvoices(tx *gorm.DB, ids database.UUIDArray, column string, value any) error {
+	return tx.Model(&model.Invoice{}).Where("id = ANY(?)", ids).Update(column, value).Error
 }

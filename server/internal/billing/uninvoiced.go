@@ -19,7 +19,8 @@ func (s *Service) ListUninvoicedRelations(ctx context.Context, actor model.Actor
 			count(DISTINCT relations.id) AS customer_count, count(DISTINCT assignments.id) AS assignment_count,
 			` + billableNetSum + ` AS net_cents`).
 		Joins("CROSS JOIN LATERAL (VALUES (relations.id), (relations.parent_client_id)) candidates (id)").
-		Joins("JOIN relations listed ON listed.id = candidates.id AND (listed.id = relations.id OR NOT listed.invoice_per_customer)").
+		Joins(`JOIN relations listed ON listed.company_id = assignments.company_id AND listed.id = candidates.id
+			AND (listed.id = relations.id OR NOT listed.invoice_per_customer)`).
 		Joins("LEFT JOIN relations clients ON clients.id = listed.parent_client_id").
 		Where(invoiceableCondition).Group("listed.id, clients.id").Order("listed.search_text"))
 	return contract.UninvoicedRelationList{Items: relations}, err

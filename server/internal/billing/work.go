@@ -9,15 +9,23 @@ import (
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/model"
-	"zeemplan/server/internal/optional"
 )
 
 // workLine is a billable line of a finished assignment, with what the invoice defaults from.
 type workLine struct {
 	model.InvoiceLine
 	GAccountPercent *int
-	ParentClientID  *uuid.UUID
-	// InvoicePerCustomer is the setting of the paying client.
+	Payer           payerSummary `gorm:"embedded;embeddedPrefix:payer_"`
+}
+
+// payerSummary is what a proposal needs of the customer's paying client, or else of the customer.
+type payerSummary struct {
+	ID                 uuid.UUID
+	Name               string
+	SearchText         string
+	Email              *string
+	Country            string
+	VATNumber          *string
 	InvoicePerCustomer bool
 }
 
@@ -48,21 +56,28 @@ func findAssignmentStatuses(query *gorm.DB, actor model.Actor, ids []uuid.UUID) 
 	return assignments, err
 }
 
-// selectWorkLines selects the invoiceable lines of a company's done assignments by customer, object and date.
-func selectWorkLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {
-	return selectUninvoicedLines(tx, companyID).
-		Select(`assignment_id, category_id, description, 1 AS qty, CASE WHEN billable THEN amount_cents ELSE 0 END AS unit_cents,
-			price_includes_vat, vat_rate, vat_mode, g_account_percent, assignments.date AS work_date, relations.id AS customer_relation_id,
-			relations.name AS customer_name, relations.parent_client_id, objects.label AS object_label,
-			objects.address AS object_address, coalesce(clients.invoice_per_customer, false) AS invoice_per_customer`).
-		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
-		Joins("LEFT JOIN relations clients ON clients.id = relations.parent_client_id").
-		Where(invoiceableCondition).
-		Order("relations.search_text, relations.id, objects.id, assignments.date, assignment_id, position")
+// pricedLineColumns are what grouping work into invoices and calculating their totals needs.
+const pricedLineColumns = `assignment_id, CASE WHEN billable THEN amount_cents ELSE 0 END AS unit_cents, 1 AS qty,
+	price_includes_vat, vat_rate, vat_mode, g_account_percent, assignments.date AS work_date, relations.id AS customer_relation_id,
+	relations.name AS customer_name, payers.id AS payer_id, payers.name AS payer_name, payers.search_text AS payer_search_text,
+	payers.email AS payer_email, payers.country AS payer_country, payers.vat_number AS payer_vat_number,
+	payers.invoice_per_customer AS payer_invoice_per_customer`
+
+// selectPricedLines selects the invoiceable lines of a company's done assignments, unordered and
+// without the texts that an invoice prints.
+func selectPricedLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {
+	return selectUninvoicedLines(tx, companyID).Select(pricedLineColumns).
+		Joins("JOIN relations payers ON payers.company_id = relations.company_id AND payers.id = coalesce(relations.parent_client_id, relations.id)").
+		Where(invoiceableCondition)
 }
 
+// findWorkLines returns the complete invoiceable lines of the assignments by customer, object and date.
 func findWorkLines(tx *gorm.DB, companyID uuid.UUID, assignmentIDs []uuid.UUID) ([]workLine, error) {
-	return database.FindAll[workLine](selectWorkLines(tx, companyID).Where("assignments.id = ANY(?)", database.UUIDArray(assignmentIDs)))
+	return database.FindAll[workLine](selectPricedLines(tx, companyID).
+		Select(pricedLineColumns+", category_id, description, objects.label AS object_label, objects.address AS object_address").
+		Joins("JOIN objects ON objects.company_id = assignments.company_id AND objects.id = assignments.object_id").
+		Where("assignments.id = ANY(?)", database.UUIDArray(assignmentIDs)).
+		Order("relations.search_text, relations.id, objects.id, assignments.date, assignment_id, position"))
 }
 
 // getCommonValue returns the value that all lines share, and false when they disagree. Without
@@ -82,6 +97,4 @@ func getAssignmentID(line workLine) uuid.UUID { return *line.AssignmentID }
 
 func getWorkMonth(line workLine) calendar.Date { return line.WorkDate.StartOfMonth() }
 
-func getPayerID(line workLine) uuid.UUID {
-	return optional.GetOr(line.ParentClientID, line.CustomerRelationID)
-}
+func getPayerID(line workLine) uuid.UUID { return line.Payer.ID }

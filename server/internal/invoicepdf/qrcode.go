@@ -1,9 +1,12 @@
 package invoicepdf
 
 import (
+	"fmt"
+	"image"
 	imagecolor "image/color"
 	"strings"
 
+	"codeberg.org/go-pdf/fpdf"
 	"github.com/boombuler/barcode/qr"
 	"github.com/shopspring/decimal"
 
@@ -38,23 +41,35 @@ func (c canvas) drawQRCode(x, y, size float64, payload string) {
 		c.SetError(err)
 		return
 	}
-	moduleCount := code.Bounds().Dx()
-	moduleSize := size / float64(moduleCount+2*quietZoneModuleCount)
+	moduleSize := size / float64(code.Bounds().Dx()+2*quietZoneModuleCount)
+	left, top := x+quietZoneModuleCount*moduleSize, y+quietZoneModuleCount*moduleSize
+	_, pageHeight := c.GetPageSize()
+	pointsPerUnit := c.GetConversionRatio()
 	c.SetFillColor(blackColor.red, blackColor.green, blackColor.blue)
+	c.TransformBegin()
+	// One unit becomes one module, from the code's top left corner down.
+	c.Transform(fpdf.TransformMatrix{
+		A: moduleSize * pointsPerUnit, D: -moduleSize * pointsPerUnit, E: left * pointsPerUnit, F: (pageHeight - top) * pointsPerUnit,
+	})
+	c.RawWriteStr(traceModules(code))
+	c.DrawPath("F")
+	c.TransformEnd()
+}
+
+// traceModules returns a PDF path with one rectangle for each horizontal run of black modules.
+func traceModules(code image.Image) string {
+	var path strings.Builder
+	moduleCount := code.Bounds().Dx()
 	for row := range moduleCount {
-		for column := range moduleCount {
-			if code.At(column, row) == imagecolor.Black {
-				c.traceSquare(x+moduleSize*float64(column+quietZoneModuleCount), y+moduleSize*float64(row+quietZoneModuleCount), moduleSize)
+		for column := 0; column < moduleCount; column++ {
+			firstColumn := column
+			for column < moduleCount && code.At(column, row) == imagecolor.Black {
+				column++
+			}
+			if column > firstColumn {
+				fmt.Fprintf(&path, "%d %d %d 1 re ", firstColumn, row, column-firstColumn)
 			}
 		}
 	}
-	c.DrawPath("F")
-}
-
-func (c canvas) traceSquare(x, y, size float64) {
-	c.MoveTo(x, y)
-	c.LineTo(x+size, y)
-	c.LineTo(x+size, y+size)
-	c.LineTo(x, y+size)
-	c.ClosePath()
+	return path.String()
 }

@@ -33,6 +33,7 @@ type Invoice struct {
 	CreditedInvoiceID *uuid.UUID
 	Parties           *InvoiceParties `gorm:"serializer:json"`
 	SentAt            *time.Time
+	LastReminderDate  *calendar.Date
 	CreatedAt         time.Time
 }
 

@@ -60,16 +60,10 @@ func Enqueue(tx *gorm.DB, message Message) (uuid.UUID, error) {
 	if result.Error != nil || result.RowsAffected == 0 {
 		return uuid.Nil, result.Error
 	}
-	for _, attachment := range message.Attachments {
-		if err := tx.Create(&attachmentRow{CompanyID: message.CompanyID, MessageID: row.ID, Attachment: attachment}).Error; err != nil {
-			return uuid.Nil, err
-		}
-	}
-	return row.ID, database.Notify(tx, notificationChannel, "")
+	return row.ID, completeRows(tx, []messageRow{row})
 }
 
-// EnqueueAll is Enqueue in bulk, for messages without attachments. It returns their ids in order;
-// a duplicate is an error.
+// EnqueueAll is Enqueue in bulk. It returns the ids in order; a duplicate is an error.
 func EnqueueAll(tx *gorm.DB, messages []Message) ([]uuid.UUID, error) {
 	if len(messages) == 0 {
 		return nil, nil
@@ -82,7 +76,23 @@ func EnqueueAll(tx *gorm.DB, messages []Message) ([]uuid.UUID, error) {
 	if err := tx.Create(&rows).Error; err != nil {
 		return nil, err
 	}
-	return ids, database.Notify(tx, notificationChannel, "")
+	return ids, completeRows(tx, rows)
+}
+
+// completeRows stores the attachments of inserted rows and notifies the dispatchers.
+func completeRows(tx *gorm.DB, rows []messageRow) error {
+	var attachments []attachmentRow
+	for _, row := range rows {
+		for _, attachment := range row.Attachments {
+			attachments = append(attachments, attachmentRow{CompanyID: row.CompanyID, MessageID: row.ID, Attachment: attachment})
+		}
+	}
+	if len(attachments) > 0 {
+		if err := tx.Create(&attachments).Error; err != nil {
+			return err
+		}
+	}
+	return database.Notify(tx, notificationChannel, "")
 }
 
 func buildRow(tx *gorm.DB, message Message) messageRow {
