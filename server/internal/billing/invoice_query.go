@@ -61,8 +61,10 @@ func (s *Service) ListInvoices(ctx context.Context, actor model.Actor, params co
 		textPattern, foldedPattern := database.BuildContainsPattern(*search), database.BuildContainsPattern(textnorm.FoldText(*search))
 		matchingIDs := s.db.WithContext(ctx).Table("relations").Select("id").
 			Where("company_id = ? AND search_text LIKE ?", actor.CompanyID, foldedPattern)
+		// ILIKE would lower the pattern again for every row.
 		query = query.Where(`(invoices.relation_id IN (?) OR invoices.customer_relation_id IN (?)
-			OR invoices.number ILIKE ? OR invoices.reference ILIKE ?)`, matchingIDs, matchingIDs, textPattern, textPattern)
+			OR lower(invoices.number) LIKE (SELECT lower(?)) OR lower(invoices.reference) LIKE (SELECT lower(?)))`,
+			matchingIDs, matchingIDs, textPattern, textPattern)
 	}
 	if params.Cursor != nil {
 		key, err := database.DecodeCursor[dateSortKey](*params.Cursor)

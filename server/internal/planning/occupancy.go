@@ -3,6 +3,8 @@ package planning
 import (
 	"context"
 
+	"gorm.io/gorm"
+
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/model"
@@ -16,8 +18,7 @@ const occupancyTables = `
 		SELECT CAST(@from AS date) + day_offset AS date
 		FROM generate_series(0, CAST(@to AS date) - CAST(@from AS date)) AS day_offset
 	), employees AS (
-		SELECT id, name, active FROM users
-		WHERE company_id = @company AND (CAST(@employee AS uuid) IS NULL OR id = @employee)
+		SELECT id, name, active FROM users WHERE company_id = @company AND @isSelectedUser
 	), absent_days AS (
 		SELECT DISTINCT days.date, employees.id AS employee_id
 		FROM absences
@@ -34,8 +35,7 @@ const occupancyTables = `
 		LEFT JOIN absent_days ON absent_days.date = days.date AND absent_days.employee_id = employees.id
 	), counted AS NOT MATERIALIZED (
 		SELECT id, date, employee_id, minutes, done_at FROM assignments
-		WHERE company_id = @company AND date BETWEEN @from AND @to AND status <> 'skipped'
-			AND (CAST(@employee AS uuid) IS NULL OR employee_id = @employee)
+		WHERE company_id = @company AND date BETWEEN @from AND @to AND status <> 'skipped' AND @isSelectedWork
 	)`
 
 const selectDayTotals = `
@@ -72,8 +72,15 @@ func (s *Service) GetOccupancy(ctx context.Context, actor model.Actor, params co
 	if optional.GetOr(params.PerEmployee, false) {
 		query += joinEmployees
 	}
-	days, err := database.FindAll[contract.DayOccupancy](s.db.WithContext(ctx).Raw(query+" ORDER BY date",
-		map[string]any{"company": actor.CompanyID, "from": database.InlineDate(params.From), "to": database.InlineDate(params.To), "employee": params.EmployeeID}))
+	// A cached plan misjudges a filter that a NULL parameter turns off, so the text differs instead.
+	isSelectedUser, isSelectedWork := gorm.Expr("true"), gorm.Expr("true")
+	if params.EmployeeID != nil {
+		isSelectedUser, isSelectedWork = gorm.Expr("id = ?", *params.EmployeeID), gorm.Expr("employee_id = ?", *params.EmployeeID)
+	}
+	days, err := database.FindAll[contract.DayOccupancy](s.db.WithContext(ctx).Raw(query+" ORDER BY date", map[string]any{
+		"company": actor.CompanyID, "from": database.InlineDate(params.From), "to": database.InlineDate(params.To),
+		"isSelectedUser": isSelectedUser, "isSelectedWork": isSelectedWork,
+	}))
 	for index := range days {
 		if days[index].Employees == nil {
 			days[index].Employees = []contract.EmployeeOccupancy{}
