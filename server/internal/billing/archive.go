@@ -2,9 +2,11 @@ package billing
 
 import (
 	"archive/zip"
+	"bufio"
 	"context"
 	"errors"
 	"io"
+	"maps"
 	"slices"
 	"strings"
 
@@ -20,8 +22,11 @@ import (
 	"zeemplan/server/internal/ubl"
 )
 
-// documentChunkSize is the number of invoices whose files are in memory at once.
-const documentChunkSize = 100
+const (
+	// documentChunkSize is the number of invoices whose files are in memory at once.
+	documentChunkSize      = 100
+	archiveBufferByteCount = 256 << 10
+)
 
 var missingUBLNotes = map[contract.Language]struct{ fileName, introduction string }{
 	contract.LanguageNL: {"zonder-ubl.txt", "Van deze zakelijke facturen kon geen UBL-bestand worden gemaakt. Kies bij de factuur ‘UBL exporteren’ om te zien waarom."},
@@ -33,6 +38,17 @@ type Archive struct {
 	tx         *gorm.DB
 	language   contract.Language
 	invoiceIDs []uuid.UUID
+}
+
+// archiveEntry is one invoice of an Archive.
+type archiveEntry struct {
+	ID         uuid.UUID
+	Number     string
+	Date       calendar.Date
+	PDF        []byte
+	IsBusiness bool
+	// ublDocument is set for a business.
+	ublDocument *ubl.Document
 }
 
 // PrepareArchive selects the invoices and credits dated from through to. Write it before ctx ends.
@@ -54,17 +70,18 @@ func (s *Service) PrepareArchive(ctx context.Context, actor model.Actor, from, t
 // Write streams every PDF, the UBL file of each invoice to a business, and a note that lists the
 // business invoices without one.
 func (a Archive) Write(output io.Writer) error {
-	writer := zip.NewWriter(output)
+	buffer := bufio.NewWriterSize(output, archiveBufferByteCount)
+	writer := zip.NewWriter(buffer)
 	var refusedNumbers []string
 	for ids := range slices.Chunk(a.invoiceIDs, documentChunkSize) {
-		documents, err := a.findDocuments(ids)
+		entries, err := a.findEntries(ids)
 		if err != nil {
 			return err
 		}
-		for _, document := range documents {
-			err := writeInvoiceFiles(writer, document)
+		for _, entry := range entries {
+			err := writeInvoiceFiles(writer, entry)
 			if _, isRefused := errors.AsType[*apperror.Error](err); isRefused {
-				refusedNumbers = append(refusedNumbers, *document.Invoice.Number)
+				refusedNumbers = append(refusedNumbers, entry.Number)
 			} else if err != nil {
 				return err
 			}
@@ -77,31 +94,52 @@ func (a Archive) Write(output io.Writer) error {
 			return err
 		}
 	}
-	return writer.Close()
+	return errors.Join(writer.Close(), buffer.Flush())
 }
 
-func (a Archive) findDocuments(ids database.UUIDArray) ([]ubl.Document, error) {
-	invoices, err := database.FindAll[model.Invoice](a.tx.Where("id = ANY(?)", ids).Order("number"))
+func (a Archive) findEntries(ids database.UUIDArray) ([]archiveEntry, error) {
+	entries, err := database.FindAll[archiveEntry](a.tx.Table("invoices").
+		Select(`invoices.id, number, date, pdf,
+			concat(parties #>> '{buyer,vatNumber}', parties #>> '{buyer,cocNumber}', vat_number, coc_number) <> '' AS is_business`).
+		Joins("JOIN invoice_documents ON invoice_id = invoices.id").
+		Joins("JOIN relations ON relations.company_id = invoices.company_id AND relations.id = invoices.relation_id").
+		Where("invoices.id = ANY(?)", ids).Order("number"))
 	if err != nil {
 		return nil, err
 	}
-	return findUBLDocuments(a.tx, invoices)
+	businessEntriesByID := map[uuid.UUID]*archiveEntry{}
+	for index, entry := range entries {
+		if entry.IsBusiness {
+			businessEntriesByID[entry.ID] = &entries[index]
+		}
+	}
+	if len(businessEntriesByID) == 0 {
+		return entries, nil
+	}
+	invoices, err := database.FindAll[model.Invoice](a.tx.Where("id = ANY(?)", database.UUIDArray(slices.Collect(maps.Keys(businessEntriesByID)))))
+	if err != nil {
+		return nil, err
+	}
+	documents, err := findUBLDocuments(a.tx, invoices)
+	for _, document := range documents {
+		businessEntriesByID[document.Invoice.ID].ublDocument = &document
+	}
+	return entries, err
 }
 
-func writeInvoiceFiles(writer *zip.Writer, document ubl.Document) error {
-	number, date := *document.Invoice.Number, document.Invoice.Date.Time()
+func writeInvoiceFiles(writer *zip.Writer, entry archiveEntry) error {
 	// A PDF's streams are already compressed.
-	if err := writeZipEntry(writer, zip.FileHeader{Name: number + ".pdf", Method: zip.Store, Modified: date}, document.PDF); err != nil {
+	if err := writeZipEntry(writer, zip.FileHeader{Name: entry.Number + ".pdf", Method: zip.Store, Modified: entry.Date.Time()}, entry.PDF); err != nil {
 		return err
 	}
-	if buyer := document.Parties.Buyer; buyer.VATNumber == "" && buyer.CocNumber == "" {
+	if entry.ublDocument == nil {
 		return nil
 	}
-	content, err := ubl.RenderInvoice(document)
+	content, err := ubl.RenderInvoice(*entry.ublDocument)
 	if err != nil {
 		return err
 	}
-	return writeZipEntry(writer, zip.FileHeader{Name: number + ".xml", Method: zip.Deflate, Modified: date}, content)
+	return writeZipEntry(writer, zip.FileHeader{Name: entry.Number + ".xml", Method: zip.Deflate, Modified: entry.Date.Time()}, content)
 }
 
 func writeZipEntry(writer *zip.Writer, header zip.FileHeader, content []byte) error {

@@ -2,12 +2,10 @@ package invoicepdf
 
 import (
 	"fmt"
-	"image"
-	imagecolor "image/color"
 	"strings"
 
 	"codeberg.org/go-pdf/fpdf"
-	"github.com/boombuler/barcode/qr"
+	qr "github.com/piglig/go-qr"
 	"github.com/shopspring/decimal"
 
 	"zeemplan/server/internal/invoiceterms"
@@ -33,15 +31,25 @@ func buildPaymentPayload(beneficiary string, transfer invoiceterms.Transfer) str
 	return strings.Join(fields, "\n")
 }
 
+// encodeQRCode encodes payload at error correction level M, which EPC069-12 prescribes.
+func encodeQRCode(payload string) (*qr.QrCode, error) {
+	const automaticMask, boostsLevel = -1, false
+	segment, err := qr.MakeBytes([]byte(payload))
+	if err != nil {
+		return nil, err
+	}
+	return qr.EncodeSegments([]*qr.QrSegment{segment}, qr.Medium, qr.MinVersion, qr.MaxVersion, automaticMask, boostsLevel)
+}
+
 // drawQRCode draws payload in a square of size, quiet zone included. The modules form one path,
 // since separately filled rectangles show seams on screen.
 func (c canvas) drawQRCode(x, y, size float64, payload string) {
-	code, err := qr.Encode(payload, qr.M, qr.Unicode)
+	code, err := encodeQRCode(payload)
 	if err != nil {
 		c.SetError(err)
 		return
 	}
-	moduleSize := size / float64(code.Bounds().Dx()+2*quietZoneModuleCount)
+	moduleSize := size / float64(code.Size()+2*quietZoneModuleCount)
 	left, top := x+quietZoneModuleCount*moduleSize, y+quietZoneModuleCount*moduleSize
 	_, pageHeight := c.GetPageSize()
 	pointsPerUnit := c.GetConversionRatio()
@@ -57,13 +65,13 @@ func (c canvas) drawQRCode(x, y, size float64, payload string) {
 }
 
 // traceModules returns a PDF path with one rectangle for each horizontal run of black modules.
-func traceModules(code image.Image) string {
+func traceModules(code *qr.QrCode) string {
 	var path strings.Builder
-	moduleCount := code.Bounds().Dx()
+	moduleCount := code.Size()
 	for row := range moduleCount {
 		for column := 0; column < moduleCount; column++ {
 			firstColumn := column
-			for column < moduleCount && code.At(column, row) == imagecolor.Black {
+			for column < moduleCount && code.Module(column, row) {
 				column++
 			}
 			if column > firstColumn {
