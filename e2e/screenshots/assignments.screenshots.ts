@@ -1,11 +1,13 @@
 import type { Order } from '../../src/services/api';
 import type { AppPage } from '../support/AppPage';
+import { runJob } from '../support/devServer';
 import { test, TODAY } from '../support/fixtures';
 import { issueInvoice } from '../support/invoices';
 import { captureScreen, captureStates } from '../support/screenshots';
 import type { TestCompany } from '../support/TestCompany';
 
 const RELATION_NAME = /VvE Lindenhof/;
+const SATURDAY = '2027-01-09';
 
 async function createCustomerWithTwoOrders(company: TestCompany) {
   const customer = await company.createCustomer({ name: 'VvE Lindenhof aan de Wilhelminasingel' });
@@ -103,6 +105,16 @@ test('planned assignment', async ({ app, company }) => {
   await captureEnd(app, 'series-editor', t('assignments.startDate'));
   await app.pressButton(t('assignments.deleteSeries'));
   await captureScreen(app, 'series-delete');
+});
+
+test('announced assignment on a day without capacity', async ({ app, company }) => {
+  const { customer } = await createCustomerWithTwoOrders(company);
+  await company.createSeries(customer, { startDate: SATURDAY });
+  await runJob('send-announcements');
+  await app.signIn(company.admin);
+  await captureEnd(app, 'planning-announced', app.t('common.status.announced'));
+  await app.pressButton(RELATION_NAME);
+  await captureScreen(app, 'assignment-detail-announced');
 });
 
 test('finished assignment', async ({ app, company }) => {

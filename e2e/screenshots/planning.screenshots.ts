@@ -48,8 +48,9 @@ test('rescheduling and route order', async ({ app }) => {
   await captureScreen(app, 'planning-selection');
   await app.pressButton(t('planning.selection.stop'));
   await openDayMenu(app);
-  await app.pressButton(t('planning.route.open'));
-  await captureScreen(app, 'planning-route');
+  await captureStates(app, 'planning-route', /^\/assignments$/, () =>
+    app.pressButton(t('planning.route.open')),
+  );
   await app.pressButton(/^1 /);
   await captureScreen(app, 'planning-route-position');
 });
@@ -57,20 +58,24 @@ test('rescheduling and route order', async ({ app }) => {
 test('overdue and replan lists', async ({ app }) => {
   const { t } = app;
   await app.signIn(DEMO_OWNER);
-  await app.pressButton(matchText(t('planning.overdue.shortBanner', { count: 2 })));
-  await captureScreen(app, 'planning-overdue');
+  await captureStates(app, 'planning-overdue', /^\/overdue-assignments$/, () =>
+    app.pressButton(matchText(t('planning.overdue.shortBanner', { count: 2 }))),
+  );
   await app.pressButton(t('common.back'));
-  await app.pressButton(matchText(t('planning.replan.shortBanner', { count: 2 })));
+  await captureStates(app, 'planning-replan', /^\/replan-assignments$/, () =>
+    app.pressButton(matchText(t('planning.replan.shortBanner', { count: 2 }))),
+  );
   await app.pressButton(t('planning.selection.select'));
   await app.getControl('checkbox', /./).click();
-  await captureScreen(app, 'planning-replan');
+  await captureScreen(app, 'planning-replan-selection');
 });
 
 test('absences', async ({ app }) => {
   await app.signIn(DEMO_OWNER);
   await app.pressButton(app.t('planning.goTo'));
-  await app.pressButton(app.t('planning.absence.title'));
-  await captureScreen(app, 'planning-absences');
+  await captureStates(app, 'planning-absences', /^\/absences$/, () =>
+    app.pressButton(app.t('planning.absence.title')),
+  );
   await app.pressButton(/Sanne Bakker/);
   await captureScreen(app, 'planning-absence-editor');
 });
@@ -81,6 +86,11 @@ test('empty company', async ({ app, company }) => {
   await app.pressButton(app.t('planning.goTo'));
   await app.pressButton(app.t('planning.absence.title'));
   await captureScreen(app, 'planning-absences-empty');
+  for (const list of ['overdue', 'replan']) {
+    await app.page.goto(`/app/planning/${list}`);
+    await app.getControl('button', app.t('planning.backToPlanning')).waitFor();
+    await captureScreen(app, `planning-${list}-empty`);
+  }
 });
 
 test('wide layout', async ({ app }) => {

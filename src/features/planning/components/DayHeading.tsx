@@ -5,8 +5,13 @@ import type { DayOccupancy } from '../../../services/api';
 import { AppText, Column, IconButton, Row } from '../../../shared/components';
 import type { IsoDate } from '../../../shared/utils/dates';
 import { getFirstName, joinDetails } from '../../../shared/utils/text';
-import { spacing } from '../../../theme';
-import { describeOccupancy, formatEmployeeOccupancy, isOverCapacity } from '../occupancy';
+import { sizes, spacing } from '../../../theme';
+import {
+  describeOccupancy,
+  formatEmployeeOccupancy,
+  formatOccupancy,
+  isOverCapacity,
+} from '../occupancy';
 import { formatDayHeading } from '../period';
 import { OccupancyBar, OccupancyText } from './OccupancyBar';
 
@@ -28,14 +33,18 @@ function DayHeadingView({ date, occupancy, onOpenMenu }: Props): ReactElement {
           {formatDayHeading(date)}
         </AppText>
         {occupancy && (
-          <OccupancyText workload={occupancy}>{describeOccupancy(occupancy)}</OccupancyText>
+          <OccupancyText workload={occupancy}>
+            {occupancy.capacityMinutes > 0
+              ? describeOccupancy(occupancy)
+              : formatOccupancy(occupancy)}
+          </OccupancyText>
         )}
-        <Row gap="xxs" style={styles.controls}>
-          <Column style={styles.bar}>
-            <OccupancyBar workload={occupancy} />
-          </Column>
+        <Column style={styles.bar}>
+          <OccupancyBar workload={occupancy} />
+        </Column>
+        <Column style={styles.menu}>
           <DayMenuButton date={date} onPress={() => onOpenMenu(date)} />
-        </Row>
+        </Column>
       </Row>
       {overbooked.length > 0 && (
         <AppText variant="caption" color="danger" style={styles.overbooked}>
@@ -68,8 +77,9 @@ export function DayMenuButton({ date, onPress }: { date: IsoDate; onPress(): voi
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexShrink: 0 },
-  bar: { width: spacing.xxxl },
-  controls: { marginRight: -spacing.md },
+  title: { flexShrink: 0, marginRight: 'auto' },
+  // The bar takes only the width that the texts leave.
+  bar: { flex: 1, maxWidth: sizes.touchTarget },
+  menu: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   overbooked: { marginTop: -spacing.xs, marginBottom: spacing.sm },
 });

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Assignment } from '../../../services/api';
-import { CardSlice, Column, IconButton, ListItem, Row, Tile } from '../../../shared/components';
+import { AppText, CardSlice, Column, IconButton, Row, Touchable } from '../../../shared/components';
+import { spacing } from '../../../theme';
 
 interface Props {
   stop: Assignment;
@@ -24,15 +26,19 @@ export function RouteStopRow({
   return (
     <CardSlice isFirst={isFirst} isLast={isLast}>
       <Row gap="xxs">
-        <Column stretch>
-          <ListItem
-            leading={<Tile text={String(index + 1)} />}
-            title={stop.relationName}
-            subtitle={stop.address}
-            trailing={false}
-            onPress={onChoosePosition}
-          />
-        </Column>
+        <Touchable onPress={onChoosePosition} style={styles.stop}>
+          <AppText variant="strong" color="brand" align="center" tabular style={styles.number}>
+            {index + 1}
+          </AppText>
+          <Column stretch>
+            <AppText variant="strong" numberOfLines={2}>
+              {stop.relationName}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {stop.address}
+            </AppText>
+          </Column>
+        </Touchable>
         <IconButton
           variant="plain"
           icon="arrow-up"
@@ -51,3 +57,15 @@ export function RouteStopRow({
     </CardSlice>
   );
 }
+
+const styles = StyleSheet.create({
+  stop: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  number: { minWidth: spacing.xxl },
+});
