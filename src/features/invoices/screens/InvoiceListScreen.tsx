@@ -36,6 +36,13 @@ export function InvoiceListScreen(): ReactElement {
   const summary = summaryQuery.currentData;
   const openBatch = () => navigation.navigate('InvoiceBatch');
 
+  /** The selection holds each invoice as it was when selected; a loaded row is newer. */
+  function refreshInvoices(invoices: Invoice[]): Invoice[] {
+    const loadedInvoices = query.currentData?.pages.flatMap(page => page.items) ?? [];
+    const loadedById = new Map(loadedInvoices.map(invoice => [invoice.id, invoice]));
+    return invoices.map(invoice => loadedById.get(invoice.id) ?? invoice);
+  }
+
   function renderOverview(): ReactNode {
     if (!summary || selectedIds || search !== null) {
       return null;
@@ -101,7 +108,7 @@ export function InvoiceListScreen(): ReactElement {
     <Screen>
       {selection.invoices ? (
         <SelectionHeader
-          invoices={selection.invoices}
+          invoices={refreshInvoices(selection.invoices)}
           onSelectAll={() => selection.selectAll(filter)}
           onEnd={selection.endSelection}
         />

@@ -42,7 +42,7 @@ export const relations = {
   amountDue: '{{amount}} due',
   nextVisit: 'Next visit',
   nextVisitOn: 'next {{date}}',
-  nextVisitToday: 'next today',
+  nextVisitToday: 'today',
   nothingPlanned: 'nothing planned',
   toInvoice: 'To invoice',
   outstanding: 'Outstanding',

@@ -31,6 +31,8 @@ export function ReminderSheet({ invoices, onSent, onClose }: Props): ReactElemen
   const showSnackbar = useSnackbar();
   const [sendReminders, { data: result, isLoading, error }] = useSendPaymentRemindersMutation();
 
+  const recipientCount = invoices.filter(({ relationEmail }) => relationEmail).length;
+
   async function submitReminders(): Promise<void> {
     const { data } = await sendReminders({
       paymentReminderInput: { invoiceIds: invoices.map(({ id }) => id) },
@@ -44,6 +46,11 @@ export function ReminderSheet({ invoices, onSent, onClose }: Props): ReactElemen
   function editTemplate(): void {
     onClose();
     navigation.navigate('PaymentReminderTemplate');
+  }
+
+  function editRelation({ relationId }: Invoice): void {
+    onClose();
+    navigation.navigate('RelationEditor', { relationId });
   }
 
   if (result && result.skipped.length > 0) {
@@ -82,6 +89,7 @@ export function ReminderSheet({ invoices, onSent, onClose }: Props): ReactElemen
               describeOpenInvoice(invoice),
               invoice.relationEmail ? describeLastReminder(invoice) : t('invoices.noEmailAddress'),
             )}
+            onPress={invoice.relationEmail ? undefined : () => editRelation(invoice)}
           />
         ))}
         {invoices.length > MAX_LISTED_COUNT && (
@@ -97,7 +105,8 @@ export function ReminderSheet({ invoices, onSent, onClose }: Props): ReactElemen
       </Card>
       <FailureBanner error={error} />
       <SendButton
-        label={t('invoices.reminder.submit', { count: invoices.length })}
+        label={t('invoices.reminder.submit', { count: recipientCount })}
+        disabled={recipientCount === 0}
         isLoading={isLoading}
         onPress={submitReminders}
       />
