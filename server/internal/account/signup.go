@@ -49,6 +49,10 @@ func (s *Service) SignUp(ctx context.Context, input SignUpInput) error {
 		if err != nil {
 			return err
 		}
+		// Without it, customers' replies would go to the server's sender address.
+		if err := tx.Model(&company).Update("reply_to_email", input.Email).Error; err != nil {
+			return err
+		}
 		owner, err := s.CreateUser(ctx, model.User{
 			CompanyID: company.ID, Role: contract.RoleAdmin, Name: input.Name, Email: input.Email, Language: input.Language, PasswordHash: &passwordHash,
 		})

@@ -46,6 +46,14 @@ func TestSignUp_CreatesAnAdminWithCategoriesInThePageLanguage(t *testing.T) {
 	assert.Equal(t, "Cleaning", categories.Items[0].Name)
 }
 
+func TestSignUp_DirectsCustomersRepliesToTheOwner(t *testing.T) {
+	server := testserver.Start(t)
+
+	server.SubmitForm(signUp(server, nil), nil).RequireSuccess()
+
+	assert.Equal(t, new(email), testserver.Decode[contract.Company](signIn(server).Get("/company")).ReplyToEmail)
+}
+
 func TestConfirmationLink_IsNeitherUsedNorAppliedByOpeningIt(t *testing.T) {
 	server := testserver.Start(t)
 	path := signUp(server, nil)
