@@ -19,6 +19,7 @@ type emailFormats struct {
 	invoiceIntro, creditIntro     string
 	paymentRequest, paidNotice    string
 	remainderNotice, letter       string
+	overpaidNotice                string
 }
 
 var emailFormatsByLanguage = map[contract.Language]emailFormats{
@@ -30,6 +31,7 @@ var emailFormatsByLanguage = map[contract.Language]emailFormats{
 		paymentRequest:  " Wilt u dit bedrag uiterlijk %s betalen? De betaalgegevens staan op de factuur.",
 		remainderNotice: " Daarvan staat nog %s open.",
 		paidNotice:      " Deze factuur is al betaald; u hoeft niets te doen.",
+		overpaidNotice:  " U heeft %s te veel betaald. Dat bedrag betalen wij terug of verrekenen wij met een volgende factuur.",
 		letter:          "Beste %s,\n\n%s\n\nMet vriendelijke groet,\n%s",
 	},
 	contract.LanguageEN: {
@@ -40,6 +42,7 @@ var emailFormatsByLanguage = map[contract.Language]emailFormats{
 		paymentRequest:  " Please pay this amount by %s. The payment details are on the invoice.",
 		remainderNotice: " Of that, %s is still outstanding.",
 		paidNotice:      " This invoice has already been paid; no action is needed.",
+		overpaidNotice:  " You have paid %s too much. We will refund it or deduct it from a later invoice.",
 		letter:          "Dear %s,\n\n%s\n\nKind regards,\n%s",
 	},
 }
@@ -56,6 +59,8 @@ func composeDefaultEmail(invoice model.Invoice, parties model.InvoiceParties) co
 			paragraph += fmt.Sprintf(formats.remainderNotice, money.FormatCents(getOutstandingCents(invoice), language))
 		}
 		paragraph += fmt.Sprintf(formats.paymentRequest, invoice.DueDate.FormatLong(language))
+	case getOutstandingCents(invoice) < 0:
+		paragraph += fmt.Sprintf(formats.overpaidNotice, money.FormatCents(-getOutstandingCents(invoice), language))
 	case invoice.Status != contract.InvoiceStatusCredited:
 		paragraph += formats.paidNotice
 	}

@@ -69,6 +69,15 @@ func TestIssueInvoice_BooksThePaymentForWaivedWorkAsACreditBalance(t *testing.T)
 	assert.EqualValues(t, -2250, invoice.OutstandingCents)
 }
 
+func TestInvoiceEmail_NamesWhatWasOverpaidOnSite(t *testing.T) {
+	company, body := createWorkPaidOnSite(t)
+	correctOnlyLine(company, testserver.JSON{"amountCents": 2000})
+
+	email := testserver.Decode[contract.InvoiceEmail](company.Admin.Get(buildInvoicePath(issueNewInvoice(company, body)) + "/email"))
+
+	assert.Contains(t, email.Message, "2,50 te veel betaald")
+}
+
 func TestWaivedWork_IsOfferedForInvoicingWhileItsPaymentIsNotBooked(t *testing.T) {
 	company, _ := createWorkPaidOnSite(t)
 
