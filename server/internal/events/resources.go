@@ -14,7 +14,7 @@ var adminResourcesByTable = map[string][]string{
 	"company_logos":       {"company", "logo"},
 	"deleted_occurrences": {"assignments"},
 	"employee_capacities": {"assignments", "users"},
-	"import_jobs":         {"relations"},
+	"import_jobs":         {"imports"},
 	"invoice_batch_items": {"invoices"},
 	"invoice_batches":     {"invoices"},
 	"invoice_documents":   {"invoices"},
