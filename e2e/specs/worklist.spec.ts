@@ -27,6 +27,18 @@ test('a cleaner marks a visit done in one tap', async ({ app, company }) => {
     .toBe('done');
 });
 
+test('a cleaner reports a visit as not possible in two taps', async ({ app, company }) => {
+  await company.createSeries(await company.createCustomer(), { startDate: TODAY });
+  await app.signIn(company.employee);
+
+  await app.pressButton('Not possible');
+  await app.pressButton('Nobody home');
+
+  await expect
+    .poll(() => company.listAssignments(TODAY, TODAY))
+    .toMatchObject([{ status: 'skipped', skipReason: 'Nobody home' }]);
+});
+
 test('acceptance 10: work marked done offline survives a restart and reaches the admin', async ({
   app,
   company,
