@@ -52,8 +52,10 @@ func (s *Service) DeleteCategory(ctx context.Context, actor model.Actor, id uuid
 		if err := detachCategory(tx, category); err != nil {
 			return err
 		}
+		// The billable and the other lines each have an index by company.
 		deletion := tx.
-			Where("NOT EXISTS (SELECT FROM assignment_lines WHERE company_id = ? AND category_id = ?)", actor.CompanyID, id).
+			Where("NOT EXISTS (SELECT FROM assignment_lines WHERE company_id = ? AND category_id = ? AND billable)", actor.CompanyID, id).
+			Where("NOT EXISTS (SELECT FROM assignment_lines WHERE company_id = ? AND category_id = ? AND NOT billable)", actor.CompanyID, id).
 			Where("NOT EXISTS (SELECT FROM invoice_lines WHERE company_id = ? AND category_id = ?)", actor.CompanyID, id).
 			Delete(&category)
 		if deletion.Error != nil || deletion.RowsAffected == 1 {
@@ -63,15 +65,17 @@ func (s *Service) DeleteCategory(ctx context.Context, actor model.Actor, id uuid
 	})
 }
 
+// detachCategory finds the unfinished lines through their orders, whose category they copy.
 func detachCategory(tx *gorm.DB, category model.Category) error {
-	err := tx.Exec("UPDATE orders SET category_id = NULL WHERE company_id = ? AND category_id = ?", category.CompanyID, category.ID).Error
+	var orderIDs []uuid.UUID
+	err := tx.Raw("UPDATE orders SET category_id = NULL WHERE company_id = ? AND category_id = ? RETURNING id", category.CompanyID, category.ID).
+		Scan(&orderIDs).Error
 	if err != nil {
 		return err
 	}
 	return tx.Exec(`
 		UPDATE assignment_lines SET category_id = NULL FROM assignments
-		WHERE assignments.id = assignment_id AND assignments.company_id = ? AND done_at IS NULL AND category_id = ?`,
-		category.CompanyID, category.ID).Error
+		WHERE assignments.id = assignment_id AND done_at IS NULL AND order_id = ANY(?)`, database.UUIDArray(orderIDs)).Error
 }
 
 func (s *Service) selectCategories(ctx context.Context, actor model.Actor) *gorm.DB {

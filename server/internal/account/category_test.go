@@ -64,6 +64,19 @@ func TestDeleteCategory_ArchivesOneWithFinishedWork(t *testing.T) {
 	assert.NotContains(t, listCategories(company), category)
 }
 
+func TestDeleteCategory_ArchivesOneWithOnlyWaivedWork(t *testing.T) {
+	server := testserver.Start(t)
+	company := server.CreateCompany()
+	category := createCategory(company, "Gevel")
+	customer := company.CreateCustomer(nil, testserver.JSON{"categoryId": category.ID})
+	linePath := "/assignments/" + company.CreateDoneAssignments(customer, 1)[0].String() + "/lines/" + customer.Order.ID.String()
+	company.Admin.Patch(linePath, testserver.JSON{"waived": true}).RequireSuccess()
+
+	company.Admin.Delete("/categories/" + category.ID.String()).RequireSuccess()
+
+	assert.True(t, findStoredCategories(t, server, "Gevel")[0].Archived)
+}
+
 func TestGetCategory_ReturnsTheCreatedCategory(t *testing.T) {
 	admin := testserver.Start(t).CreateCompany().Admin
 	created := testserver.Decode[contract.Category](admin.Post("/categories", testserver.JSON{"name": "Zonnepanelen"}))

@@ -4,7 +4,9 @@ import (
 	"cmp"
 	"errors"
 	"fmt"
+	"io"
 
+	"github.com/klauspost/compress/zip"
 	"github.com/xuri/excelize/v2"
 )
 
@@ -27,7 +29,7 @@ type outputSheet struct {
 
 // renderWorkbook returns an .xlsx file in which every cell is text, so that none acts as a formula.
 func renderWorkbook(sheets []outputSheet) ([]byte, error) {
-	workbook := excelize.NewFile()
+	workbook := excelize.NewFile().SetZipWriter(newZipWriter)
 	defer func() { _ = workbook.Close() }()
 	textStyle, textErr := workbook.NewStyle(&excelize.Style{
 		NumFmt: textNumberFormat, Alignment: &excelize.Alignment{Vertical: "top", WrapText: true},
@@ -56,6 +58,9 @@ func renderWorkbook(sheets []outputSheet) ([]byte, error) {
 	}
 	return content.Bytes(), nil
 }
+
+// newZipWriter compresses several times faster than the standard library's writer.
+func newZipWriter(output io.Writer) excelize.ZipWriter { return zip.NewWriter(output) }
 
 func writeSheet(workbook *excelize.File, output outputSheet, headerStyle, textStyle int) error {
 	if _, err := workbook.NewSheet(output.name); err != nil {

@@ -37,25 +37,32 @@ var labelsByLanguage = map[contract.Language]labels{
 
 // encodeCSV writes one row per posting, with the semicolons and decimal commas of Dutch Excel.
 func encodeCSV(entries []entry, labels labels) ([]byte, error) {
-	records := [][]string{labels.header}
-	for index, entry := range entries {
-		for _, posting := range entry.postings {
-			records = append(records, []string{
-				entry.journal, strconv.Itoa(index + 1), entry.Date.FormatNumeric(), posting.ledgerCode,
-				formatAmount(max(posting.amountCents, 0)), formatAmount(max(-posting.amountCents, 0)),
-				labels.descriptions[entry.kind] + " " + entry.InvoiceNumber,
-				buildRelationCode(entry.RelationID), escapeCell(entry.RelationName), escapeCell(entry.InvoiceNumber), posting.vatCode,
-			})
-		}
-	}
 	output := bytes.NewBufferString(byteOrderMark)
 	writer := csv.NewWriter(output)
 	writer.Comma, writer.UseCRLF = ';', true
-	err := writer.WriteAll(records)
-	return output.Bytes(), err
+	if err := writer.Write(labels.header); err != nil {
+		return nil, err
+	}
+	for index, entry := range entries {
+		number, date, description := strconv.Itoa(index+1), entry.Date.FormatNumeric(), labels.descriptions[entry.kind]+" "+entry.InvoiceNumber
+		relationCode, relationName, invoiceNumber := buildRelationCode(entry.RelationID), escapeCell(entry.RelationName), escapeCell(entry.InvoiceNumber)
+		for _, posting := range entry.postings {
+			err := writer.Write([]string{
+				entry.journal, number, date, posting.ledgerCode, formatAmount(max(posting.amountCents, 0)), formatAmount(max(-posting.amountCents, 0)),
+				description, relationCode, relationName, invoiceNumber, posting.vatCode,
+			})
+			if err != nil {
+				return nil, err
+			}
+		}
+	}
+	writer.Flush()
+	return output.Bytes(), writer.Error()
 }
 
-func formatAmount(cents int64) string { return fmt.Sprintf("%d,%02d", cents/100, cents%100) }
+func formatAmount(cents int64) string {
+	return strconv.FormatInt(cents/100, 10) + "," + strconv.FormatInt(cents/10%10, 10) + strconv.FormatInt(cents%10, 10)
+}
 
 // buildRelationCode returns a stable code from the random end of id. The letter keeps Excel from
 // reading it as a number.

@@ -1,8 +1,6 @@
 package journal
 
 import (
-	"slices"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -58,23 +56,25 @@ func findEntries(tx *gorm.DB, period period, codes contract.LedgerCodes) ([]entr
 			(SELECT json_agg(rates) FROM (
 				SELECT vat_rate AS "VATRate", sum(net_cents) AS "NetCents", sum(vat_cents) AS "VATCents"
 				FROM invoice_lines WHERE invoice_id = invoices.id GROUP BY vat_rate ORDER BY vat_rate DESC) rates) AS rates`).
-		Order("length(number), number"))
+		Order("date, length(number), number"))
 	if err != nil {
 		return nil, err
 	}
 	payments, err := database.FindAll[paymentRow](period.selectPayments(tx).
 		Select(sourceColumns + ", payments.date, method, amount_cents").
-		Joins("JOIN invoices ON invoices.id = payments.invoice_id").Order("payments.id"))
+		Joins("JOIN invoices ON invoices.id = payments.invoice_id").Order("payments.date, payments.id"))
 	if err != nil {
 		return nil, err
 	}
 	entries := make([]entry, 0, len(invoices)+len(payments))
 	for _, invoice := range invoices {
+		for ; len(payments) > 0 && payments[0].Date.Before(invoice.Date); payments = payments[1:] {
+			entries = append(entries, buildPaymentEntry(payments[0], codes))
+		}
 		entries = append(entries, buildInvoiceEntry(invoice, codes))
 	}
 	for _, payment := range payments {
 		entries = append(entries, buildPaymentEntry(payment, codes))
 	}
-	slices.SortStableFunc(entries, func(a, b entry) int { return a.Date.DaysSince(b.Date) })
 	return entries, nil
 }

@@ -19,7 +19,7 @@ func CollapseSpace(text string) string {
 // FoldText returns text in lower case, without accents and with collapsed white space.
 func FoldText(text string) string {
 	unaccented := strings.Map(func(character rune) rune {
-		if unicode.Is(unicode.Mn, character) {
+		if character > unicode.MaxASCII && unicode.Is(unicode.Mn, character) {
 			return -1
 		}
 		return unicode.ToLower(character)
