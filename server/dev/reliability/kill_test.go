@@ -17,6 +17,7 @@ import (
 	"zeemplan/server/dev/fakes"
 	"zeemplan/server/dev/testserver"
 	"zeemplan/server/internal/calendar"
+	"zeemplan/server/internal/contract"
 )
 
 // killWhileBlocked takes a lock, runs startWork, and kills the server once it waits for that lock
@@ -45,6 +46,20 @@ func TestKillDuringBatchInvoicing_BillsEverythingOnceWithoutGaps(t *testing.T) {
 	waitUntil(t, server.Server, "NOT EXISTS (SELECT FROM invoice_batch_items WHERE status = 'pending')")
 	assert.Equal(t, listInvoiceNumbers(invoiceCount), queryValues[string](t, server.Server, "SELECT number FROM invoices ORDER BY number"))
 	assert.ElementsMatch(t, uuid.UUIDs(assignmentIDs).Strings(), queryValues[string](t, server.Server, "SELECT assignment_id::text FROM invoice_lines"))
+}
+
+func TestKillAfterAnAcknowledgedWrite_KeepsItAndIgnoresItsRepeat(t *testing.T) {
+	server := testserver.StartProcess(t, binaryPath)
+	company := server.CreateCompany()
+	body := testserver.JSON{"invoiceId": company.CreateIssuedInvoice(company.CreateCustomer(nil, nil), 1).ID, "amountCents": 100}
+	client := company.Admin.WithHeader("Idempotency-Key", "key-1")
+	payment := testserver.Decode[contract.Payment](client.Post("/payments", body))
+
+	server.Kill()
+	server.Restart()
+	client.Post("/payments", body).RequireSuccess()
+
+	assert.Equal(t, []string{payment.ID.String()}, queryValues[string](t, server.Server, "SELECT id::text FROM payments"))
 }
 
 func TestKillDuringImport_LeavesNothingBehind(t *testing.T) {

@@ -1,6 +1,7 @@
 package reliability_test
 
 import (
+	"errors"
 	"testing"
 	"time"
 
@@ -17,6 +18,22 @@ func TestTemporarySMTPFailure_IsRetriedByItself(t *testing.T) {
 	server.Inbox.SetInterceptor(func(fakes.Message) error { return &smtp.SMTPError{Code: 451, Message: "try again later"} })
 	sendNewInvoice(server.CreateCompany(), "mulder@example.com")
 	server.DeliverMessages()
+
+	server.Inbox.SetInterceptor(nil)
+	server.AdvanceClock(2 * time.Minute)
+
+	assert.Len(t, server.DeliverMessages(), 1)
+}
+
+// This takes as long as the SMTP timeout of package mail.
+func TestHangingSMTP_TimesOutAndIsRetriedByItself(t *testing.T) {
+	server := testserver.Start(t)
+	server.Inbox.SetInterceptor(func(fakes.Message) error {
+		<-t.Context().Done()
+		return errors.New("connection closed")
+	})
+	sendNewInvoice(server.CreateCompany(), "mulder@example.com")
+	waitUntil(t, server, "EXISTS (SELECT FROM outbox WHERE error IS NOT NULL)")
 
 	server.Inbox.SetInterceptor(nil)
 	server.AdvanceClock(2 * time.Minute)
