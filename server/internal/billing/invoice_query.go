@@ -51,10 +51,11 @@ func (s *Service) ListInvoices(ctx context.Context, actor model.Actor, params co
 	if params.Status != nil {
 		query = query.Where(buildStatusCondition(*params.Status, calendar.GetToday(s.clock)))
 	}
+	isUnpaidOnly := optional.GetOr(params.Unpaid, false)
 	if params.RelationID != nil {
-		query = query.Where(relationCondition, *params.RelationID)
+		query = query.Where(buildRelationCondition(*params.RelationID, isUnpaidOnly))
 	}
-	if optional.GetOr(params.Unpaid, false) {
+	if isUnpaidOnly {
 		query = query.Where("invoices.outstanding_cents > 0")
 	}
 	if search := optional.TrimText(params.Search); search != nil {
@@ -78,6 +79,16 @@ func (s *Service) ListInvoices(ctx context.Context, actor model.Actor, params co
 	return contract.InvoiceList{Items: invoices, NextCursor: nextCursor}, err
 }
 
+// buildRelationCondition includes a client's collective invoices, which name a customer only on
+// their lines. Those are no part of the customer's balance, so its unpaid invoices omit them.
+func buildRelationCondition(relationID uuid.UUID, isUnpaidOnly bool) clause.Expr {
+	if isUnpaidOnly {
+		return gorm.Expr(relationCondition, relationID)
+	}
+	return gorm.Expr(`invoices.id IN (SELECT id FROM invoices WHERE relation_id = ?
+		UNION SELECT invoice_id FROM invoice_lines WHERE customer_relation_id = ?)`, relationID, relationID)
+}
+
 // buildStatusCondition is the inverse of statusExpression, in a form that can use an index.
 func buildStatusCondition(status contract.InvoiceStatus, today calendar.Date) clause.Expr {
 	switch status {
@@ -99,7 +110,7 @@ func (s *Service) selectInvoices(ctx context.Context, actor model.Actor) *gorm.D
 			relations.name AS relation_name, relations.email AS relation_email, invoices.number || '.pdf' AS pdf_key,
 			latest_email.status AS delivery_status, latest_email.error AS delivery_error,
 			credits.id AS credit_invoice_id, credits.number AS credit_invoice_number, originals.number AS credited_invoice_number,
-			(SELECT max(date) FROM payments WHERE invoice_id = invoices.id) AS last_payment_date,
+			(SELECT max(date) FROM payments WHERE invoice_id = invoices.id AND amount_cents > 0) AS last_payment_date,
 			`+statusExpression+" AS status", calendar.GetToday(s.clock)).
 		Joins("JOIN relations ON relations.company_id = invoices.company_id AND relations.id = invoices.relation_id").
 		Joins("LEFT JOIN invoices credits ON credits.credited_invoice_id = invoices.id").

@@ -69,3 +69,37 @@ func TestListUninvoicedWork_NamesAnUntickedLineWithoutBillingIt(t *testing.T) {
 	assert.Equal(t, new("Dakkapel"), work[0].OmittedDescription)
 	assert.EqualValues(t, 4000, work[0].NetCents)
 }
+
+// issueCollectiveInvoice invoices a client for two customers and returns the list query of one of them.
+func issueCollectiveInvoice(t *testing.T) (testserver.Company, string) {
+	company := testserver.Start(t).CreateCompany()
+	paidByClient := testserver.JSON{"parentClientId": company.CreateRelation(testserver.JSON{"kind": "client"}).ID}
+	customer, otherCustomer := company.CreateCustomer(paidByClient, nil), company.CreateCustomer(paidByClient, nil)
+	assignmentIDs := append(company.CreateDoneAssignments(customer, 1), company.CreateDoneAssignments(otherCustomer, 1)...)
+	issueNewInvoice(company, testserver.JSON{"assignmentIds": assignmentIDs})
+	return company, "relationId=" + customer.Relation.ID.String()
+}
+
+func TestListInvoices_GivesACustomerTheCollectiveInvoiceOfItsClient(t *testing.T) {
+	company, query := issueCollectiveInvoice(t)
+
+	assert.Len(t, listInvoices(company, query), 1)
+}
+
+func TestListInvoices_OmitsACollectiveInvoiceFromACustomersUnpaidOnes(t *testing.T) {
+	company, query := issueCollectiveInvoice(t)
+
+	assert.Empty(t, listInvoices(company, query+"&unpaid=true"))
+}
+
+func TestGetInvoice_DoesNotTakeARefundForTheLastPayment(t *testing.T) {
+	server := testserver.Start(t)
+	company := server.CreateCompany()
+	invoice := company.CreateIssuedInvoice(company.CreateCustomer(nil, nil), 1)
+	company.CreatePayment(invoice, 5000)
+	server.SetToday("2027-01-20")
+
+	postInvoiceAction(company, invoice, "refund", nil).RequireSuccess()
+
+	assert.Equal(t, testserver.DefaultToday, getInvoice(company, invoice).LastPaymentDate.String())
+}
