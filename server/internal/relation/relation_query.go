@@ -116,6 +116,7 @@ func (s *Service) enrichRelations(ctx context.Context, page *gorm.DB) *gorm.DB {
 			WHERE relations.kind = 'client' AND customers.parent_client_id = relations.id AND customers.active) AS customer_count`))
 }
 
+// bindToday inlines the date, because a cached plan underestimates the future work of a large company.
 func (s *Service) bindToday(sql string) clause.Expression {
-	return clause.NamedExpr{SQL: sql, Vars: []any{map[string]any{"today": calendar.GetToday(s.clock)}}}
+	return clause.NamedExpr{SQL: sql, Vars: []any{map[string]any{"today": database.InlineDate(calendar.GetToday(s.clock))}}}
 }
