@@ -1,16 +1,22 @@
 package database
 
 import (
-	"encoding/json"
+	"database/sql/driver"
+	"fmt"
 	"reflect"
 	"strings"
+	"time"
 
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
+	"gorm.io/gorm/schema"
 )
 
-// InsertAll inserts rows of a model with plain columns in one statement with one parameter. It is
-// for thousands of rows, where Create spends most of its time on binding a parameter per value.
+// InsertAll inserts rows of a model with plain columns in one statement, with one array parameter
+// per column. It is for thousands of rows, where Create spends most of its time on binding a
+// parameter per value.
 func InsertAll[T any](tx *gorm.DB, rows []T) error {
 	if len(rows) == 0 {
 		return nil
@@ -19,22 +25,49 @@ func InsertAll[T any](tx *gorm.DB, rows []T) error {
 	if err := statement.Parse(new(T)); err != nil {
 		return err
 	}
-	now := tx.NowFunc()
-	records := make([]map[string]any, len(rows))
-	for index := range rows {
-		records[index] = make(map[string]any, len(statement.Schema.Fields))
-		for _, field := range statement.Schema.Fields {
-			value, _ := field.ValueOf(tx.Statement.Context, reflect.ValueOf(&rows[index]))
-			if field.AutoCreateTime != 0 || field.AutoUpdateTime != 0 {
-				value = now
-			}
-			records[index][field.DBName] = value
+	var columns []any
+	for _, name := range statement.Schema.DBNames {
+		column, err := buildColumn(reflect.ValueOf(rows), statement.Schema.FieldsByDBName[name], tx.NowFunc())
+		if err != nil {
+			return err
+		}
+		columns = append(columns, column)
+	}
+	return tx.Exec("INSERT INTO ? ("+strings.Join(statement.Schema.DBNames, ", ")+") SELECT * FROM unnest ?",
+		clause.Table{Name: statement.Schema.Table}, columns).Error
+}
+
+// buildColumn returns an array expression with field's value in each of rows.
+func buildColumn(rows reflect.Value, field *schema.Field, now time.Time) (clause.Expr, error) {
+	switch {
+	case field.AutoCreateTime != 0 || field.AutoUpdateTime != 0:
+		return gorm.Expr("array_fill(?::timestamptz, ARRAY[?::integer])", now, rows.Len()), nil
+	case field.IndirectFieldType == reflect.TypeFor[uuid.UUID]():
+		return buildArray(rows, field, "uuid", func(value reflect.Value) pgtype.UUID { return pgtype.UUID{Bytes: [16]byte(value.Bytes()), Valid: true} }), nil
+	case field.GORMDataType == schema.String:
+		return buildArray(rows, field, "text", func(value reflect.Value) pgtype.Text { return pgtype.Text{String: value.String(), Valid: true} }), nil
+	case field.GORMDataType == schema.Int:
+		return buildArray(rows, field, "bigint", func(value reflect.Value) pgtype.Int8 { return pgtype.Int8{Int64: value.Int(), Valid: true} }), nil
+	case field.GORMDataType == schema.Bool:
+		return buildArray(rows, field, "boolean", func(value reflect.Value) pgtype.Bool { return pgtype.Bool{Bool: value.Bool(), Valid: true} }), nil
+	default:
+		return clause.Expr{}, fmt.Errorf("column %s must be a UUID, string, integer, boolean or automatic time, got %s", field.DBName, field.FieldType)
+	}
+}
+
+// buildArray leaves the zero Element, which is NULL, for a nil pointer.
+func buildArray[Element any](rows reflect.Value, field *schema.Field, sqlType string, convertValue func(reflect.Value) Element) clause.Expr {
+	elements := make(arrayParameter[Element], rows.Len())
+	for index := range elements {
+		if value := reflect.Indirect(rows.Index(index).FieldByIndex(field.StructField.Index)); value.IsValid() {
+			elements[index] = convertValue(value)
 		}
 	}
-	recordsJSON, err := json.Marshal(records)
-	if err != nil {
-		return err
-	}
-	table, columns := clause.Table{Name: statement.Schema.Table}, strings.Join(statement.Schema.DBNames, ", ")
-	return tx.Exec("INSERT INTO ? ("+columns+") SELECT "+columns+" FROM json_populate_recordset(NULL::?, ?)", table, table, string(recordsJSON)).Error
+	return gorm.Expr("?::"+sqlType+"[]", elements)
 }
+
+// arrayParameter keeps GORM from expanding a slice to one parameter per element.
+type arrayParameter[Element any] []Element
+
+// Value implements driver.Valuer.
+func (a arrayParameter[Element]) Value() (driver.Value, error) { return []Element(a), nil }
