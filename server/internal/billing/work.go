@@ -59,15 +59,18 @@ func findAssignmentStatuses(query *gorm.DB, actor model.Actor, ids []uuid.UUID) 
 // pricedLineColumns are what grouping work into invoices and calculating their totals needs.
 const pricedLineColumns = `assignment_id, CASE WHEN billable THEN amount_cents ELSE 0 END AS unit_cents, 1 AS qty,
 	price_includes_vat, vat_rate, vat_mode, g_account_percent, assignments.date AS work_date, relations.id AS customer_relation_id,
-	relations.name AS customer_name, payers.id AS payer_id, payers.name AS payer_name, payers.search_text AS payer_search_text,
-	payers.email AS payer_email, payers.country AS payer_country, payers.vat_number AS payer_vat_number,
-	payers.invoice_per_customer AS payer_invoice_per_customer`
+	relations.name AS customer_name,
+	coalesce(clients.id, relations.id) AS payer_id, coalesce(clients.name, relations.name) AS payer_name,
+	coalesce(clients.search_text, relations.search_text) AS payer_search_text, coalesce(clients.country, relations.country) AS payer_country,
+	CASE WHEN clients.id IS NULL THEN relations.email ELSE clients.email END AS payer_email,
+	CASE WHEN clients.id IS NULL THEN relations.vat_number ELSE clients.vat_number END AS payer_vat_number,
+	clients.invoice_per_customer AS payer_invoice_per_customer`
 
 // selectPricedLines selects the invoiceable lines of a company's done assignments, unordered and
 // without the texts that an invoice prints.
 func selectPricedLines(tx *gorm.DB, companyID uuid.UUID) *gorm.DB {
 	return selectUninvoicedLines(tx, companyID).Select(pricedLineColumns).
-		Joins("JOIN relations payers ON payers.company_id = relations.company_id AND payers.id = coalesce(relations.parent_client_id, relations.id)").
+		Joins("LEFT JOIN relations clients ON clients.id = relations.parent_client_id").
 		Where(invoiceableCondition)
 }
 
