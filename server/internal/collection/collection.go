@@ -4,14 +4,15 @@ package collection
 // GroupBy groups items by key. The groups and their items keep the order of items.
 func GroupBy[Item any, Key comparable](items []Item, getKey func(Item) Key) [][]Item {
 	var groups [][]Item
-	indexByKey := map[Key]int{}
+	indexByKey := make(map[Key]int, len(items))
 	for _, item := range items {
 		key := getKey(item)
-		if _, exists := indexByKey[key]; !exists {
-			indexByKey[key] = len(groups)
-			groups = append(groups, nil)
+		index, exists := indexByKey[key]
+		if !exists {
+			index = len(groups)
+			indexByKey[key], groups = index, append(groups, nil)
 		}
-		groups[indexByKey[key]] = append(groups[indexByKey[key]], item)
+		groups[index] = append(groups[index], item)
 	}
 	return groups
 }
