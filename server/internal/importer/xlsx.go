@@ -24,7 +24,11 @@ var (
 // readWorkbook returns the visible worksheets with their raw values: a number has no formatting,
 // and a date is a serial number.
 func readWorkbook(content []byte) ([]sheet, error) {
-	if err := checkArchiveLimits(content); err != nil {
+	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	if err != nil {
+		return nil, newUnsupportedFileError(err)
+	}
+	if err := checkArchiveLimits(archive); err != nil {
 		return nil, err
 	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxUnpackedByteCount})
@@ -47,6 +51,9 @@ func readWorkbook(content []byte) ([]sheet, error) {
 		worksheet := sheet{name: name, usesDate1904: optional.GetOr(properties.Date1904, false)}
 		if err := readWorksheet(workbook, &worksheet, remainingRowCount); err != nil {
 			return nil, err
+		}
+		if err := resolveAmbiguousNumbers(workbook, archive, worksheet); err != nil {
+			return nil, newUnsupportedFileError(err)
 		}
 		remainingRowCount -= len(worksheet.rows)
 		sheets = append(sheets, worksheet)
@@ -93,11 +100,7 @@ func formatStoredFloat(text string) string {
 
 // checkArchiveLimits refuses an oversized workbook before any of it is unpacked into memory or
 // parsed. archive/zip fails on an entry that is longer than its declared size.
-func checkArchiveLimits(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return newUnsupportedFileError(err)
-	}
+func checkArchiveLimits(archive *zip.Reader) error {
 	var unpackedByteCount uint64
 	for _, entry := range archive.File {
 		unpackedByteCount += min(entry.UncompressedSize64, maxUnpackedByteCount+1)
