@@ -11,13 +11,14 @@ import (
 func init() { runtime.SetJSONCodec(responseCodec{}) }
 
 // responseCodec writes responses with go-json, which encodes a long list in half the time of
-// encoding/json. Requests are still decoded by encoding/json.
+// encoding/json.
 type responseCodec struct{ runtime.StdJSONCodec }
 
 func (responseCodec) MarshalWrite(writer io.Writer, value any) error {
 	return json.NewEncoder(writer).Encode(value)
 }
 
-func (c responseCodec) UnmarshalRead(reader io.Reader, value any) error {
+// UnmarshalRead only completes runtime.StreamingJSONCodec: jsonBodyBinder decodes the requests.
+func (responseCodec) UnmarshalRead(reader io.Reader, value any) error {
 	return json.NewDecoder(reader).Decode(value)
 }
