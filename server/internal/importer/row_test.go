@@ -85,6 +85,7 @@ func TestParseRow_RejectsWhatItCannotReadWithCertainty(t *testing.T) {
 		{"Frequentie", "4", reasonInvalidInterval},
 		{"Frequentie", "om de week", reasonInvalidInterval},
 		{"Weeknummers", "10.2", reasonAmbiguousWeeks},
+		{"Weeknummers", "4.3", reasonAmbiguousWeeks},
 		{"Weken;Maanden", "4;1", reasonSeveralIntervals},
 		{"Weeknummers", "10-20", reasonInvalidInteger},
 		{"Contactpersoon", "Zo\ufffd", reasonDamagedText},

@@ -37,7 +37,7 @@ var (
 	listItemPattern     = regexp.MustCompile(`[^\s,;/+.]+`)
 	intervalPattern     = regexp.MustCompile(`^(?:(?:1 ?x )?per |elke |iedere |om de |every )?(\d+)?[ -]?([a-z]*)\.?$`)
 	// truncatedWeekPairPattern matches 10,2: what Excel keeps of weeks 10,20 after reading them as a number.
-	truncatedWeekPairPattern = regexp.MustCompile(`^([6-9]|\d\d)[.,][1-5]$`)
+	truncatedWeekPairPattern = regexp.MustCompile(`^\d\d?[.,][1-5]$`)
 )
 
 var (
