@@ -67,7 +67,7 @@ func listErrors(job contract.ImportJob) []string {
 	return descriptions
 }
 
-func TestImport_R17_RestoresNumericPhonesAndPostcodes(t *testing.T) {
+func TestImport_RestoresNumericPhonesAndPostcodes(t *testing.T) {
 	company := testserver.Start(t).CreateCompany()
 
 	importFile(company, "", buildWorkbook(t, worksheet{"Klanten", [][]any{
@@ -95,7 +95,7 @@ func TestImport_ReadsNumbersInTheirStoredFloatForm(t *testing.T) {
 	assert.Equal(t, new(55), listObjects(company, relations[0])[0].Orders[0].GAccountPercent)
 }
 
-func TestImport_R18_RejectsRowsWhoseLastCellIsAnEmptyPostcode(t *testing.T) {
+func TestImport_RejectsRowsWhoseLastCellIsAnEmptyPostcode(t *testing.T) {
 	rows := [][]any{{"Naam", "Straat", "Plaats", "Postcode"}}
 	for number := 2; number <= 11; number++ {
 		rows = append(rows, []any{fmt.Sprint("Klant ", number), "Dijk 1", "Urk", "8321 AA"})

@@ -136,7 +136,7 @@ func TestDownloadJournal_OmitsDraftsAndOtherPeriods(t *testing.T) {
 	assert.Empty(t, exportPostings(t, company))
 }
 
-func TestDownloadJournal_R21_KeepsARelationNameAsPlainText(t *testing.T) {
+func TestDownloadJournal_KeepsARelationNameAsPlainText(t *testing.T) {
 	company := createLinkedCompany(testserver.Start(t))
 	for name, expectedCell := range map[string]string{
 		"=SUM(A1)": "'=SUM(A1)", "+31 Glas": "'+31 Glas", "-2+3": "'-2+3", "@home": "'@home",

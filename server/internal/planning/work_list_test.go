@@ -111,7 +111,7 @@ func TestUpdateAssignment_RefusesToChangeTheBillingOfInvoicedWork(t *testing.T) 
 	}
 }
 
-func TestUpdateAssignment_R19_ReplayAfterInvoicingChangesNothing(t *testing.T) {
+func TestUpdateAssignment_ReplayAfterInvoicingChangesNothing(t *testing.T) {
 	server := testserver.Start(t)
 	company := server.CreateCompany()
 	assignment := company.CreateAssignment(company.CreateCustomer(nil, nil), nil)

@@ -44,7 +44,7 @@ test.each<Failure>([
   expect(store.getState().queue.pending).toHaveLength(1);
 });
 
-test('R19: a replay after a lost response repeats the request and flags nothing', async () => {
+test('a replay after a lost response repeats the request and flags nothing', async () => {
   const { server, store } = await startWithQueue(DONE);
   server.failRequests(PATCH_ROUTE, 'lostResponse', 1);
   await store.dispatch(replayQueue(USER_ID));
@@ -59,7 +59,7 @@ test('R19: a replay after a lost response repeats the request and flags nothing'
   expect(store.getState().queue).toMatchObject({ pending: [], refused: [] });
 });
 
-test('R20: with an expired token, one refresh serves five requests and three changes in order', async () => {
+test('with an expired token, one refresh serves five requests and three changes in order', async () => {
   const context = await startWithQueue(...THREE_NOTES);
   const { server, store } = context;
   server.fixtures.accessToken = 'access-2';
@@ -77,7 +77,7 @@ test('R20: with an expired token, one refresh serves five requests and three cha
   expect(authorizedPatches.map(request => request.body)).toEqual(THREE_NOTES);
 });
 
-test('R20: a refresh that times out keeps the session and all three changes', async () => {
+test('a refresh that times out keeps the session and all three changes', async () => {
   const context = await startWithQueue(...THREE_NOTES);
   const { server, store } = context;
   server.fixtures.accessToken = 'access-2';
