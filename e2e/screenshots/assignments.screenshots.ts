@@ -1,13 +1,15 @@
 import type { Order } from '../../src/services/api';
 import type { AppPage } from '../support/AppPage';
 import { runJob } from '../support/devServer';
-import { test, TODAY } from '../support/fixtures';
+import { TODAY } from '../support/fixtures';
 import { issueInvoice } from '../support/invoices';
-import { captureScreen, captureStates } from '../support/screenshots';
+import { captureScreen, captureStates, test } from '../support/screenshots';
 import type { TestCompany } from '../support/TestCompany';
 
 const RELATION_NAME = /VvE Lindenhof/;
 const SATURDAY = '2027-01-09';
+
+test.use({ now: `${TODAY}T09:00:00Z` });
 
 async function createCustomerWithTwoOrders(company: TestCompany) {
   const customer = await company.createCustomer({ name: 'VvE Lindenhof aan de Wilhelminasingel' });

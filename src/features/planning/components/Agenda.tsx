@@ -19,6 +19,9 @@ import { DayHeading } from './DayHeading';
 import { EmptyDayCard } from './EmptyDayCard';
 import { SelectableAssignment } from './SelectableAssignment';
 
+/** Fills a large phone's screen below the overview. */
+const FIRST_FRAME_ROW_COUNT = 8;
+
 export interface AssignmentViewProps {
   view: PlanningView;
   data: PlanningData;
@@ -48,7 +51,7 @@ export function Agenda({
     listRef.current?.scrollToOffset({ offset: 0 });
   }, [periodStart]);
 
-  // A new period first renders only its visible rows, and those beyond the viewport afterwards.
+  // A new period first renders the rows that fit the screen, and the others after that frame.
   const isNewPeriod = useDeferredValue(periodStart) !== periodStart;
 
   const renderRow = useCallback(
@@ -97,11 +100,10 @@ export function Agenda({
     <QueryList
       ref={listRef}
       query={query}
-      data={rows}
+      data={isNewPeriod ? rows?.slice(0, FIRST_FRAME_ROW_COUNT) : rows}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={renderRow}
-      drawDistance={isNewPeriod ? 0 : undefined}
       header={header}
     />
   );

@@ -39,7 +39,7 @@ export function PeriodPanel({ view, days }: Props): ReactElement {
         },
       ]}
     >
-      {!isWide && <UnitSegments view={view} />}
+      {!isWide && <UnitSegments value={view.unit} onChange={view.selectUnit} />}
     </MetricsPanel>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PlanningStatus } from '../../../services/api';
 import { Banner } from '../../../shared/components';
 import { spacing } from '../../../theme';
@@ -12,16 +12,19 @@ const MIN_BANNER_WIDTH = 140;
 function PlanningAlertsView({ status }: { status: PlanningStatus }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const { overdueCount, replanCount } = status;
   if (overdueCount + replanCount === 0) {
     return null;
   }
   const isCompact = overdueCount > 0 && replanCount > 0;
   const textKey = isCompact ? 'shortBanner' : 'banner';
+  // With large text the banners stack, instead of breaking a word.
+  const bannerStyle = { flexGrow: 1, flexBasis: MIN_BANNER_WIDTH * Math.max(fontScale, 1) };
   return (
     <View style={styles.row}>
       {overdueCount > 0 && (
-        <View style={styles.banner}>
+        <View style={bannerStyle}>
           <Banner
             tone="danger"
             icon="alert-circle-outline"
@@ -32,7 +35,7 @@ function PlanningAlertsView({ status }: { status: PlanningStatus }): ReactElemen
         </View>
       )}
       {replanCount > 0 && (
-        <View style={styles.banner}>
+        <View style={bannerStyle}>
           <Banner
             tone="warning"
             icon="calendar-refresh-outline"
@@ -50,5 +53,4 @@ export const PlanningAlerts = memo(PlanningAlertsView);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  banner: { flexGrow: 1, flexBasis: MIN_BANNER_WIDTH },
 });

@@ -25,7 +25,7 @@ function PlanningHeaderView({ view }: { view: PlanningView }): ReactElement {
           <>
             {isWide && (
               <View style={styles.segments}>
-                <UnitSegments view={view} />
+                <UnitSegments value={view.unit} onChange={view.selectUnit} />
               </View>
             )}
             <IconButton

@@ -1,19 +1,26 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segments } from '../../../shared/components';
-import type { PlanningView } from '../hooks/usePlanningView';
+import type { PeriodUnit } from '../../../shared/utils/dates';
 
 const UNITS = ['day', 'week', 'month', 'year'] as const;
 
-export function UnitSegments({ view }: { view: PlanningView }): ReactElement {
+interface Props {
+  value: PeriodUnit;
+  onChange(unit: PeriodUnit): void;
+}
+
+function UnitSegmentsView({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Segments
       onBrand
       label={t('planning.view')}
       options={UNITS.map(unit => ({ value: unit, label: t(`common.${unit}`) }))}
-      value={view.unit}
-      onChange={view.selectUnit}
+      value={value}
+      onChange={onChange}
     />
   );
 }
+
+export const UnitSegments = memo(UnitSegmentsView);

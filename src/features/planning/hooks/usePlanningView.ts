@@ -1,11 +1,8 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useMemo, useState } from 'react';
 import { useToday } from '../../../shared/hooks';
-import type { AdminTabParamList } from '../../../shared/navigation/routes';
 import { addPeriods, type IsoDate, type PeriodUnit } from '../../../shared/utils/dates';
 import { getOpeningDate } from '../period';
-
-export type PlanningScreenProps = BottomTabScreenProps<AdminTabParamList, 'Planning'>;
+import { useSelectedDate, type PlanningScreenProps } from './useSelectedDate';
 
 /** What the planning shows, and the functions that change it. */
 export interface PlanningView {
@@ -22,21 +19,14 @@ export interface PlanningView {
   stepPeriod(count: number): void;
 }
 
-/**
- * The date is a route param, so that other screens can open the planning at a date. The result keeps
- * its identity until one of its values changes.
- */
-export function usePlanningView({ route, navigation }: PlanningScreenProps): PlanningView {
+/** The result keeps its identity until one of its values changes. */
+export function usePlanningView(props: PlanningScreenProps): PlanningView {
   const today = useToday();
   const [unit, selectUnit] = useState<PeriodUnit>('week');
   const [employeeId, selectEmployee] = useState<string>();
-  const date = route.params?.date ?? today;
+  const [date = today, selectDate] = useSelectedDate(props);
 
   return useMemo(() => {
-    function selectDate(selectedDate: IsoDate): void {
-      navigation.setParams({ date: selectedDate });
-    }
-
     function openPeriod(periodDate: IsoDate, periodUnit: PeriodUnit): void {
       selectUnit(periodUnit);
       selectDate(getOpeningDate(periodDate, periodUnit, today));
@@ -53,5 +43,5 @@ export function usePlanningView({ route, navigation }: PlanningScreenProps): Pla
       openPeriod,
       stepPeriod: count => openPeriod(addPeriods(date, count, unit), unit),
     };
-  }, [date, employeeId, navigation, today, unit]);
+  }, [date, employeeId, selectDate, today, unit]);
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressModalButton } from '../../../../dev/jest/modals';
 import { pressControl, renderSignedInApp } from '../../../../dev/jest/renderApp';
 import { buildAssignment } from '../../../../dev/memoryApi/builders/assignments';
@@ -56,6 +56,15 @@ test('the year view requests no assignments', async () => {
 
   await screen.findByRole('button', { name: /^December/ });
   expect(server.listRequests('GET /assignments')).toHaveLength(expectedRequestCount);
+});
+
+test('a selected week stays on screen once it is stored as the route param', async () => {
+  await openPlanning();
+  await pressControl('button', 'Next week');
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByRole('heading', { name: 'Week 2' })).toBeOnTheScreen();
 });
 
 test('moving a day sends only its unfinished work', async () => {

@@ -17,7 +17,8 @@ import { SetupChecklist } from '../components/SetupChecklist';
 import { WeekGrid } from '../components/WeekGrid';
 import { YearOverview } from '../components/YearOverview';
 import { usePlanningData } from '../hooks/usePlanningData';
-import { usePlanningView, type PlanningScreenProps } from '../hooks/usePlanningView';
+import { usePlanningView } from '../hooks/usePlanningView';
+import type { PlanningScreenProps } from '../hooks/useSelectedDate';
 import { useSelection } from '../hooks/useSelection';
 
 export function PlanningScreen(props: PlanningScreenProps): ReactElement {

@@ -16,7 +16,7 @@ export interface ListQuery extends QueryResult {
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
-  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'drawDistance'
+  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
 > {
   ref?: Ref<FlashListRef<Item>>;
   query: ListQuery;
@@ -37,14 +37,13 @@ export function QueryList<Item>({
   header,
   staleBanner,
   emptyState,
-  drawDistance = DRAW_DISTANCE,
   ...listProps
 }: Props<Item>): ReactElement {
   return (
     <FlashList
       {...listProps}
       {...usePullToRefresh(query.refetch)}
-      drawDistance={drawDistance}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
