@@ -30,6 +30,7 @@ export function HelpSection({ file }: { file?: PickedFile }): ReactElement | nul
         <SendButton
           variant="secondary"
           icon="email-fast-outline"
+          keepsLabel
           label={t('imports.help.send')}
           isLoading={isLoading}
           onPress={() =>

@@ -130,6 +130,7 @@ function SendInvoiceForm({
           <SendButton
             variant="secondary"
             icon="share-variant-outline"
+            keepsLabel
             label={shareLabel}
             isLoading={isSharing}
             onPress={issueAndShare}

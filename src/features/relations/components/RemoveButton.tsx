@@ -21,6 +21,7 @@ export function RemoveButton({ label, name, message, remove }: Props): ReactElem
     <>
       <SendButton
         variant="secondaryDanger"
+        keepsLabel
         icon="trash-can-outline"
         label={label}
         onPress={() => setIsConfirming(true)}

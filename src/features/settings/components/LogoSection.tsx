@@ -58,6 +58,7 @@ export function LogoSection(): ReactElement {
       <SendButton
         variant={jpeg ? 'secondary' : 'dashed'}
         icon="image-plus-outline"
+        keepsLabel
         label={t(jpeg ? 'settings.logo.replace' : 'settings.logo.add')}
         isLoading={isUploading}
         onPress={() => runAction(chooseLogo)}
@@ -65,6 +66,7 @@ export function LogoSection(): ReactElement {
       {jpeg && (
         <SendButton
           variant="secondaryDanger"
+          keepsLabel
           icon="delete-outline"
           label={t('settings.logo.remove')}
           isLoading={isDeleting}

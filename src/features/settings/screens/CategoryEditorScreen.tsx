@@ -90,6 +90,7 @@ function DeleteCategoryButton({ category }: { category: Category }): ReactElemen
     <>
       <SendButton
         variant="secondaryDanger"
+        keepsLabel
         icon="delete-outline"
         label={t('settings.categories.delete')}
         isLoading={isLoading}

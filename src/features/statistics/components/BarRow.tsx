@@ -22,11 +22,11 @@ interface Props {
 export function BarRow({ name, value, secondaryValue, segments }: Props): ReactElement {
   return (
     <Column padding="md" gap="sm">
-      <Row gap="sm" align="flex-start">
-        <AppText variant="strong" numberOfLines={2} stretch>
+      <Row gap="xs" style={styles.labels}>
+        <AppText variant="strong" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="label" align="right" tabular style={styles.values}>
+        <AppText variant="label" tabular>
           {value}
           {secondaryValue ? (
             <AppText variant="caption" color="textSecondary" tabular>
@@ -51,7 +51,7 @@ export function BarRow({ name, value, secondaryValue, segments }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  values: { maxWidth: '60%' },
+  labels: { flexWrap: 'wrap', justifyContent: 'space-between' },
   track: { height: spacing.sm },
   hidden: { display: 'none' },
   segment: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.bar / 2 },

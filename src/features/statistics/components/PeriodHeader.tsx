@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { DateSheet, IconButton, ScreenHeader, Segments } from '../../../shared/components';
+import {
+  Column,
+  DateSheet,
+  IconButton,
+  Row,
+  ScreenHeader,
+  Segments,
+} from '../../../shared/components';
 import { addPeriods, getToday, type IsoDate } from '../../../shared/utils/dates';
 import type { StatisticsFilter } from '../hooks/useStatistics';
 import { formatPeriod } from '../labels';
@@ -29,7 +35,7 @@ export function PeriodHeader({ filter: { period, date }, onChangeFilter }: Props
         subtitle={formatPeriod(date, period)}
         leading="back"
         actions={
-          <View style={styles.stepper}>
+          <>
             <IconButton
               variant="plain"
               icon="chevron-left"
@@ -37,25 +43,29 @@ export function PeriodHeader({ filter: { period, date }, onChangeFilter }: Props
               onPress={() => selectDate(addPeriods(date, -1, period))}
             />
             <IconButton
-              icon="calendar-outline"
-              label={t('common.chooseDate')}
-              onPress={() => setIsPickingDate(true)}
-            />
-            <IconButton
               variant="plain"
               icon="chevron-right"
               label={t(`statistics.next.${period}`)}
               onPress={() => selectDate(addPeriods(date, 1, period))}
             />
-          </View>
+          </>
         }
       >
-        <Segments
-          label={t('statistics.period')}
-          options={PERIODS.map(value => ({ value, label: t(`common.${value}`) }))}
-          value={period}
-          onChange={value => onChangeFilter({ period: value })}
-        />
+        <Row gap="xs">
+          <Column stretch>
+            <Segments
+              label={t('statistics.period')}
+              options={PERIODS.map(value => ({ value, label: t(`common.${value}`) }))}
+              value={period}
+              onChange={value => onChangeFilter({ period: value })}
+            />
+          </Column>{' '}
+          <IconButton
+            icon="calendar-outline"
+            label={t('common.chooseDate')}
+            onPress={() => setIsPickingDate(true)}
+          />
+        </Row>{' '}
       </ScreenHeader>
       {isPickingDate && (
         <DateSheet
@@ -69,7 +79,3 @@ export function PeriodHeader({ filter: { period, date }, onChangeFilter }: Props
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row' },
-});

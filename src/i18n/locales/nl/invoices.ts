@@ -198,7 +198,7 @@ export const invoices: typeof english = {
       saved: 'Betaling geboekt',
     },
     refund: {
-      title: 'Terugbetaling',
+      title: 'Terugbetalen',
       save: 'Terugbetaling opslaan',
       saved: 'Terugbetaling geboekt',
     },

@@ -71,16 +71,21 @@ export function Button({
   );
 }
 
-/** A button for a write that needs the server. Offline it is disabled and says "Connect to send". */
-export function SendButton(props: Props): ReactElement {
+/**
+ * A button for a write that needs the server. Offline it is disabled and says "Connect to send",
+ * unless it keeps its label because the screen's main button says that already.
+ */
+export function SendButton({
+  keepsLabel,
+  ...props
+}: Props & { keepsLabel?: boolean }): ReactElement {
   const { t } = useTranslation();
   return useIsOnline() ? (
     <Button {...props} />
   ) : (
     <Button
       {...props}
-      label={t('common.connectToSend')}
-      accessibilityLabel={undefined}
+      {...(!keepsLabel && { label: t('common.connectToSend'), accessibilityLabel: undefined })}
       icon="cloud-off-outline"
       disabled
     />
@@ -95,13 +100,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.control,
   },
   dashed: { borderStyle: 'dashed' },
   link: { paddingHorizontal: 0 },
-  stretch: { flex: 1 },
+  // Its label is centred anyway, and needs the whole width at a large text size.
+  stretch: { flex: 1, paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
 });

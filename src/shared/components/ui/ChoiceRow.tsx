@@ -3,7 +3,8 @@ import { StyleSheet, Switch } from 'react-native';
 import { colors, sizes, spacing } from '../../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { RowText } from './RowText';
+import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
 interface LabelProps {
@@ -24,16 +25,16 @@ const ICONS = {
   radio: ['radiobox-blank', 'radiobox-marked'],
 } as const;
 
-function RowLabel({ label, hint }: LabelProps): ReactElement {
+function RowLabel({ label, hint, trailing }: LabelProps & { trailing?: ReactNode }): ReactElement {
   return (
-    <Column stretch>
+    <RowText trailing={trailing}>
       <AppText variant={hint ? 'action' : 'body'}>{label}</AppText>
       {hint ? (
         <AppText variant="caption" color="textSecondary">
           {hint}
         </AppText>
       ) : null}
-    </Column>
+    </RowText>
   );
 }
 
@@ -58,8 +59,7 @@ export function ChoiceRow({
         name={ICONS[role][isChecked ? 1 : 0]}
         color={isChecked ? colors.brand : colors.textSecondary}
       />
-      <RowLabel label={label} hint={hint} />
-      {trailing}
+      <RowLabel label={label} hint={hint} trailing={trailing} />
     </Touchable>
   );
 }

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxxl,
   },
-  compact: { gap: spacing.md, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  compact: { gap: spacing.md, paddingHorizontal: 0, paddingVertical: spacing.lg },
   illustration: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -68,7 +68,7 @@ export function PickerField({
         onPress={onPress}
         style={[fieldStyles.box, fieldStyles.picker, !!field.error && fieldStyles.invalid]}
       >
-        <AppText color={text ? 'text' : 'textSecondary'} numberOfLines={1} stretch>
+        <AppText color={text ? 'text' : 'textSecondary'} numberOfLines={2} stretch>
           {text ?? placeholder}
         </AppText>
         <Icon name={icon} />
@@ -92,7 +92,7 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  picker: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  picker: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
 });

@@ -4,19 +4,22 @@ import { colors, sizes, spacing } from '../../../theme';
 import { useIsOpenDetail } from '../../navigation/openDetail';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
-  /** Defaults to a chevron when the item can be pressed. Wraps below the text if it leaves that too narrow. */
+  /** Defaults to a chevron when the item can be pressed. */
   trailing?: ReactNode;
   /** The id or route name that onPress opens. The item is marked while that is open beside the list. */
   detailKey?: string;
   onPress?(): void;
   onLongPress?(): void;
 }
+
+const MAX_LINE_COUNT = 3;
 
 export function ListItem({
   title,
@@ -28,31 +31,20 @@ export function ListItem({
   onLongPress,
 }: Props): ReactElement {
   const isOpen = useIsOpenDetail(detailKey);
-  const text = (
-    <View style={styles.text}>
-      <AppText variant="strong" numberOfLines={2}>
-        {title}
-      </AppText>
-      {subtitle ? (
-        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
-          {subtitle}
+  const content = (
+    <>
+      {leading}
+      <RowText trailing={trailing}>
+        <AppText variant="strong" numberOfLines={MAX_LINE_COUNT}>
+          {title}
         </AppText>
-      ) : null}
-    </View>
-  );
-  const content = trailing ? (
-    <>
-      {leading}
-      <View style={styles.wrappingRow}>
-        {text}
-        {trailing}
-      </View>
-    </>
-  ) : (
-    <>
-      {leading}
-      {text}
-      {onPress && <Icon name="chevron-right" />}
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary" numberOfLines={MAX_LINE_COUNT}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </RowText>
+      {onPress && trailing === undefined && <Icon name="chevron-right" />}
     </>
   );
   return onPress ? (
@@ -108,15 +100,6 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.listTextMinWidth },
-  wrappingRow: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-  },
   openRow: { backgroundColor: colors.selectedRow },
   row: {
     minHeight: sizes.touchTarget,

@@ -46,6 +46,7 @@ export function Segments<const Value>({
                 variant="label"
                 color={isSelected ? 'brandDark' : unselectedColor}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {option.label}

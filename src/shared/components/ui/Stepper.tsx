@@ -10,6 +10,8 @@ interface Props {
   currentIndex: number;
 }
 
+const MAX_LABEL_SCALE = 1.15;
+
 export function Stepper({ steps, currentIndex }: Props): ReactElement {
   const { t } = useTranslation();
   const label = t('common.step', {
@@ -46,6 +48,7 @@ export function Stepper({ steps, currentIndex }: Props): ReactElement {
               variant="badge"
               color={isCurrent ? 'brand' : 'textSecondary'}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
             >
               {step}
             </AppText>

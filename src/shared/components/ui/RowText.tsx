@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../../theme';
+
+interface Props {
+  /** Wraps below the text when it would leave that too narrow. */
+  trailing?: ReactNode;
+  children: ReactNode;
+}
+
+/** The lines of text that take the remaining width of a list row. */
+export function RowText({ trailing, children }: Props): ReactElement {
+  const text = <View style={styles.text}>{children}</View>;
+  return trailing ? (
+    <View style={styles.wrappingRow}>
+      {text}
+      {trailing}
+    </View>
+  ) : (
+    text
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.listTextMinWidth },
+  wrappingRow: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+});
