@@ -1,9 +1,7 @@
 import type { AppPage } from '../support/AppPage';
-import { TODAY } from '../support/fixtures';
+import { test, TODAY } from '../support/fixtures';
 import { exhaustSmsAttempts } from '../support/messages';
-import { captureScreen, captureStates, test } from '../support/screenshots';
-
-test.use({ now: `${TODAY}T09:00:00Z` });
+import { captureScreen, captureStates } from '../support/screenshots';
 
 async function openSettings(app: AppPage): Promise<void> {
   await app.openTab(app.t('settings.more'));

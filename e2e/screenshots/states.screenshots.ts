@@ -20,7 +20,8 @@ async function openAddress({ page }: AppPage, address: string): Promise<void> {
 }
 
 test.beforeEach(async ({ app, company, page }) => {
-  await page.addInitScript(() => localStorage.removeItem('persist:api'));
+  // The script also runs in the PDF viewer's frame, which has no storage.
+  await page.addInitScript(() => localStorage?.removeItem('persist:api'));
   await app.signIn(company.admin);
 });
 

@@ -3,15 +3,17 @@ import { chooseLanguage, i18n } from '../../src/i18n';
 import { AppPage } from './AppPage';
 import { setServerClock } from './devServer';
 import { TestCompany } from './TestCompany';
+import { scaleText } from './textSize';
 
 /** A Friday. */
 export const TODAY = '2027-01-08';
 
-interface Fixtures {
+export interface Fixtures {
   /** The instant at which the server and the browser start; null is the real time. */
   now: string | null;
   /** False against the production binary, which has no control routes. */
   hasFakeClock: boolean;
+  textSizePercent: number;
   app: AppPage;
   company: TestCompany;
 }
@@ -20,6 +22,8 @@ export const test = base.extend<Fixtures & { setClocks: void }>({
   now: [`${TODAY}T09:00:00Z`, { option: true }],
 
   hasFakeClock: [true, { option: true }],
+
+  textSizePercent: [100, { option: true }],
 
   setClocks: [
     async ({ context, now, hasFakeClock }, provide) => {
@@ -34,7 +38,10 @@ export const test = base.extend<Fixtures & { setClocks: void }>({
     { auto: true },
   ],
 
-  app: async ({ page, locale }, provide) => {
+  app: async ({ page, locale, textSizePercent }, provide) => {
+    if (textSizePercent !== 100) {
+      await scaleText(page, textSizePercent);
+    }
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.message));
     page.on('console', message => {

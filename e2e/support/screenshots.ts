@@ -12,37 +12,8 @@ const ANIMATION_MS = 300;
 /** A PNG of the PDF viewer before it has drawn the page compresses to less than this. */
 const MIN_RENDERED_PDF_BYTES = 4000;
 
-export interface ScreenshotOptions {
-  /** The system's text size. Chromium applies it only with isMobile. */
-  textSizePercent: number;
-}
-
-export const test = base.extend<ScreenshotOptions>({
-  // The demo company is seeded around the real date.
-  now: null,
-
-  textSizePercent: [100, { option: true }],
-
-  page: async ({ page, textSizePercent }, provide) => {
-    if (textSizePercent !== 100) {
-      await page.addInitScript(adoptStyles, buildTextSizeStyles(textSizePercent));
-    }
-    await provide(page);
-  },
-});
-
-/** The browser ignores maxFontSizeMultiplier, so this repeats the tab bar's limit. Icons never scale. */
-function buildTextSizeStyles(percent: number): string {
-  return `body { text-size-adjust: ${percent}% }
-    [role=tablist] { text-size-adjust: ${Math.min(percent, 115)}% }
-    [style*=MaterialDesignIcons] { text-size-adjust: 100% }`;
-}
-
-function adoptStyles(css: string): void {
-  const sheet = new CSSStyleSheet();
-  sheet.replaceSync(css);
-  document.adoptedStyleSheets = [sheet];
-}
+/** The demo company is seeded around the real date. */
+export const test = base.extend({ now: null });
 
 function failRequest(route: Route): Promise<void> {
   return route.fulfill({ status: 500, json: { code: 'internal_error', message: '', fields: [] } });
@@ -114,6 +85,7 @@ export async function captureStates(
   await page.unroute(matchesUrl);
   await app.pressButton(t('common.retry'));
   await captureScreen(app, name);
+  await expect(app.getText(t('common.loadFailed'))).toBeHidden();
 
   await page.context().setOffline(true);
   await saveScreenshot(app, `${name}-offline`);
