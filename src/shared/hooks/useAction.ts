@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { toApiFailure } from '../../services/api';
 import { useSnackbar } from '../components';
 import { describeFailure } from '../forms/errorMessages';
@@ -14,6 +15,8 @@ export function useAction(): (action: () => Promise<unknown>) => Promise<void> {
         await action();
       } catch (error) {
         const canRetry = toApiFailure(error).kind !== 'refused';
+        // The keyboard would cover the snackbar.
+        Keyboard.dismiss();
         showSnackbar({
           text: describeFailure(error),
           action: canRetry

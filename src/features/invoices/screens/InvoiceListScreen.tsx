@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useGetInvoiceSummaryQuery,
@@ -8,7 +8,7 @@ import {
   type InvoiceStatus,
 } from '../../../services/api';
 import { Banner, Button, EmptyState, Screen } from '../../../shared/components';
-import { useDebouncedValue, useToday } from '../../../shared/hooks';
+import { useAndroidBack, useDebouncedValue, useToday } from '../../../shared/hooks';
 import { formatDate } from '../../../shared/utils/dates';
 import { formatWholeEuros } from '../../../shared/utils/money';
 import { joinDetails } from '../../../shared/utils/text';
@@ -27,6 +27,8 @@ export function InvoiceListScreen(): ReactElement {
   const [search, setSearch] = useState<string | null>(null);
   const filter = { status, search: useDebouncedValue(search?.trim() || undefined) };
   const selection = useInvoiceSelection();
+  const closeSearch = useCallback(() => setSearch(null), []);
+  useAndroidBack(search !== null && selection.invoices === null, closeSearch);
   const selectedIds = selection.invoices && new Set(selection.invoices.map(({ id }) => id));
   // Only an unpaid invoice can be selected, so selection mode lists no others.
   const query = useListInvoicePagesInfiniteQuery(

@@ -59,13 +59,13 @@ export function PeriodHeader({ filter: { period, date }, onChangeFilter }: Props
               value={period}
               onChange={value => onChangeFilter({ period: value })}
             />
-          </Column>{' '}
+          </Column>
           <IconButton
             icon="calendar-outline"
             label={t('common.chooseDate')}
             onPress={() => setIsPickingDate(true)}
           />
-        </Row>{' '}
+        </Row>
       </ScreenHeader>
       {isPickingDate && (
         <DateSheet

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { AppText } from './AppText';
 import { useFocusedFieldRef } from './FieldScrollView';
@@ -61,11 +61,17 @@ export function PickerField({
   onPress,
   ...field
 }: PickerFieldProps): ReactElement {
+  function openPicker(): void {
+    // A sheet does not avoid a keyboard that was open before it appeared.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field {...field}>
       <Touchable
         aria-label={`${field.label}: ${text ?? placeholder}`}
-        onPress={onPress}
+        onPress={openPicker}
         style={[fieldStyles.box, fieldStyles.picker, !!field.error && fieldStyles.invalid]}
       >
         <AppText color={text ? 'text' : 'textSecondary'} numberOfLines={2} stretch>
