@@ -102,6 +102,11 @@ func calculateLine(line Line) Amounts {
 	return Amounts{NetCents: netCents, VATCents: scaleCents(netCents, int64(line.VATRate), 100)}
 }
 
+// scaleCents returns cents × numerator ÷ denominator, rounded. numerator is a percentage, and the
+// API's limits keep an invoice under 10^16 cents, so twice the product fits in an int64.
 func scaleCents(cents, numerator, denominator int64) int64 {
-	return decimal.NewFromInt(cents).Mul(decimal.NewFromInt(numerator)).DivRound(decimal.NewFromInt(denominator), 0).IntPart()
+	if cents < 0 {
+		return -scaleCents(-cents, numerator, denominator)
+	}
+	return (2*cents*numerator + denominator) / (2 * denominator)
 }

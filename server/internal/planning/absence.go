@@ -93,10 +93,10 @@ func applyAbsenceFields(tx *gorm.DB, actor model.Actor, row *absence, body any) 
 }
 
 func (s *Service) selectAbsences(ctx context.Context) *gorm.DB {
+	countUnfinished := gorm.Expr("SELECT count(*) FROM assignments WHERE date BETWEEN absences.start_date AND absences.end_date AND status IN ?",
+		model.UnfinishedStatuses)
 	return s.db.WithContext(ctx).Table("absences").Select(`absences.*,
 		(SELECT name FROM users WHERE users.id = absences.employee_id) AS employee_name,
-		(SELECT count(*) FROM assignments
-			WHERE assignments.company_id = absences.company_id AND date BETWEEN absences.start_date AND absences.end_date
-				AND status IN ? AND (absences.employee_id IS NULL OR assignments.employee_id = absences.employee_id)
-		) AS unfinished_count`, model.UnfinishedStatuses)
+		CASE WHEN employee_id IS NULL THEN (? AND company_id = absences.company_id) ELSE (? AND employee_id = absences.employee_id) END
+			AS unfinished_count`, countUnfinished, countUnfinished)
 }
