@@ -5,8 +5,9 @@ import type { VisitSection } from './visitSections';
 export type VisitVariant = 'closed' | 'collapsed' | 'expanded';
 
 export type WorkListRow =
-  | { type: 'heading' | 'foldToggle'; key: string }
-  | { type: VisitVariant; key: string; visit: Assignment; routeNumber: number };
+  | { type: 'heading'; key: string }
+  | { type: 'foldToggle'; key: string; count: number; isUnfolded: boolean }
+  | { type: VisitVariant; key: string; visit: Assignment; routeNumber: number; isPending: boolean };
 
 /** While work remains, closed visits fold away, except the latest, which keeps its Undo in reach. */
 export function findFoldableIds(visits: Assignment[]): Set<string> {
@@ -27,6 +28,7 @@ function getVariant(visit: Assignment, expandedId: string | undefined): VisitVar
 interface RowOptions {
   expandedId: string | undefined;
   hiddenIds: Set<string>;
+  pendingIds: Set<string>;
   hasHeadings: boolean;
 }
 
@@ -36,13 +38,19 @@ interface RowOptions {
  */
 export function buildRows(
   sections: VisitSection[],
-  { expandedId, hiddenIds, hasHeadings }: RowOptions,
+  { expandedId, hiddenIds, pendingIds, hasHeadings }: RowOptions,
 ): WorkListRow[] {
   return sections.flatMap(({ key, visits }): WorkListRow[] => {
     const rows = visits
       .map((visit, index) => {
         const type = getVariant(visit, expandedId);
-        return { type, key: `${type}:${visit.id}`, visit, routeNumber: index + 1 };
+        return {
+          type,
+          key: `${type}:${visit.id}`,
+          visit,
+          routeNumber: index + 1,
+          isPending: pendingIds.has(visit.id),
+        };
       })
       .filter(row => !hiddenIds.has(row.visit.id));
     return hasHeadings && rows.length > 0 ? [{ type: 'heading', key }, ...rows] : rows;

@@ -1,11 +1,13 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, ListHeading, QueryList } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks';
-import { formatDate } from '../../../shared/utils/dates';
+import { formatDate, type IsoDate } from '../../../shared/utils/dates';
 import { capitalizeText } from '../../../shared/utils/text';
 import { isUnfinished } from '../../assignments';
 import { useOwnWork } from '../hooks/useOwnWork';
+import { useStableValue } from '../hooks/useStableValue';
 import { buildSections, OVERDUE_SECTION, type WorkPeriod } from '../visitSections';
 import { buildRows, findFoldableIds, type WorkListRow } from '../workListRows';
 import { RefusalBanners } from './RefusalBanners';
@@ -19,7 +21,14 @@ interface Props {
   periodControl?: ReactNode;
 }
 
-const FOLD_TOGGLE_ROW: WorkListRow = { type: 'foldToggle', key: 'foldToggle' };
+function formatHeading(sectionKey: string, today: IsoDate, t: TFunction): string {
+  if (sectionKey === OVERDUE_SECTION) {
+    return t('common.status.overdue');
+  }
+  return sectionKey === today
+    ? t('common.today')
+    : capitalizeText(formatDate(sectionKey, 'weekdayDayMonth'));
+}
 
 export function WorkList({ period, periodControl }: Props): ReactElement {
   const { t, i18n } = useTranslation();
@@ -35,51 +44,54 @@ export function WorkList({ period, periodControl }: Props): ReactElement {
   const nextVisit = period === 'day' ? openVisits[0] : undefined;
   const expandedVisit = openVisits.find(visit => visit.id === chosenId) ?? nextVisit;
   const foldableIds = findFoldableIds(visits);
-  const rows = buildRows(sections, {
+  const visitRows = buildRows(sections, {
     expandedId: expandedVisit?.id,
     hiddenIds: isUnfolded ? new Set() : foldableIds,
+    pendingIds: new Set(queue.pending.map(change => change.assignmentId)),
     hasHeadings: period !== 'day' || sections[0]?.key === OVERDUE_SECTION,
   });
-  const pendingIds = new Set(queue.pending.map(change => change.assignmentId));
+  // The list skips a cell while its row and renderRow keep their identity.
+  const rows = useStableValue<WorkListRow[]>(
+    foldableIds.size > 0
+      ? [
+          { type: 'foldToggle', key: 'foldToggle', count: foldableIds.size, isUnfolded },
+          ...visitRows,
+        ]
+      : visitRows,
+  );
 
-  function getHeading(sectionKey: string): string {
-    if (sectionKey === OVERDUE_SECTION) {
-      return t('common.status.overdue');
-    }
-    return sectionKey === today
-      ? t('common.today')
-      : capitalizeText(formatDate(sectionKey, 'weekdayDayMonth'));
-  }
-
-  function renderRow(row: WorkListRow): ReactElement {
-    switch (row.type) {
-      case 'heading':
-        return <ListHeading title={getHeading(row.key)} />;
-      case 'foldToggle':
-        return (
-          <Button
-            variant="link"
-            icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
-            label={t(isUnfolded ? 'worklist.hideEarlier' : 'worklist.showEarlier', {
-              count: foldableIds.size,
-            })}
-            onPress={() => setIsUnfolded(!isUnfolded)}
-          />
-        );
-      default:
-        return (
-          <VisitCard
-            variant={row.type}
-            visit={row.visit}
-            routeNumber={row.routeNumber}
-            isOverdue={row.visit.date < today}
-            isPending={pendingIds.has(row.visit.id)}
-            onExpand={setChosenId}
-            onOpenSheet={setSheet}
-          />
-        );
-    }
-  }
+  const renderRow = useCallback(
+    ({ item: row }: { item: WorkListRow }): ReactElement => {
+      switch (row.type) {
+        case 'heading':
+          return <ListHeading title={formatHeading(row.key, today, t)} />;
+        case 'foldToggle':
+          return (
+            <Button
+              variant="link"
+              icon={row.isUnfolded ? 'chevron-up' : 'chevron-down'}
+              label={t(row.isUnfolded ? 'worklist.hideEarlier' : 'worklist.showEarlier', {
+                count: row.count,
+              })}
+              onPress={() => setIsUnfolded(!row.isUnfolded)}
+            />
+          );
+        default:
+          return (
+            <VisitCard
+              variant={row.type}
+              visit={row.visit}
+              routeNumber={row.routeNumber}
+              isOverdue={row.visit.date < today}
+              isPending={row.isPending}
+              onExpand={setChosenId}
+              onOpenSheet={setSheet}
+            />
+          );
+      }
+    },
+    [t, today],
+  );
 
   return (
     <>
@@ -87,7 +99,7 @@ export function WorkList({ period, periodControl }: Props): ReactElement {
         // Memoized rows hold formatted dates and durations, so another language mounts them again.
         key={i18n.language}
         query={query}
-        data={foldableIds.size > 0 ? [FOLD_TOGGLE_ROW, ...rows] : rows}
+        data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
         header={
@@ -107,7 +119,7 @@ export function WorkList({ period, periodControl }: Props): ReactElement {
             message={t('worklist.emptyMessage')}
           />
         }
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={renderRow}
       />
       {sheet && <VisitSheets {...sheet} onClose={() => setSheet(null)} />}
     </>
