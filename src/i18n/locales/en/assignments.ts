@@ -45,6 +45,7 @@ export const assignments = {
   intervalCount: { day: 'Number of days', week: 'Number of weeks', month: 'Number of months' },
   otherInterval: 'Another number',
   weekNumbers: 'Week numbers',
+  weekShort: 'wk {{week}}',
   chooseWeeks: 'Choose week numbers',
   weekShortcuts: 'Quick choices',
   evenWeeks: 'Even',

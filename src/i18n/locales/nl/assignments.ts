@@ -53,6 +53,7 @@ export const assignments: typeof english = {
   intervalCount: { day: 'Aantal dagen', week: 'Aantal weken', month: 'Aantal maanden' },
   otherInterval: 'Ander aantal',
   weekNumbers: 'Weeknummers',
+  weekShort: 'wk {{week}}',
   chooseWeeks: 'Kies weeknummers',
   weekShortcuts: 'Snelle keuzes',
   evenWeeks: 'Even',

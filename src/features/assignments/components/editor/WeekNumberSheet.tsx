@@ -62,7 +62,7 @@ export function WeekNumberSheet({ startDate, weeks, onChange, onClose }: Props):
           columnCount={COLUMN_COUNT}
           options={listWeekNumbers(1, 1).map(week => ({
             value: week,
-            label: String(week),
+            label: t('assignments.weekShort', { week }),
             hint: formatWeekMonth(week),
             accessibilityLabel: t('common.weekNumber', { week }),
           }))}
