@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Assignment } from '../../../services/api';
-import { AppText, Column, Icon, Touchable } from '../../../shared/components';
+import { AppText, Column, Icon, Row, Touchable } from '../../../shared/components';
 import { sizes, spacing, tones } from '../../../theme';
 import { FailedChannelsText } from './FailedChannelsText';
 
@@ -17,12 +17,14 @@ export function FailedMessageLine({ assignment }: { assignment: Assignment }): R
       style={styles.line}
     >
       <Icon name="message-alert-outline" size="iconSmall" color={tones.danger.text} />
-      <Column stretch>
-        <FailedChannelsText assignment={assignment} />
-      </Column>
-      <AppText variant="label" tone="danger">
-        {t('common.retry')}
-      </AppText>
+      <Row gap="xs" style={styles.texts}>
+        <Column>
+          <FailedChannelsText assignment={assignment} />
+        </Column>
+        <AppText variant="label" tone="danger">
+          {t('common.retry')}
+        </AppText>
+      </Row>
       <Icon name="chevron-right" size="iconSmall" color={tones.danger.text} />
     </Touchable>
   );
@@ -36,5 +38,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     backgroundColor: tones.danger.fill,
+  },
+  texts: {
+    flex: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.xs,
   },
 });

@@ -41,6 +41,8 @@ function TemplateForm({ template }: { template: PaymentReminderTemplate }): Reac
   const placeholderLabels: Record<string, string> = t('invoices.reminder.placeholders', {
     returnObjects: true,
   });
+  const getPlaceholderLabel = (placeholder: string) =>
+    placeholderLabels[placeholder.slice(1, -1)] ?? placeholder;
   const form = useApiForm({
     schema,
     defaultValues: { subject: template.subject, body: template.body },
@@ -80,7 +82,7 @@ function TemplateForm({ template }: { template: PaymentReminderTemplate }): Reac
         <PlaceholderChips
           placeholders={template.placeholders.map(value => ({
             value,
-            label: placeholderLabels[value.slice(1, -1)] ?? value,
+            label: getPlaceholderLabel(value),
           }))}
           onSelect={insertPlaceholder}
         />
@@ -89,7 +91,7 @@ function TemplateForm({ template }: { template: PaymentReminderTemplate }): Reac
         <Column padding="md" gap="sm">
           <AppText variant="label">{t('invoices.reminder.statutoryHint')}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {template.statutoryText}
+            {template.statutoryText.replace(/\{\w+\}/g, match => `[${getPlaceholderLabel(match)}]`)}
           </AppText>
         </Column>
       </TitledSection>

@@ -75,7 +75,8 @@ export const errors = {
     unsupported_number: 'SMS only goes to Dutch and Belgian numbers.',
     sms_not_configured: 'SMS is not set up.',
     invalid_postcode: 'Use 1234 AB for the Netherlands or 1234 for Belgium.',
-    invalid_vat_number: 'This VAT number is not correct. Start with the country code.',
+    invalid_vat_number:
+      'This VAT number is not correct. Write it like NL123456789B01 or BE0123456789.',
     invalid_chamber_number: 'This registration number is not correct.',
     invalid_iban: 'This IBAN is not correct.',
     invalid_vat_rate: 'This VAT rate does not apply in your country.',

@@ -36,7 +36,7 @@ export const settings = {
     },
     Categories: {
       title: 'Work categories',
-      description: 'Split your turnover by kind of work',
+      description: 'Turnover by kind of work',
     },
     MessageSettings: {
       title: 'Messages',
@@ -164,7 +164,7 @@ export const settings = {
     hoursOn: 'Hours on {{weekday}}',
     capacityHint:
       'The planning compares the planned work with these hours. 7.5 is seven and a half hours.',
-    absences: 'Absence',
+    absences: 'Absences and closures',
     absencesDescription: 'Holidays, sick leave and closing days',
     deactivatedNotice: 'This account is deactivated and cannot sign in.',
     reactivate: 'Reactivate account',

@@ -30,7 +30,7 @@ export const statistics = {
   showAllRelations: 'Show all relations',
   hours: {
     total: 'Planned',
-    ofCapacity: '{{planned}} of {{capacity}}',
+    ofCapacity: '({{planned}} of {{capacity}})',
     noCapacity: '· no capacity',
   },
   emptyTitle: 'No turnover in this period',

@@ -79,7 +79,8 @@ export const errors: typeof english = {
     unsupported_number: 'Sms gaat alleen naar Nederlandse en Belgische nummers.',
     sms_not_configured: 'Sms is niet ingesteld.',
     invalid_postcode: 'Gebruik 1234 AB voor Nederland of 1234 voor België.',
-    invalid_vat_number: 'Dit btw-nummer klopt niet. Begin met de landcode.',
+    invalid_vat_number:
+      'Dit btw-nummer klopt niet. Schrijf het als NL123456789B01 of BE0123456789.',
     invalid_chamber_number: 'Dit KvK- of ondernemingsnummer klopt niet.',
     invalid_iban: 'Dit IBAN klopt niet.',
     invalid_vat_rate: 'Dit btw-tarief geldt niet in jouw land.',

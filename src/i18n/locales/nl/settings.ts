@@ -166,7 +166,7 @@ export const settings: typeof english = {
     hoursOn: 'Uren op {{weekday}}',
     capacityHint:
       'De planning vergelijkt het geplande werk met deze uren. 7,5 is zeven en een half uur.',
-    absences: 'Afwezigheid',
+    absences: 'Verlof en sluiting',
     absencesDescription: 'Vakantie, ziekte en sluitingsdagen',
     deactivatedNotice: 'Dit account is gedeactiveerd en kan niet inloggen.',
     reactivate: 'Account weer activeren',

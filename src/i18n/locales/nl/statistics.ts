@@ -32,7 +32,7 @@ export const statistics: typeof english = {
   showAllRelations: 'Alle relaties tonen',
   hours: {
     total: 'Gepland',
-    ofCapacity: '{{planned}} van {{capacity}}',
+    ofCapacity: '({{planned}} van {{capacity}})',
     noCapacity: '· geen capaciteit',
   },
   emptyTitle: 'Geen omzet in deze periode',
