@@ -9,7 +9,11 @@ export function InvoiceBadges({ invoice }: { invoice: Invoice }): ReactElement {
   const isUndelivered = invoice.deliveryError !== null;
   return (
     <>
-      {!(isUndelivered && invoice.status === 'sent') && <StatusBadge status={invoice.status} />}
+      {invoice.creditedInvoiceId !== null ? (
+        <Badge tone="warning" label={t('invoices.creditBadge')} />
+      ) : (
+        !(isUndelivered && invoice.status === 'sent') && <StatusBadge status={invoice.status} />
+      )}
       {isUndelivered && <Badge tone="danger" label={t('invoices.delivery.undelivered')} />}
     </>
   );

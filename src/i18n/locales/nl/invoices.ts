@@ -9,6 +9,7 @@ export const invoices: typeof english = {
   count_other: '{{count}} facturen',
   draftTitle: 'Conceptfactuur',
   issuedTitle: 'Factuur {{number}}',
+  creditBadge: 'Creditfactuur',
   creditTitle: 'Creditfactuur {{number}}',
   statusFilter: 'Status',
   search: 'Facturen zoeken',
