@@ -60,7 +60,7 @@ func (s *Service) ListInvoiceProposals(ctx context.Context, actor model.Actor, p
 // findSortedProposals groups the lines of a selectPricedLines query into invoices, in the order of
 // their recipients' names. They have totals and blocking fields, but too few details to be issued.
 func (s *Service) findSortedProposals(tx *gorm.DB, companyID uuid.UUID, pricedLines *gorm.DB) ([]proposal, error) {
-	work, err := database.FindAll[workLine](pricedLines)
+	work, err := database.ScanAll[workLine](pricedLines)
 	if err != nil {
 		return nil, err
 	}

@@ -64,7 +64,7 @@ const pricedLineColumns = `assignment_id, CASE WHEN billable THEN amount_cents E
 	coalesce(clients.search_text, relations.search_text) AS payer_search_text, coalesce(clients.country, relations.country) AS payer_country,
 	CASE WHEN clients.id IS NULL THEN relations.email ELSE clients.email END AS payer_email,
 	CASE WHEN clients.id IS NULL THEN relations.vat_number ELSE clients.vat_number END AS payer_vat_number,
-	clients.invoice_per_customer AS payer_invoice_per_customer`
+	coalesce(clients.invoice_per_customer, false) AS payer_invoice_per_customer`
 
 // selectPricedLines selects the invoiceable lines of a company's done assignments, unordered and
 // without the texts that an invoice prints.

@@ -36,8 +36,16 @@ func buildLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
 // the last one.
 func FindPage[Row, Key any](query *gorm.DB, limit int, getKey func(Row) Key) ([]Row, *string, error) {
 	rows, err := FindAll[Row](query.Limit(limit + 1))
-	if err != nil || len(rows) <= limit {
-		return rows, nil, err
+	if err != nil {
+		return nil, nil, err
+	}
+	return CutPage(rows, limit, getKey)
+}
+
+// CutPage is FindPage for the rows of a query whose limit was limit + 1.
+func CutPage[Row, Key any](rows []Row, limit int, getKey func(Row) Key) ([]Row, *string, error) {
+	if len(rows) <= limit {
+		return rows, nil, nil
 	}
 	keyJSON, err := json.Marshal(getKey(rows[limit-1]))
 	return rows[:limit], new(base64.RawURLEncoding.EncodeToString(keyJSON)), err

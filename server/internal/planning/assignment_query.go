@@ -77,10 +77,14 @@ func findAssignmentPage(query *gorm.DB, cursor *string, limit *int) (contract.As
 		}
 		query = query.Where("("+routeOrderColumns+") > (?, ?, ?, ?)", key.Date, key.RoutePosition, key.AddressSortKey, key.ID)
 	}
-	rows, nextCursor, err := database.FindPage(query.Order(routeOrderColumns), optional.GetOr(limit, defaultPageSize),
-		func(row assignmentRow) assignmentSortKey {
-			return assignmentSortKey{row.Date, row.RoutePosition, row.AddressSortKey, row.ID}
-		})
+	pageSize := optional.GetOr(limit, defaultPageSize)
+	rows, err := database.ScanAll[assignmentRow](query.Order(routeOrderColumns).Limit(pageSize + 1))
+	if err != nil {
+		return contract.AssignmentList{}, err
+	}
+	rows, nextCursor, err := database.CutPage(rows, pageSize, func(row assignmentRow) assignmentSortKey {
+		return assignmentSortKey{row.Date, row.RoutePosition, row.AddressSortKey, row.ID}
+	})
 	list := contract.AssignmentList{Items: make([]contract.Assignment, len(rows)), NextCursor: nextCursor}
 	for index, row := range rows {
 		list.Items[index] = row.Assignment
