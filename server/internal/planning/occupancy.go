@@ -65,19 +65,24 @@ const joinEmployees = `
 
 // GetOccupancy returns the planned work and the capacity of each day in a range, in one statement.
 func (s *Service) GetOccupancy(ctx context.Context, actor model.Actor, params contract.GetOccupancyParams) (contract.Occupancy, error) {
+	selection := selectDayTotals
+	if optional.GetOr(params.PerEmployee, false) {
+		selection += joinEmployees
+	}
+	return s.findOccupancy(ctx, actor, selection, params)
+}
+
+// findOccupancy runs selection, a query over occupancyTables.
+func (s *Service) findOccupancy(ctx context.Context, actor model.Actor, selection string, params contract.GetOccupancyParams) (contract.Occupancy, error) {
 	if err := CheckDateRange("to", params.From, params.To); err != nil {
 		return contract.Occupancy{}, err
-	}
-	query := occupancyTables + selectDayTotals
-	if optional.GetOr(params.PerEmployee, false) {
-		query += joinEmployees
 	}
 	// A cached plan misjudges a filter that a NULL parameter turns off, so the text differs instead.
 	isSelectedUser, isSelectedWork := gorm.Expr("true"), gorm.Expr("true")
 	if params.EmployeeID != nil {
 		isSelectedUser, isSelectedWork = gorm.Expr("id = ?", *params.EmployeeID), gorm.Expr("employee_id = ?", *params.EmployeeID)
 	}
-	days, err := database.FindAll[contract.DayOccupancy](s.db.WithContext(ctx).Raw(query+" ORDER BY date", map[string]any{
+	days, err := database.FindAll[contract.DayOccupancy](s.db.WithContext(ctx).Raw(occupancyTables+selection+" ORDER BY date", map[string]any{
 		"company": actor.CompanyID, "from": database.InlineDate(params.From), "to": database.InlineDate(params.To),
 		"isSelectedUser": isSelectedUser, "isSelectedWork": isSelectedWork,
 	}))

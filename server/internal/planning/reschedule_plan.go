@@ -105,7 +105,7 @@ func (s *Service) findMovableAssignments(ctx context.Context, actor model.Actor,
 }
 
 func (s *Service) findEmployeeOccupancy(ctx context.Context, actor model.Actor, from, to calendar.Date) (map[employeeDay]contract.EmployeeOccupancy, error) {
-	occupancy, err := s.GetOccupancy(ctx, actor, contract.GetOccupancyParams{From: from, To: to, PerEmployee: new(true)})
+	occupancy, err := s.findOccupancy(ctx, actor, " SELECT * FROM days"+joinEmployees, contract.GetOccupancyParams{From: from, To: to})
 	byEmployeeDay := map[employeeDay]contract.EmployeeOccupancy{}
 	for _, day := range occupancy.Days {
 		for _, employee := range day.Employees {
