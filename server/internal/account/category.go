@@ -52,11 +52,9 @@ func (s *Service) DeleteCategory(ctx context.Context, actor model.Actor, id uuid
 		if err := detachCategory(tx, category); err != nil {
 			return err
 		}
-		// The billable and the other lines each have an index by company.
 		deletion := tx.
-			Where("NOT EXISTS (SELECT FROM assignment_lines WHERE company_id = ? AND category_id = ? AND billable)", actor.CompanyID, id).
-			Where("NOT EXISTS (SELECT FROM assignment_lines WHERE company_id = ? AND category_id = ? AND NOT billable)", actor.CompanyID, id).
-			Where("NOT EXISTS (SELECT FROM invoice_lines WHERE company_id = ? AND category_id = ?)", actor.CompanyID, id).
+			Where("NOT EXISTS (SELECT FROM assignment_lines WHERE category_id = categories.id)").
+			Where("NOT EXISTS (SELECT FROM invoice_lines WHERE category_id = categories.id)").
 			Delete(&category)
 		if deletion.Error != nil || deletion.RowsAffected == 1 {
 			return deletion.Error
