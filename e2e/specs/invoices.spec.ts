@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import type { InvoiceList } from '../../src/services/api';
 import type { AppPage } from '../support/AppPage';
 import { listMessages, setServerClock } from '../support/devServer';
@@ -173,4 +174,22 @@ test('an overdue invoice shows the date of its reminder', async ({ app, company 
 
   await expect(app.getControl('button', /F0001.*reminded 1 Mar/)).toBeVisible();
   await expect.poll(() => listMessages(customer.relation.email!)).toHaveLength(1);
+});
+
+test('a tap on Preview invoice waits for totals that are reloading', async ({ app, company }) => {
+  const customer = await company.createCustomer();
+  await company.createDoneAssignment(customer, '2027-01-05');
+  await openBuilder(app, company);
+  await app.pressButton('Next');
+  await expect(app.getControl('button', 'Preview invoice')).toBeEnabled();
+  const heldRequest = new Promise<Route>(resolve =>
+    app.page.route(/preview/, resolve, { times: 1 }),
+  );
+  await company.createCustomer({ name: 'Fam. Nieuw' });
+  const route = await heldRequest;
+
+  await app.pressButton('Preview invoice');
+  await route.continue();
+
+  await expect(app.getControl('button', 'Send by e-mail')).toBeVisible();
 });

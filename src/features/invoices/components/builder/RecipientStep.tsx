@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateInvoiceMutation, type Invoice } from '../../../../services/api';
 import {
@@ -32,6 +32,8 @@ export function RecipientStep({ builder, onBack, onCreated }: Props): ReactEleme
   const [createInvoice, { isLoading }] = useCreateInvoiceMutation();
   const { choices, totals, totalsFailure } = builder;
   const missingFields = totals?.missingFields ?? [];
+  const isBlocked = !totals || missingFields.length > 0;
+  const [isDraftRequested, setIsDraftRequested] = useState(false);
 
   async function createDraft(): Promise<void> {
     onCreated(
@@ -40,6 +42,20 @@ export function RecipientStep({ builder, onBack, onCreated }: Props): ReactEleme
       }).unwrap(),
     );
   }
+
+  const handleDraftRequest = useEffectEvent(() => {
+    setIsDraftRequested(false);
+    if (!isBlocked) {
+      runAction(createDraft);
+    }
+  });
+
+  // Any live update reloads the totals, so a tap waits for them instead of meeting a disabled button.
+  useEffect(() => {
+    if (isDraftRequested && !builder.isCalculating) {
+      handleDraftRequest();
+    }
+  }, [isDraftRequested, builder.isCalculating]);
 
   return (
     <>
@@ -75,9 +91,9 @@ export function RecipientStep({ builder, onBack, onCreated }: Props): ReactEleme
         <Button variant="secondary" label={t('common.back')} onPress={onBack} />
         <SendButton
           label={t('invoices.builder.preview')}
-          disabled={!totals || builder.isCalculating || missingFields.length > 0}
-          isLoading={isLoading}
-          onPress={() => runAction(createDraft)}
+          disabled={isBlocked}
+          isLoading={isLoading || isDraftRequested}
+          onPress={() => setIsDraftRequested(true)}
           stretch
         />
       </FormFooter>
