@@ -2,6 +2,7 @@ package api
 
 import (
 	"errors"
+	"io"
 	"net/http"
 	"regexp"
 	"strings"
@@ -10,6 +11,9 @@ import (
 
 	"zeemplan/server/internal/apperror"
 )
+
+// maxDiscardedByteCount bounds how much of a refused request's body is still read.
+const maxDiscardedByteCount = 32 << 20
 
 // The generated wrapper names an unparsable parameter only in its error message.
 var parameterErrorPattern = regexp.MustCompile(`^Invalid format for parameter (\w+)`)
@@ -22,6 +26,8 @@ func handleError(c *echo.Context, err error) {
 	if response, _ := echo.UnwrapResponse(c.Response()); response != nil && response.Committed {
 		return
 	}
+	// Closing a connection with unread data resets it, and the client would never see the error.
+	_, _ = io.CopyN(io.Discard, c.Request().Body, maxDiscardedByteCount)
 	if err := c.JSON(apiError.Status, apiError); err != nil {
 		c.Logger().Warn("error response not written", "error", err)
 	}
