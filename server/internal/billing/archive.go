@@ -22,11 +22,7 @@ import (
 	"zeemplan/server/internal/ubl"
 )
 
-const (
-	// documentChunkSize is the number of invoices whose files are in memory at once.
-	documentChunkSize      = 100
-	archiveBufferByteCount = 256 << 10
-)
+const archiveBufferByteCount = 256 << 10
 
 var missingUBLNotes = map[contract.Language]struct{ fileName, introduction string }{
 	contract.LanguageNL: {"zonder-ubl.txt", "Van deze zakelijke facturen kon geen UBL-bestand worden gemaakt. Kies bij de factuur ‘UBL exporteren’ om te zien waarom."},
@@ -42,10 +38,11 @@ type Archive struct {
 
 // archiveEntry is one invoice of an Archive.
 type archiveEntry struct {
-	ID         uuid.UUID
-	Number     string
-	Date       calendar.Date
-	PDF        []byte
+	ID     uuid.UUID
+	Number string
+	Date   calendar.Date
+	PDF    []byte
+	// IsBusiness counts the relation's current identifiers too, as buildUBLDocument does.
 	IsBusiness bool
 	// ublDocument is set for a business.
 	ublDocument *ubl.Document

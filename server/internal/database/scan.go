@@ -8,7 +8,7 @@ import (
 	"gorm.io/gorm"
 )
 
-// ScanAll is FindAll for thousands of rows, in half the time: it matches columns to fields once,
+// ScanAll is FindAll for thousands of rows, and faster: it matches columns to fields once,
 // where Find converts each value by reflection. Every column needs a field, and a column that can
 // be NULL needs a pointer or a JSON field.
 func ScanAll[T any](query *gorm.DB) ([]T, error) {
