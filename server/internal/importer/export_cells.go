@@ -33,57 +33,75 @@ var (
 // cellFormatter writes entities as the cells that rowParser reads.
 type cellFormatter struct{ language contract.Language }
 
-func (f cellFormatter) formatRelation(source model.Relation) cellValues {
-	return cellValues{
-		columnStreet: source.Street, columnCity: source.City, columnCountry: source.Country,
-		columnKind:               kindTexts[source.Kind].translate(f.language),
-		columnContactPerson:      optional.GetOr(source.ContactPerson, ""),
-		columnEmail:              optional.GetOr(source.Email, ""),
-		columnPhone:              optional.GetOr(source.Phone, ""),
-		columnVATNumber:          optional.GetOr(source.VATNumber, ""),
-		columnCocNumber:          optional.GetOr(source.CocNumber, ""),
-		columnAnnounceEmail:      f.formatBoolean(source.AnnounceEmail),
-		columnAnnounceSMS:        f.formatBoolean(source.AnnounceSMS),
-		columnLeadDays:           formatOptionalInteger(source.LeadDays),
-		columnPaysOnSite:         f.formatBoolean(source.PaysOnSite),
-		columnInvoicePerCustomer: f.formatBoolean(source.InvoicePerCustomer),
-		columnActive:             f.formatBoolean(source.Active),
-	}
+func (f cellFormatter) appendRelation(cells []cell, source model.Relation) []cell {
+	return append(cells,
+		cell{columnStreet, source.Street},
+		cell{columnCity, source.City},
+		cell{columnCountry, source.Country},
+		cell{columnKind, kindTexts[source.Kind].translate(f.language)},
+		cell{columnContactPerson, optional.GetOr(source.ContactPerson, "")},
+		cell{columnEmail, optional.GetOr(source.Email, "")},
+		cell{columnPhone, optional.GetOr(source.Phone, "")},
+		cell{columnVATNumber, optional.GetOr(source.VATNumber, "")},
+		cell{columnCocNumber, optional.GetOr(source.CocNumber, "")},
+		cell{columnAnnounceEmail, f.formatBoolean(source.AnnounceEmail)},
+		cell{columnAnnounceSMS, f.formatBoolean(source.AnnounceSMS)},
+		cell{columnLeadDays, formatOptionalInteger(source.LeadDays)},
+		cell{columnPaysOnSite, f.formatBoolean(source.PaysOnSite)},
+		cell{columnInvoicePerCustomer, f.formatBoolean(source.InvoicePerCustomer)},
+		cell{columnActive, f.formatBoolean(source.Active)},
+	)
 }
 
-func (cellFormatter) formatObject(source model.Object) cellValues {
-	return cellValues{
-		columnObjectLabel: source.Label, columnObjectAddress: source.Address,
-		columnNotes: optional.GetOr(source.Notes, ""), columnRoutePosition: formatOptionalInteger(source.RoutePosition),
+func (f cellFormatter) appendWork(cells []cell, source exportedWork) []cell {
+	cells = f.appendObject(cells, source.object)
+	if source.order != nil {
+		cells = f.appendOrder(cells, source.order)
 	}
+	if source.series != nil {
+		cells = f.appendSeries(cells, source.series)
+	}
+	return cells
 }
 
-func (f cellFormatter) formatOrder(source exportedOrder) cellValues {
-	return cellValues{
-		columnDescription: source.Description, columnCategory: source.CategoryName,
-		columnPrice:            fmt.Sprintf("%d%s%02d", source.AmountCents/100, decimalSeparator.translate(f.language), source.AmountCents%100),
-		columnPriceIncludesVAT: f.formatBoolean(source.PriceIncludesVAT),
-		columnVATRate:          strconv.Itoa(source.VATRate),
-		columnVATMode:          vatModeTexts[source.VATMode].translate(f.language),
-		columnGAccountPercent:  formatOptionalInteger(source.GAccountPercent),
-	}
+func (cellFormatter) appendObject(cells []cell, source *model.Object) []cell {
+	return append(cells,
+		cell{columnObjectLabel, source.Label},
+		cell{columnObjectAddress, source.Address},
+		cell{columnNotes, optional.GetOr(source.Notes, "")},
+		cell{columnRoutePosition, formatOptionalInteger(source.RoutePosition)},
+	)
 }
 
-func (f cellFormatter) formatSeries(source exportedSeries) cellValues {
-	cells := cellValues{
-		columnStartDate: optional.GetOr(source.VisitDate, source.StartDate).String(),
-		columnMinutes:   strconv.Itoa(source.Minutes), columnEmployee: source.EmployeeName, columnSeriesNote: optional.GetOr(source.Note, ""),
-		columnWeekNumbers:      joinIntegers(source.WeekNumbers, strconv.Itoa),
-		columnExcludedWeekdays: joinIntegers(source.ExcludedWeekdays, f.formatWeekday),
-	}
+func (f cellFormatter) appendOrder(cells []cell, source *exportedOrder) []cell {
+	return append(cells,
+		cell{columnDescription, source.Description},
+		cell{columnCategory, source.CategoryName},
+		cell{columnPrice, fmt.Sprintf("%d%s%02d", source.AmountCents/100, decimalSeparator.translate(f.language), source.AmountCents%100)},
+		cell{columnPriceIncludesVAT, f.formatBoolean(source.PriceIncludesVAT)},
+		cell{columnVATRate, strconv.Itoa(source.VATRate)},
+		cell{columnVATMode, vatModeTexts[source.VATMode].translate(f.language)},
+		cell{columnGAccountPercent, formatOptionalInteger(source.GAccountPercent)},
+	)
+}
+
+func (f cellFormatter) appendSeries(cells []cell, source *exportedSeries) []cell {
+	cells = append(cells,
+		cell{columnStartDate, optional.GetOr(source.VisitDate, source.StartDate).String()},
+		cell{columnMinutes, strconv.Itoa(source.Minutes)},
+		cell{columnEmployee, source.EmployeeName},
+		cell{columnSeriesNote, optional.GetOr(source.Note, "")},
+		cell{columnWeekNumbers, joinIntegers(source.WeekNumbers, strconv.Itoa)},
+		cell{columnExcludedWeekdays, joinIntegers(source.ExcludedWeekdays, f.formatWeekday)},
+	)
 	if intervalColumn, hasInterval := columnByIntervalUnit[source.Recurrence]; hasInterval {
-		cells[intervalColumn] = strconv.Itoa(source.Interval)
+		cells = append(cells, cell{intervalColumn, strconv.Itoa(source.Interval)})
 	}
 	if source.Weekday != nil {
-		cells[columnWeekday] = f.formatWeekday(*source.Weekday)
+		cells = append(cells, cell{columnWeekday, f.formatWeekday(*source.Weekday)})
 	}
 	if source.EndDate != nil && source.VisitDate == nil {
-		cells[columnEndDate] = source.EndDate.String()
+		cells = append(cells, cell{columnEndDate, source.EndDate.String()})
 	}
 	return cells
 }

@@ -127,12 +127,14 @@ func (s *Service) RenderRejectedRows(ctx context.Context, actor model.Actor, id 
 	var sheets []outputSheet
 	for _, rejected := range job.RejectedRows {
 		addedHeaders := listHeaders([]column{columnRejectionReason, columnOriginalRow}, language)
-		output := outputSheet{name: rejected.SheetName, header: slices.Concat(addedHeaders, rejected.Header), wideColumnNumber: 1}
+		var rows [][]string
 		for _, data := range rejected.Rows {
 			addedCells := []string{strings.Join(messages[position{rejected.SheetName, data.Number}], " "), strconv.Itoa(data.Number)}
-			output.rows = append(output.rows, slices.Concat(addedCells, data.Cells))
+			rows = append(rows, slices.Concat(addedCells, data.Cells))
 		}
-		sheets = append(sheets, output)
+		sheets = append(sheets, outputSheet{
+			name: rejected.SheetName, header: slices.Concat(addedHeaders, rejected.Header), rows: slices.Values(rows), wideColumnNumber: 1,
+		})
 	}
 	return renderWorkbook(sheets)
 }

@@ -108,7 +108,7 @@ func FuzzParseRow(f *testing.F) {
 			f.Add(uint8(index), text)
 		}
 	}
-	validCells := cellValues{columnName: "A", columnStreet: "Dijk 1", columnPostcode: "8321AA", columnCity: "Urk", columnPrice: "20", columnStartDate: "2027-02-02"}
+	validCells := map[column]string{columnName: "A", columnStreet: "Dijk 1", columnPostcode: "8321AA", columnCity: "Urk", columnPrice: "20", columnStartDate: "2027-02-02"}
 
 	f.Fuzz(func(t *testing.T, columnIndex uint8, text string) {
 		if !utf8.ValidString(text) {

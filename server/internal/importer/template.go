@@ -2,6 +2,7 @@ package importer
 
 import (
 	"context"
+	"iter"
 	"slices"
 
 	"zeemplan/server/internal/contract"
@@ -24,8 +25,11 @@ var (
 	}
 )
 
-// cellValues holds the text of a row's cells.
-type cellValues map[column]string
+// cell is the text of one column in a row.
+type cell struct {
+	column column
+	text   string
+}
 
 // RenderTemplate returns the empty import workbook.
 func (s *Service) RenderTemplate(ctx context.Context, actor model.Actor, requestedLanguage *contract.Language) ([]byte, error) {
@@ -33,26 +37,22 @@ func (s *Service) RenderTemplate(ctx context.Context, actor model.Actor, request
 	if err != nil {
 		return nil, err
 	}
-	return renderTemplate(nil, nil, language)
+	noRows := slices.Values([][]cell{})
+	return renderTemplate(noRows, noRows, language)
 }
 
-func renderTemplate(relationRows, additionRows []cellValues, language contract.Language) ([]byte, error) {
-	guide := outputSheet{
-		name:   guideSheetName.translate(language),
-		header: []string{guideHeaders[0].translate(language), guideHeaders[1].translate(language)},
-		rows: [][]string{
-			{relationSheetName.translate(language), relationExplanation.translate(language)},
-			{additionSheetName.translate(language), additionExplanation.translate(language)},
-			{},
-		},
-		wideColumnNumber: 2,
+func renderTemplate(relationRows, additionRows iter.Seq[[]cell], language contract.Language) ([]byte, error) {
+	guideRows := [][]string{
+		{relationSheetName.translate(language), relationExplanation.translate(language)},
+		{additionSheetName.translate(language), additionExplanation.translate(language)},
+		{},
 	}
 	var relationColumns, additionColumns []column
 	for _, definition := range columnDefinitions {
 		if !definition.isInTemplate() {
 			continue
 		}
-		guide.rows = append(guide.rows, []string{definition.header.translate(language), definition.explanation.translate(language)})
+		guideRows = append(guideRows, []string{definition.header.translate(language), definition.explanation.translate(language)})
 		relationColumns = append(relationColumns, definition.column)
 		if definition.entity != entityRelation || slices.Contains(customerKeyColumns, definition.column) {
 			additionColumns = append(additionColumns, definition.column)
@@ -61,20 +61,32 @@ func renderTemplate(relationRows, additionRows []cellValues, language contract.L
 	return renderWorkbook([]outputSheet{
 		buildDataSheet(relationSheetName, relationColumns, relationRows, language),
 		buildDataSheet(additionSheetName, additionColumns, additionRows, language),
-		guide,
+		{
+			name:             guideSheetName.translate(language),
+			header:           []string{guideHeaders[0].translate(language), guideHeaders[1].translate(language)},
+			rows:             slices.Values(guideRows),
+			wideColumnNumber: 2,
+		},
 	})
 }
 
-func buildDataSheet(name translation, columns []column, rows []cellValues, language contract.Language) outputSheet {
-	output := outputSheet{name: name.translate(language), header: listHeaders(columns, language)}
-	for _, values := range rows {
-		cells := make([]string, len(columns))
-		for index, source := range columns {
-			cells[index] = values[source]
-		}
-		output.rows = append(output.rows, cells)
+func buildDataSheet(name translation, columns []column, rows iter.Seq[[]cell], language contract.Language) outputSheet {
+	indexByColumn := map[column]int{}
+	for index, source := range columns {
+		indexByColumn[source] = index
 	}
-	return output
+	return outputSheet{name: name.translate(language), header: listHeaders(columns, language), rows: func(yield func([]string) bool) {
+		texts := make([]string, len(columns))
+		for cells := range rows {
+			clear(texts)
+			for _, value := range cells {
+				texts[indexByColumn[value.column]] = value.text
+			}
+			if !yield(texts) {
+				return
+			}
+		}
+	}}
 }
 
 func listHeaders(columns []column, language contract.Language) []string {

@@ -5,9 +5,14 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"iter"
+	"strconv"
 
+	"github.com/klauspost/compress/flate"
 	"github.com/klauspost/compress/zip"
 	"github.com/xuri/excelize/v2"
+
+	"zeemplan/server/internal/prefetch"
 )
 
 const (
@@ -16,13 +21,16 @@ const (
 	columnWidth      = 22
 	wideColumnWidth  = 80
 	headerFillColor  = "0369A1"
+
+	rowChunkSize = 100
 )
 
 type outputSheet struct {
 	// name may be empty in a workbook with one sheet.
 	name   string
 	header []string
-	rows   [][]string
+	// rows may reuse one slice for every row.
+	rows iter.Seq[[]string]
 	// wideColumnNumber is the 1-based column that holds sentences, or 0.
 	wideColumnNumber int
 }
@@ -59,8 +67,12 @@ func renderWorkbook(sheets []outputSheet) ([]byte, error) {
 	return content.Bytes(), nil
 }
 
-// newZipWriter compresses several times faster than the standard library's writer.
-func newZipWriter(output io.Writer) excelize.ZipWriter { return zip.NewWriter(output) }
+// newZipWriter compresses faster than the standard library's writer.
+func newZipWriter(output io.Writer) excelize.ZipWriter {
+	writer := zip.NewWriter(output)
+	writer.RegisterCompressor(zip.Deflate, func(entry io.Writer) (io.WriteCloser, error) { return flate.NewWriter(entry, flate.BestSpeed) })
+	return writer
+}
 
 func writeSheet(workbook *excelize.File, output outputSheet, headerStyle, textStyle int) error {
 	if _, err := workbook.NewSheet(output.name); err != nil {
@@ -78,23 +90,49 @@ func writeSheet(workbook *excelize.File, output outputSheet, headerStyle, textSt
 	if output.wideColumnNumber > 0 {
 		err = errors.Join(err, writer.SetColWidth(output.wideColumnNumber, output.wideColumnNumber, wideColumnWidth))
 	}
-	if err := errors.Join(err, writeRow(writer, 1, output.header, headerStyle)); err != nil {
+	headerCells := make([]any, len(output.header))
+	for index, text := range output.header {
+		headerCells[index] = excelize.Cell{StyleID: headerStyle, Value: text}
+	}
+	if err := errors.Join(err, writer.SetRow("A1", headerCells)); err != nil {
 		return err
 	}
-	for index, cells := range output.rows {
-		if err := writeRow(writer, index+2, cells, textStyle); err != nil {
-			return err
+	rowNumber := 1
+	for chunk := range prefetch.Iterate(convertRows(output.rows), 1) {
+		for _, values := range chunk {
+			rowNumber++
+			if err := writer.SetRow("A"+strconv.Itoa(rowNumber), values, excelize.RowOpts{StyleID: textStyle}); err != nil {
+				return err
+			}
 		}
 	}
 	return writer.Flush()
 }
 
-func writeRow(writer *excelize.StreamWriter, number int, cells []string, style int) error {
-	values := make([]any, len(cells))
-	for index, text := range cells {
+// convertRows yields rows in chunks, because passing each row between goroutines costs more than converting it.
+func convertRows(rows iter.Seq[[]string]) iter.Seq[[][]any] {
+	return func(yield func([][]any) bool) {
+		var chunk [][]any
+		for texts := range rows {
+			if chunk = append(chunk, convertCells(texts)); len(chunk) < rowChunkSize {
+				continue
+			}
+			if !yield(chunk) {
+				return
+			}
+			chunk = nil
+		}
+		yield(chunk)
+	}
+}
+
+// convertCells returns nil for an empty text, so that the sheet leaves out its cell.
+func convertCells(texts []string) []any {
+	values := make([]any, len(texts))
+	for index, text := range texts {
 		if text != "" {
-			values[index] = excelize.Cell{StyleID: style, Value: text}
+			values[index] = text
 		}
 	}
-	return writer.SetRow(fmt.Sprintf("A%d", number), values)
+	return values
 }
