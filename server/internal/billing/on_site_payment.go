@@ -5,6 +5,7 @@ import (
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/calendar"
+	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/invoicepdf"
 	"zeemplan/server/internal/model"
@@ -78,4 +79,17 @@ func moveOnSitePayment(tx *gorm.DB, companyID uuid.UUID, payment onSitePayment) 
 		return 0, result.Error
 	}
 	return payment.AmountCents, updateBalances(tx, creditedIDs)
+}
+
+// updateOnSiteMethod copies a corrected payment's method to the assignment that it was taken for,
+// if any. A method that cannot be used on site clears it.
+func updateOnSiteMethod(tx *gorm.DB, payment model.Payment) error {
+	if payment.AssignmentID == nil {
+		return nil
+	}
+	var method *string
+	if contract.OnSitePaymentMethod(payment.Method).Valid() {
+		method = &payment.Method
+	}
+	return tx.Model(&model.Assignment{}).Where("id = ?", payment.AssignmentID).Update("on_site_payment_method", method).Error
 }

@@ -126,3 +126,25 @@ func TestIssueInvoice_DoesNotRebookARefundedPaymentOnSite(t *testing.T) {
 
 	assert.Zero(t, issueNewInvoice(company, body).PaidCents)
 }
+
+func TestUpdatePayment_CorrectsTheMethodOnItsAssignment(t *testing.T) {
+	for method, expectedMethod := range map[string]*contract.OnSitePaymentMethod{"card": new(contract.OnSitePaymentMethodCard), "bank": nil} {
+		t.Run(method, func(t *testing.T) {
+			company, body := createWorkPaidOnSite(t)
+			issueNewInvoice(company, body)
+
+			company.Admin.Patch("/payments/"+listPayments(company)[0].ID.String(), testserver.JSON{"method": method}).RequireSuccess()
+
+			assert.Equal(t, expectedMethod, company.Admin.ListAssignments(testserver.DefaultToday, testserver.DefaultToday)[0].OnSitePaymentMethod)
+		})
+	}
+}
+
+func TestIssueInvoice_MovesAPaymentOnSiteWhoseMethodWasCorrected(t *testing.T) {
+	company, body := createWorkPaidOnSite(t)
+	original := issueNewInvoice(company, body)
+	company.Admin.Patch("/payments/"+listPayments(company)[0].ID.String(), testserver.JSON{"method": "bank"}).RequireSuccess()
+	creditInvoice(company, original, true)
+
+	assert.EqualValues(t, 2250, issueNewInvoice(company, body).PaidCents)
+}

@@ -29,6 +29,9 @@ func (s *Service) UpdatePayment(ctx context.Context, actor model.Actor, id uuid.
 		if err := database.UpdateAll(tx, &payment); err != nil {
 			return err
 		}
+		if err := updateOnSiteMethod(tx, payment); err != nil {
+			return err
+		}
 		return updateBalancesWithoutOverdraft(tx, []uuid.UUID{payment.InvoiceID})
 	})
 	if err != nil {
