@@ -1,7 +1,6 @@
 package billing
 
 import (
-	"archive/zip"
 	"bufio"
 	"context"
 	"errors"
@@ -11,6 +10,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/klauspost/compress/zip"
 	"gorm.io/gorm"
 
 	"zeemplan/server/internal/apperror"
@@ -19,6 +19,7 @@ import (
 	"zeemplan/server/internal/database"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/planning"
+	"zeemplan/server/internal/prefetch"
 	"zeemplan/server/internal/ubl"
 )
 
@@ -36,16 +37,12 @@ type Archive struct {
 	invoiceIDs []uuid.UUID
 }
 
-// archiveEntry is one invoice of an Archive.
-type archiveEntry struct {
-	ID     uuid.UUID
-	Number string
-	Date   calendar.Date
-	PDF    []byte
-	// IsBusiness counts the relation's current identifiers too, as buildUBLDocument does.
-	IsBusiness bool
-	// ublDocument is set for a business.
-	ublDocument *ubl.Document
+// archiveChunk is the result of reading consecutive invoices of an Archive.
+type archiveChunk struct {
+	sources []documentSource
+	// ublDocuments has an entry for each invoice to a business.
+	ublDocuments map[uuid.UUID]*ubl.Document
+	err          error
 }
 
 // PrepareArchive selects the invoices and credits dated from through to. Write it before ctx ends.
@@ -70,15 +67,14 @@ func (a Archive) Write(output io.Writer) error {
 	buffer := bufio.NewWriterSize(output, archiveBufferByteCount)
 	writer := zip.NewWriter(buffer)
 	var refusedNumbers []string
-	for ids := range slices.Chunk(a.invoiceIDs, documentChunkSize) {
-		entries, err := a.findEntries(ids)
-		if err != nil {
-			return err
+	for chunk := range prefetch.Iterate(a.readChunks, 0) {
+		if chunk.err != nil {
+			return chunk.err
 		}
-		for _, entry := range entries {
-			err := writeInvoiceFiles(writer, entry)
+		for _, source := range chunk.sources {
+			err := writeInvoiceFiles(writer, source, chunk.ublDocuments[source.InvoiceID])
 			if _, isRefused := errors.AsType[*apperror.Error](err); isRefused {
-				refusedNumbers = append(refusedNumbers, entry.Number)
+				refusedNumbers = append(refusedNumbers, source.Number)
 			} else if err != nil {
 				return err
 			}
@@ -94,49 +90,55 @@ func (a Archive) Write(output io.Writer) error {
 	return errors.Join(writer.Close(), buffer.Flush())
 }
 
-func (a Archive) findEntries(ids database.UUIDArray) ([]archiveEntry, error) {
-	entries, err := database.FindAll[archiveEntry](a.tx.Table("invoices").
-		Select(`invoices.id, number, date, pdf,
-			concat(parties #>> '{buyer,vatNumber}', parties #>> '{buyer,cocNumber}', vat_number, coc_number) <> '' AS is_business`).
-		Joins("JOIN invoice_documents ON invoice_id = invoices.id").
-		Joins("JOIN relations ON relations.company_id = invoices.company_id AND relations.id = invoices.relation_id").
-		Where("invoices.id = ANY(?)", ids).Order("number"))
-	if err != nil {
-		return nil, err
-	}
-	businessEntriesByID := map[uuid.UUID]*archiveEntry{}
-	for index, entry := range entries {
-		if entry.IsBusiness {
-			businessEntriesByID[entry.ID] = &entries[index]
+func (a Archive) readChunks(yield func(archiveChunk) bool) {
+	for ids := range slices.Chunk(a.invoiceIDs, documentChunkSize) {
+		var chunk archiveChunk
+		chunk.sources, chunk.err = database.ScanAll[documentSource](selectDocumentSources(a.tx).Where("invoices.id = ANY(?)", database.UUIDArray(ids)).Order("invoices.number"))
+		if chunk.err == nil {
+			chunk.ublDocuments, chunk.err = findBusinessDocuments(a.tx, chunk.sources)
+		}
+		if !yield(chunk) {
+			return
 		}
 	}
-	if len(businessEntriesByID) == 0 {
-		return entries, nil
+}
+
+// findBusinessDocuments returns the UBL document of each source that is for a business, by invoice id.
+func findBusinessDocuments(tx *gorm.DB, sources []documentSource) (map[uuid.UUID]*ubl.Document, error) {
+	documents, sourceByID := map[uuid.UUID]*ubl.Document{}, map[uuid.UUID]documentSource{}
+	for _, source := range sources {
+		if source.isForBusiness() {
+			sourceByID[source.InvoiceID] = source
+		}
 	}
-	invoices, err := database.FindAll[model.Invoice](a.tx.Where("id = ANY(?)", database.UUIDArray(slices.Collect(maps.Keys(businessEntriesByID)))))
+	if len(sourceByID) == 0 {
+		return documents, nil
+	}
+	invoices, err := database.FindAll[model.Invoice](tx.Where("id = ANY(?)", database.UUIDArray(slices.Collect(maps.Keys(sourceByID)))))
 	if err != nil {
 		return nil, err
 	}
-	documents, err := findUBLDocuments(a.tx, invoices)
-	for _, document := range documents {
-		businessEntriesByID[document.Invoice.ID].ublDocument = &document
+	linesByInvoiceID, err := findLinesByInvoiceID(tx, invoices)
+	for _, invoice := range invoices {
+		documents[invoice.ID] = new(buildUBLDocument(invoice, linesByInvoiceID[invoice.ID], sourceByID[invoice.ID]))
 	}
-	return entries, err
+	return documents, err
 }
 
-func writeInvoiceFiles(writer *zip.Writer, entry archiveEntry) error {
+// writeInvoiceFiles writes the PDF and, unless ublDocument is nil, the UBL file.
+func writeInvoiceFiles(writer *zip.Writer, source documentSource, ublDocument *ubl.Document) error {
 	// A PDF's streams are already compressed.
-	if err := writeZipEntry(writer, zip.FileHeader{Name: entry.Number + ".pdf", Method: zip.Store, Modified: entry.Date.Time()}, entry.PDF); err != nil {
+	if err := writeZipEntry(writer, zip.FileHeader{Name: source.Number + ".pdf", Method: zip.Store, Modified: source.Date.Time()}, source.PDF); err != nil {
 		return err
 	}
-	if entry.ublDocument == nil {
+	if ublDocument == nil {
 		return nil
 	}
-	content, err := ubl.RenderInvoice(*entry.ublDocument)
+	content, err := ubl.RenderInvoice(*ublDocument)
 	if err != nil {
 		return err
 	}
-	return writeZipEntry(writer, zip.FileHeader{Name: entry.Number + ".xml", Method: zip.Deflate, Modified: entry.Date.Time()}, content)
+	return writeZipEntry(writer, zip.FileHeader{Name: source.Number + ".xml", Method: zip.Deflate, Modified: source.Date.Time()}, content)
 }
 
 func writeZipEntry(writer *zip.Writer, header zip.FileHeader, content []byte) error {

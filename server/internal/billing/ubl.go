@@ -1,7 +1,6 @@
 package billing
 
 import (
-	"cmp"
 	"context"
 	"errors"
 
@@ -18,15 +17,20 @@ import (
 	"zeemplan/server/internal/ubl"
 )
 
-// ublSource is what a UBL file needs besides the invoice and its lines.
-type ublSource struct {
-	InvoiceID        uuid.UUID
-	PDF              []byte
-	CurrentVATNumber string
-	CurrentCocNumber string
-	OriginalNumber   *string
-	OriginalDate     *calendar.Date
+// documentSource is an issued invoice's PDF, and what its UBL file needs besides the invoice and its lines.
+type documentSource struct {
+	InvoiceID uuid.UUID
+	Number    string
+	Date      calendar.Date
+	PDF       []byte
+	// BuyerVATNumber and BuyerCocNumber come from the current relation when the snapshot lacks them.
+	BuyerVATNumber string
+	BuyerCocNumber string
+	OriginalNumber *string
+	OriginalDate   *calendar.Date
 }
+
+func (s documentSource) isForBusiness() bool { return s.BuyerVATNumber != "" || s.BuyerCocNumber != "" }
 
 // GetInvoiceUBL returns an issued invoice or credit as an e-invoice.
 func (s *Service) GetInvoiceUBL(ctx context.Context, actor model.Actor, id uuid.UUID) ([]byte, error) {
@@ -59,45 +63,33 @@ func attachUBL(tx *gorm.DB, message *outbox.Message, invoice model.Invoice) erro
 }
 
 func renderUBL(tx *gorm.DB, invoice model.Invoice) ([]byte, error) {
-	documents, err := findUBLDocuments(tx, []model.Invoice{invoice})
+	lines, err := findLines(tx, invoice.ID)
 	if err != nil {
 		return nil, err
 	}
-	return ubl.RenderInvoice(documents[0])
+	source, err := database.FindOne[documentSource](selectDocumentSources(tx).Where("invoices.id = ?", invoice.ID), "invoice document")
+	if err != nil {
+		return nil, err
+	}
+	return ubl.RenderInvoice(buildUBLDocument(invoice, lines, source))
 }
 
-// findUBLDocuments returns the document of each issued invoice, in the same order.
-func findUBLDocuments(tx *gorm.DB, invoices []model.Invoice) ([]ubl.Document, error) {
-	linesByInvoiceID, err := findLinesByInvoiceID(tx, invoices)
-	if err != nil {
-		return nil, err
-	}
-	sources, err := database.FindAll[ublSource](tx.Table("invoices").
-		Select(`invoices.id AS invoice_id, pdf, originals.number AS original_number, originals.date AS original_date,
-			coalesce(relations.vat_number, '') AS current_vat_number, coalesce(relations.coc_number, '') AS current_coc_number`).
+func selectDocumentSources(tx *gorm.DB) *gorm.DB {
+	return tx.Table("invoices").
+		Select(`invoices.id AS invoice_id, invoices.number, invoices.date, pdf,
+			coalesce(nullif(invoices.parties #>> '{buyer,vatNumber}', ''), relations.vat_number, '') AS buyer_vat_number,
+			coalesce(nullif(invoices.parties #>> '{buyer,cocNumber}', ''), relations.coc_number, '') AS buyer_coc_number,
+			originals.number AS original_number, originals.date AS original_date`).
 		Joins("JOIN invoice_documents ON invoice_documents.invoice_id = invoices.id").
 		Joins("JOIN relations ON relations.company_id = invoices.company_id AND relations.id = invoices.relation_id").
-		Joins("LEFT JOIN invoices originals ON originals.id = invoices.credited_invoice_id").
-		Where("invoices.id = ANY(?)", getInvoiceIDs(invoices)))
-	if err != nil {
-		return nil, err
-	}
-	sourcesByInvoiceID := make(map[uuid.UUID]ublSource, len(sources))
-	for _, source := range sources {
-		sourcesByInvoiceID[source.InvoiceID] = source
-	}
-	return mapSlice(invoices, func(invoice model.Invoice) ubl.Document {
-		return buildUBLDocument(invoice, linesByInvoiceID[invoice.ID], sourcesByInvoiceID[invoice.ID])
-	}), nil
+		Joins("LEFT JOIN invoices originals ON originals.id = invoices.credited_invoice_id")
 }
 
-// buildUBLDocument fills identifiers that the snapshot lacks from the current relation. Like the
-// PDF, it counts only the payments that were booked at issue.
-func buildUBLDocument(invoice model.Invoice, lines []model.InvoiceLine, source ublSource) ubl.Document {
+// buildUBLDocument counts, like the PDF, only the payments that were booked at issue.
+func buildUBLDocument(invoice model.Invoice, lines []model.InvoiceLine, source documentSource) ubl.Document {
 	document := ubl.Document{Invoice: invoice, Parties: *invoice.Parties, Lines: lines, PDF: source.PDF}
 	document.Invoice.PaidCents = invoice.PrepaidCents
-	buyer := &document.Parties.Buyer
-	buyer.VATNumber, buyer.CocNumber = cmp.Or(buyer.VATNumber, source.CurrentVATNumber), cmp.Or(buyer.CocNumber, source.CurrentCocNumber)
+	document.Parties.Buyer.VATNumber, document.Parties.Buyer.CocNumber = source.BuyerVATNumber, source.BuyerCocNumber
 	if source.OriginalNumber != nil {
 		document.CreditedInvoice = &model.Invoice{Number: source.OriginalNumber, Date: *source.OriginalDate}
 	}
