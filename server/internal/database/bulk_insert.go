@@ -4,6 +4,7 @@ import (
 	"database/sql/driver"
 	"fmt"
 	"reflect"
+	"slices"
 	"strings"
 	"time"
 
@@ -14,13 +15,22 @@ import (
 	"gorm.io/gorm/schema"
 )
 
-// InsertAll inserts rows of a model with plain columns in one statement, with one array parameter
-// per column. It is for thousands of rows, where Create spends most of its time on binding a
-// parameter per value.
+// insertChunkSize bounds a statement, because a connection keeps the buffers of its parameters.
+const insertChunkSize = 1000
+
+// InsertAll inserts rows of a model with plain columns, with one array parameter per column. It is
+// for thousands of rows, where Create spends most of its time on binding a parameter per value.
+// A row must come after any row of rows that it refers to.
 func InsertAll[T any](tx *gorm.DB, rows []T) error {
-	if len(rows) == 0 {
-		return nil
+	for chunk := range slices.Chunk(rows, insertChunkSize) {
+		if err := insertChunk(tx, chunk); err != nil {
+			return err
+		}
 	}
+	return nil
+}
+
+func insertChunk[T any](tx *gorm.DB, rows []T) error {
 	statement := &gorm.Statement{DB: tx}
 	if err := statement.Parse(new(T)); err != nil {
 		return err

@@ -27,10 +27,12 @@ type batch struct {
 	existing directory
 
 	categories []model.Category
-	relations  []model.Relation
-	objects    []model.Object
-	orders     []model.Order
-	series     []planning.NewSeries
+	// clients are inserted before the customers that refer to them.
+	clients   []model.Relation
+	customers []model.Relation
+	objects   []model.Object
+	orders    []model.Order
+	series    []planning.NewSeries
 	// visitCount is the number of assignments that the series generate.
 	visitCount int
 
@@ -46,10 +48,18 @@ type workKey struct {
 }
 
 func buildBatch(groups []rowGroup, existing directory, actor model.Actor, today calendar.Date) *batch {
-	result := &batch{actor: actor, today: today, existing: existing, orderIDByKey: map[workKey]uuid.UUID{}, seriesIndexByKey: map[workKey]int{}}
+	result := &batch{
+		actor: actor, today: today, existing: existing,
+		customers: make([]model.Relation, 0, len(groups)), objects: make([]model.Object, 0, len(groups)),
+		orderIDByKey: map[workKey]uuid.UUID{}, seriesIndexByKey: map[workKey]int{},
+	}
 	for _, group := range groups {
 		owner := *group[0].relation
-		result.relations = append(result.relations, owner)
+		if owner.Kind == contract.RelationKindClient {
+			result.clients = append(result.clients, owner)
+		} else {
+			result.customers = append(result.customers, owner)
+		}
 		objectIndexByKey := map[string]int{}
 		for _, member := range group {
 			if member.work.isEmpty && owner.Kind == contract.RelationKindClient {
@@ -154,7 +164,10 @@ func (b *batch) insert(tx *gorm.DB) error {
 	if err := database.InsertAll(tx, b.categories); err != nil {
 		return err
 	}
-	if err := database.InsertAll(tx, b.relations); err != nil {
+	if err := database.InsertAll(tx, b.clients); err != nil {
+		return err
+	}
+	if err := database.InsertAll(tx, b.customers); err != nil {
 		return err
 	}
 	if err := database.InsertAll(tx, b.objects); err != nil {

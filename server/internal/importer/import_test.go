@@ -213,6 +213,18 @@ func buildWorkbookWithAddition(t *testing.T, price string) []byte {
 		worksheet{"Extra", [][]any{{"Naam", "Postcode", "Omschrijving", "Prijs", "Datum"}, {"Aalders", "8321 AA", "Dakgoot", price, "2-2-2027"}}})
 }
 
+func TestImport_LinksACustomerToAClientThousandsOfRowsLater(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	lines := []string{addressHeader + ";Soort;Opdrachtgever"}
+	for index := range 2000 {
+		lines = append(lines, fmt.Sprintf("Klant %d;Dijk 1;8321AA;Urk;klant;Beheer", index))
+	}
+
+	job := importFile(company, "", buildCSV(append(lines, "Beheer;Dijk 2;8321AA;Urk;opdrachtgever;")...))
+
+	assert.Equal(t, 2001, job.Created)
+}
+
 func TestImport_JoinsOrdersWithTheSameScheduleInOneVisit(t *testing.T) {
 	company := testserver.Start(t).CreateCompany()
 

@@ -18,6 +18,9 @@ func CollapseSpace(text string) string {
 
 // FoldText returns text in lower case, without accents and with collapsed white space.
 func FoldText(text string) string {
+	if !strings.ContainsFunc(text, func(character rune) bool { return character > unicode.MaxASCII }) {
+		return CollapseSpace(strings.ToLower(text))
+	}
 	unaccented := strings.Map(func(character rune) rune {
 		if character > unicode.MaxASCII && unicode.Is(unicode.Mn, character) {
 			return -1
