@@ -18,9 +18,9 @@ import (
 // insertChunkSize bounds a statement, because a connection keeps the buffers of its parameters.
 const insertChunkSize = 1000
 
-// InsertAll inserts rows of a model with plain columns, with one array parameter per column. It is
-// for thousands of rows, where Create spends most of its time on binding a parameter per value.
-// A row must come after any row of rows that it refers to.
+// InsertAll inserts models with plain columns, or pointers to them, with one array parameter per
+// column. It is for thousands of rows, where Create spends most of its time on binding a parameter
+// per value. A row must come after the rows that it refers to.
 func InsertAll[T any](tx *gorm.DB, rows []T) error {
 	for chunk := range slices.Chunk(rows, insertChunkSize) {
 		if err := insertChunk(tx, chunk); err != nil {
@@ -69,7 +69,7 @@ func buildColumn(rows reflect.Value, field *schema.Field, now time.Time) (clause
 func buildArray[Element any](rows reflect.Value, field *schema.Field, sqlType string, convertValue func(reflect.Value) Element) clause.Expr {
 	elements := make(arrayParameter[Element], rows.Len())
 	for index := range elements {
-		if value := reflect.Indirect(rows.Index(index).FieldByIndex(field.StructField.Index)); value.IsValid() {
+		if value := reflect.Indirect(reflect.Indirect(rows.Index(index)).FieldByIndex(field.StructField.Index)); value.IsValid() {
 			elements[index] = convertValue(value)
 		}
 	}

@@ -28,8 +28,8 @@ type batch struct {
 
 	categories []model.Category
 	// clients are inserted before the customers that refer to them.
-	clients   []model.Relation
-	customers []model.Relation
+	clients   []*model.Relation
+	customers []*model.Relation
 	objects   []model.Object
 	orders    []model.Order
 	series    []planning.NewSeries
@@ -50,11 +50,11 @@ type workKey struct {
 func buildBatch(groups []rowGroup, existing directory, actor model.Actor, today calendar.Date) *batch {
 	result := &batch{
 		actor: actor, today: today, existing: existing,
-		customers: make([]model.Relation, 0, len(groups)), objects: make([]model.Object, 0, len(groups)),
+		objects:      make([]model.Object, 0, len(groups)),
 		orderIDByKey: map[workKey]uuid.UUID{}, seriesIndexByKey: map[workKey]int{},
 	}
 	for _, group := range groups {
-		owner := *group[0].relation
+		owner := group[0].relation
 		if owner.Kind == contract.RelationKindClient {
 			result.clients = append(result.clients, owner)
 		} else {
@@ -65,7 +65,7 @@ func buildBatch(groups []rowGroup, existing directory, actor model.Actor, today 
 			if member.work.isEmpty && owner.Kind == contract.RelationKindClient {
 				continue
 			}
-			objectID := result.addObject(member.work.object, owner, objectIndexByKey)
+			objectID := result.addObject(member.work.object, *owner, objectIndexByKey)
 			if member.work.order != nil {
 				result.addWork(member.work, objectID, owner.Active)
 			}
