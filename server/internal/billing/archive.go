@@ -23,7 +23,12 @@ import (
 	"zeemplan/server/internal/ubl"
 )
 
-const archiveBufferByteCount = 256 << 10
+const (
+	archiveBufferByteCount = 256 << 10
+	archiveChunkSize       = 50
+	// archiveLookaheadCount is the number of chunks that are read while one is written.
+	archiveLookaheadCount = 2
+)
 
 var missingUBLNotes = map[contract.Language]struct{ fileName, introduction string }{
 	contract.LanguageNL: {"zonder-ubl.txt", "Van deze zakelijke facturen kon geen UBL-bestand worden gemaakt. Kies bij de factuur ‘UBL exporteren’ om te zien waarom."},
@@ -32,17 +37,23 @@ var missingUBLNotes = map[contract.Language]struct{ fileName, introduction strin
 
 // Archive is a ZIP file of issued invoices that has not been written yet.
 type Archive struct {
-	tx         *gorm.DB
+	// db is not a transaction, because chunks are read concurrently.
+	db         *gorm.DB
 	language   contract.Language
 	invoiceIDs []uuid.UUID
 }
 
+type archiveFile struct {
+	header  zip.FileHeader
+	content []byte
+}
+
 // archiveChunk is the result of reading consecutive invoices of an Archive.
 type archiveChunk struct {
-	sources []documentSource
-	// ublDocuments has an entry for each invoice to a business.
-	ublDocuments map[uuid.UUID]*ubl.Document
-	err          error
+	files []archiveFile
+	// refusedNumbers are the business invoices that cannot be expressed in UBL.
+	refusedNumbers []string
+	err            error
 }
 
 // PrepareArchive selects the invoices and credits dated from through to. Write it before ctx ends.
@@ -55,7 +66,7 @@ func (s *Service) PrepareArchive(ctx context.Context, actor model.Actor, from, t
 	if err != nil {
 		return Archive{}, err
 	}
-	archive := Archive{tx: tx, language: company.Language}
+	archive := Archive{db: tx, language: company.Language}
 	err = tx.Model(&model.Invoice{}).Where("company_id = ? AND status <> 'draft' AND date BETWEEN ? AND ?", company.ID, from, to).
 		Order("number").Pluck("id", &archive.invoiceIDs).Error
 	return archive, err
@@ -67,45 +78,61 @@ func (a Archive) Write(output io.Writer) error {
 	buffer := bufio.NewWriterSize(output, archiveBufferByteCount)
 	writer := zip.NewWriter(buffer)
 	var refusedNumbers []string
-	for chunk := range prefetch.Iterate(a.readChunks, 0) {
+	for chunk := range prefetch.Map(slices.Chunk(a.invoiceIDs, archiveChunkSize), archiveLookaheadCount, a.readChunk) {
 		if chunk.err != nil {
 			return chunk.err
 		}
-		for _, source := range chunk.sources {
-			err := writeInvoiceFiles(writer, source, chunk.ublDocuments[source.InvoiceID])
-			if _, isRefused := errors.AsType[*apperror.Error](err); isRefused {
-				refusedNumbers = append(refusedNumbers, source.Number)
-			} else if err != nil {
+		for _, file := range chunk.files {
+			if err := file.write(writer); err != nil {
 				return err
 			}
 		}
+		refusedNumbers = append(refusedNumbers, chunk.refusedNumbers...)
 	}
 	if len(refusedNumbers) > 0 {
 		note := missingUBLNotes[a.language]
 		text := note.introduction + "\r\n\r\n" + strings.Join(refusedNumbers, "\r\n") + "\r\n"
-		if err := writeZipEntry(writer, zip.FileHeader{Name: note.fileName, Modified: a.tx.NowFunc()}, []byte(text)); err != nil {
+		file := archiveFile{zip.FileHeader{Name: note.fileName, Modified: a.db.NowFunc()}, []byte(text)}
+		if err := file.write(writer); err != nil {
 			return err
 		}
 	}
 	return errors.Join(writer.Close(), buffer.Flush())
 }
 
-func (a Archive) readChunks(yield func(archiveChunk) bool) {
-	for ids := range slices.Chunk(a.invoiceIDs, documentChunkSize) {
-		var chunk archiveChunk
-		chunk.sources, chunk.err = database.ScanAll[documentSource](selectDocumentSources(a.tx).Where("invoices.id = ANY(?)", database.UUIDArray(ids)).Order("invoices.number"))
-		if chunk.err == nil {
-			chunk.ublDocuments, chunk.err = findBusinessDocuments(a.tx, chunk.sources)
-		}
-		if !yield(chunk) {
-			return
-		}
+func (a Archive) readChunk(invoiceIDs []uuid.UUID) archiveChunk {
+	sources, err := database.ScanAll[documentSource](selectDocumentSources(a.db).
+		Where("invoices.id = ANY(?)", database.UUIDArray(invoiceIDs)).Order("invoices.number"))
+	if err != nil {
+		return archiveChunk{err: err}
 	}
+	documents, err := findBusinessDocuments(a.db, sources)
+	if err != nil {
+		return archiveChunk{err: err}
+	}
+	var chunk archiveChunk
+	for _, source := range sources {
+		// A PDF's streams are already compressed.
+		chunk.files = append(chunk.files, archiveFile{zip.FileHeader{Name: source.Number + ".pdf", Method: zip.Store, Modified: source.Date.Time()}, source.PDF})
+		if !source.isForBusiness() {
+			continue
+		}
+		content, err := ubl.RenderInvoice(documents[source.InvoiceID])
+		if _, isRefused := errors.AsType[*apperror.Error](err); isRefused {
+			chunk.refusedNumbers = append(chunk.refusedNumbers, source.Number)
+			continue
+		}
+		if err != nil {
+			return archiveChunk{err: err}
+		}
+		chunk.files = append(chunk.files, archiveFile{zip.FileHeader{Name: source.Number + ".xml", Method: zip.Deflate, Modified: source.Date.Time()}, content})
+	}
+	return chunk
 }
 
 // findBusinessDocuments returns the UBL document of each source that is for a business, by invoice id.
-func findBusinessDocuments(tx *gorm.DB, sources []documentSource) (map[uuid.UUID]*ubl.Document, error) {
-	documents, sourceByID := map[uuid.UUID]*ubl.Document{}, map[uuid.UUID]documentSource{}
+func findBusinessDocuments(tx *gorm.DB, sources []documentSource) (map[uuid.UUID]ubl.Document, error) {
+	documents, sourceByID := map[uuid.UUID]ubl.Document{}, map[uuid.UUID]documentSource{}
 	for _, source := range sources {
 		if source.isForBusiness() {
 			sourceByID[source.InvoiceID] = source
@@ -120,32 +147,16 @@ func findBusinessDocuments(tx *gorm.DB, sources []documentSource) (map[uuid.UUID
 	}
 	linesByInvoiceID, err := findLinesByInvoiceID(tx, invoices)
 	for _, invoice := range invoices {
-		documents[invoice.ID] = new(buildUBLDocument(invoice, linesByInvoiceID[invoice.ID], sourceByID[invoice.ID]))
+		documents[invoice.ID] = buildUBLDocument(invoice, linesByInvoiceID[invoice.ID], sourceByID[invoice.ID])
 	}
 	return documents, err
 }
 
-// writeInvoiceFiles writes the PDF and, unless ublDocument is nil, the UBL file.
-func writeInvoiceFiles(writer *zip.Writer, source documentSource, ublDocument *ubl.Document) error {
-	// A PDF's streams are already compressed.
-	if err := writeZipEntry(writer, zip.FileHeader{Name: source.Number + ".pdf", Method: zip.Store, Modified: source.Date.Time()}, source.PDF); err != nil {
-		return err
-	}
-	if ublDocument == nil {
-		return nil
-	}
-	content, err := ubl.RenderInvoice(*ublDocument)
+func (f archiveFile) write(writer *zip.Writer) error {
+	entry, err := writer.CreateHeader(&f.header)
 	if err != nil {
 		return err
 	}
-	return writeZipEntry(writer, zip.FileHeader{Name: source.Number + ".xml", Method: zip.Deflate, Modified: source.Date.Time()}, content)
-}
-
-func writeZipEntry(writer *zip.Writer, header zip.FileHeader, content []byte) error {
-	entry, err := writer.CreateHeader(&header)
-	if err != nil {
-		return err
-	}
-	_, err = entry.Write(content)
+	_, err = entry.Write(f.content)
 	return err
 }

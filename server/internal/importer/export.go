@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"iter"
 	"slices"
 
 	"github.com/google/uuid"
@@ -13,12 +12,6 @@ import (
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/model"
 )
-
-// export turns a company's records into the rows of the template.
-type export struct {
-	exportData
-	formatter cellFormatter
-}
 
 // RenderExport returns the template filled with every relation, object, order and running series.
 func (s *Service) RenderExport(ctx context.Context, actor model.Actor, requestedLanguage *contract.Language) ([]byte, error) {
@@ -31,54 +24,48 @@ func (s *Service) RenderExport(ctx context.Context, actor model.Actor, requested
 	if err != nil {
 		return nil, err
 	}
-	rows := export{exportData: data, formatter: cellFormatter{language}}
-	return renderTemplate(rows.iterateRelationRows(), rows.iterateAdditionRows(), language)
+	return renderTemplate(data.listRelationRows(), data.listAdditionRows(), language)
 }
 
-// iterateRelationRows yields each relation with its first work, in a slice that it reuses.
-func (e export) iterateRelationRows() iter.Seq[[]cell] {
+// listRelationRows returns each relation with its first work.
+func (d exportData) listRelationRows() []templateRow {
 	referenceByClientID := map[uuid.UUID]string{}
-	for _, client := range e.relations {
+	for _, client := range d.relations {
 		if client.Kind == contract.RelationKindClient {
-			referenceByClientID[client.ID] = cmp.Or(e.linkCodes[client.ID], client.Name)
+			referenceByClientID[client.ID] = cmp.Or(d.linkCodes[client.ID], client.Name)
 		}
 	}
-	return func(yield func([]cell) bool) {
-		var cells []cell
-		for _, owner := range e.relations {
-			cells = e.formatter.appendRelation(e.appendKey(cells[:0], owner), owner)
+	rows := make([]templateRow, len(d.relations))
+	for index := range d.relations {
+		owner := &d.relations[index]
+		rows[index] = func(formatter rowFormatter) {
+			formatter.setKey(owner, d.linkCodes[owner.ID])
+			formatter.setRelation(owner)
 			if owner.ParentClientID != nil {
-				cells = append(cells, cell{columnPayingClient, referenceByClientID[*owner.ParentClientID]})
+				formatter.setCell(columnPayingClient, referenceByClientID[*owner.ParentClientID])
 			}
-			if work := e.workByRelation[owner.ID]; len(work) > 0 {
-				cells = e.formatter.appendWork(cells, work[0])
-			}
-			if !yield(cells) {
-				return
+			if work := d.workByRelation[owner.ID]; len(work) > 0 {
+				formatter.setWork(work[0])
 			}
 		}
 	}
+	return rows
 }
 
-// iterateAdditionRows yields the further work of each relation, in a slice that it reuses.
-func (e export) iterateAdditionRows() iter.Seq[[]cell] {
-	return func(yield func([]cell) bool) {
-		var cells []cell
-		for _, owner := range e.relations {
-			work := e.workByRelation[owner.ID]
-			for _, addition := range work[min(1, len(work)):] {
-				cells = e.formatter.appendWork(e.appendKey(cells[:0], owner), addition)
-				if !yield(cells) {
-					return
-				}
-			}
+// listAdditionRows returns the further work of each relation.
+func (d exportData) listAdditionRows() []templateRow {
+	var rows []templateRow
+	for index := range d.relations {
+		owner := &d.relations[index]
+		work := d.workByRelation[owner.ID]
+		for _, addition := range work[min(1, len(work)):] {
+			rows = append(rows, func(formatter rowFormatter) {
+				formatter.setKey(owner, d.linkCodes[owner.ID])
+				formatter.setWork(addition)
+			})
 		}
 	}
-}
-
-// appendKey appends the cells of customerKeyColumns.
-func (e export) appendKey(cells []cell, owner model.Relation) []cell {
-	return append(cells, cell{columnName, owner.Name}, cell{columnPostcode, owner.Postcode}, cell{columnLinkCode, e.linkCodes[owner.ID]})
+	return rows
 }
 
 // assignLinkCodes gives a code to the relations that an import could not tell apart by name.

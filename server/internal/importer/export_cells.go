@@ -30,87 +30,90 @@ var (
 	}
 )
 
-// cellFormatter writes entities as the cells that rowParser reads.
-type cellFormatter struct{ language contract.Language }
-
-func (f cellFormatter) appendRelation(cells []cell, source model.Relation) []cell {
-	return append(cells,
-		cell{columnStreet, source.Street},
-		cell{columnCity, source.City},
-		cell{columnCountry, source.Country},
-		cell{columnKind, kindTexts[source.Kind].translate(f.language)},
-		cell{columnContactPerson, optional.GetOr(source.ContactPerson, "")},
-		cell{columnEmail, optional.GetOr(source.Email, "")},
-		cell{columnPhone, optional.GetOr(source.Phone, "")},
-		cell{columnVATNumber, optional.GetOr(source.VATNumber, "")},
-		cell{columnCocNumber, optional.GetOr(source.CocNumber, "")},
-		cell{columnAnnounceEmail, f.formatBoolean(source.AnnounceEmail)},
-		cell{columnAnnounceSMS, f.formatBoolean(source.AnnounceSMS)},
-		cell{columnLeadDays, formatOptionalInteger(source.LeadDays)},
-		cell{columnPaysOnSite, f.formatBoolean(source.PaysOnSite)},
-		cell{columnInvoicePerCustomer, f.formatBoolean(source.InvoicePerCustomer)},
-		cell{columnActive, f.formatBoolean(source.Active)},
-	)
+// rowFormatter writes entities into one row, as the cells that rowParser reads.
+type rowFormatter struct {
+	language      contract.Language
+	indexByColumn map[column]int
+	cells         []string
 }
 
-func (f cellFormatter) appendWork(cells []cell, source exportedWork) []cell {
-	cells = f.appendObject(cells, source.object)
+func (f rowFormatter) setCell(target column, text string) { f.cells[f.indexByColumn[target]] = text }
+
+// setKey sets the cells of customerKeyColumns.
+func (f rowFormatter) setKey(source *model.Relation, linkCode string) {
+	f.setCell(columnName, source.Name)
+	f.setCell(columnPostcode, source.Postcode)
+	f.setCell(columnLinkCode, linkCode)
+}
+
+func (f rowFormatter) setRelation(source *model.Relation) {
+	f.setCell(columnStreet, source.Street)
+	f.setCell(columnCity, source.City)
+	f.setCell(columnCountry, source.Country)
+	f.setCell(columnKind, kindTexts[source.Kind].translate(f.language))
+	f.setCell(columnContactPerson, optional.GetOr(source.ContactPerson, ""))
+	f.setCell(columnEmail, optional.GetOr(source.Email, ""))
+	f.setCell(columnPhone, optional.GetOr(source.Phone, ""))
+	f.setCell(columnVATNumber, optional.GetOr(source.VATNumber, ""))
+	f.setCell(columnCocNumber, optional.GetOr(source.CocNumber, ""))
+	f.setCell(columnAnnounceEmail, f.formatBoolean(source.AnnounceEmail))
+	f.setCell(columnAnnounceSMS, f.formatBoolean(source.AnnounceSMS))
+	f.setCell(columnLeadDays, formatOptionalInteger(source.LeadDays))
+	f.setCell(columnPaysOnSite, f.formatBoolean(source.PaysOnSite))
+	f.setCell(columnInvoicePerCustomer, f.formatBoolean(source.InvoicePerCustomer))
+	f.setCell(columnActive, f.formatBoolean(source.Active))
+}
+
+func (f rowFormatter) setWork(source exportedWork) {
+	f.setObject(source.object)
 	if source.order != nil {
-		cells = f.appendOrder(cells, source.order)
+		f.setOrder(source.order)
 	}
 	if source.series != nil {
-		cells = f.appendSeries(cells, source.series)
+		f.setSeries(source.series)
 	}
-	return cells
 }
 
-func (cellFormatter) appendObject(cells []cell, source *model.Object) []cell {
-	return append(cells,
-		cell{columnObjectLabel, source.Label},
-		cell{columnObjectAddress, source.Address},
-		cell{columnNotes, optional.GetOr(source.Notes, "")},
-		cell{columnRoutePosition, formatOptionalInteger(source.RoutePosition)},
-	)
+func (f rowFormatter) setObject(source *model.Object) {
+	f.setCell(columnObjectLabel, source.Label)
+	f.setCell(columnObjectAddress, source.Address)
+	f.setCell(columnNotes, optional.GetOr(source.Notes, ""))
+	f.setCell(columnRoutePosition, formatOptionalInteger(source.RoutePosition))
 }
 
-func (f cellFormatter) appendOrder(cells []cell, source *exportedOrder) []cell {
-	return append(cells,
-		cell{columnDescription, source.Description},
-		cell{columnCategory, source.CategoryName},
-		cell{columnPrice, fmt.Sprintf("%d%s%02d", source.AmountCents/100, decimalSeparator.translate(f.language), source.AmountCents%100)},
-		cell{columnPriceIncludesVAT, f.formatBoolean(source.PriceIncludesVAT)},
-		cell{columnVATRate, strconv.Itoa(source.VATRate)},
-		cell{columnVATMode, vatModeTexts[source.VATMode].translate(f.language)},
-		cell{columnGAccountPercent, formatOptionalInteger(source.GAccountPercent)},
-	)
+func (f rowFormatter) setOrder(source *exportedOrder) {
+	f.setCell(columnDescription, source.Description)
+	f.setCell(columnCategory, source.CategoryName)
+	f.setCell(columnPrice, fmt.Sprintf("%d%s%02d", source.AmountCents/100, decimalSeparator.translate(f.language), source.AmountCents%100))
+	f.setCell(columnPriceIncludesVAT, f.formatBoolean(source.PriceIncludesVAT))
+	f.setCell(columnVATRate, strconv.Itoa(source.VATRate))
+	f.setCell(columnVATMode, vatModeTexts[source.VATMode].translate(f.language))
+	f.setCell(columnGAccountPercent, formatOptionalInteger(source.GAccountPercent))
 }
 
-func (f cellFormatter) appendSeries(cells []cell, source *exportedSeries) []cell {
-	cells = append(cells,
-		cell{columnStartDate, optional.GetOr(source.VisitDate, source.StartDate).String()},
-		cell{columnMinutes, strconv.Itoa(source.Minutes)},
-		cell{columnEmployee, source.EmployeeName},
-		cell{columnSeriesNote, optional.GetOr(source.Note, "")},
-		cell{columnWeekNumbers, joinIntegers(source.WeekNumbers, strconv.Itoa)},
-		cell{columnExcludedWeekdays, joinIntegers(source.ExcludedWeekdays, f.formatWeekday)},
-	)
+func (f rowFormatter) setSeries(source *exportedSeries) {
+	f.setCell(columnStartDate, optional.GetOr(source.VisitDate, source.StartDate).String())
+	f.setCell(columnMinutes, strconv.Itoa(source.Minutes))
+	f.setCell(columnEmployee, source.EmployeeName)
+	f.setCell(columnSeriesNote, optional.GetOr(source.Note, ""))
+	f.setCell(columnWeekNumbers, joinIntegers(source.WeekNumbers, strconv.Itoa))
+	f.setCell(columnExcludedWeekdays, joinIntegers(source.ExcludedWeekdays, f.formatWeekday))
 	if intervalColumn, hasInterval := columnByIntervalUnit[source.Recurrence]; hasInterval {
-		cells = append(cells, cell{intervalColumn, strconv.Itoa(source.Interval)})
+		f.setCell(intervalColumn, strconv.Itoa(source.Interval))
 	}
 	if source.Weekday != nil {
-		cells = append(cells, cell{columnWeekday, f.formatWeekday(*source.Weekday)})
+		f.setCell(columnWeekday, f.formatWeekday(*source.Weekday))
 	}
 	if source.EndDate != nil && source.VisitDate == nil {
-		cells = append(cells, cell{columnEndDate, source.EndDate.String()})
+		f.setCell(columnEndDate, source.EndDate.String())
 	}
-	return cells
 }
 
-func (f cellFormatter) formatBoolean(value bool) string {
+func (f rowFormatter) formatBoolean(value bool) string {
 	return booleanTexts[value].translate(f.language)
 }
 
-func (f cellFormatter) formatWeekday(weekday int) string {
+func (f rowFormatter) formatWeekday(weekday int) string {
 	return weekdayTexts[weekday-1].translate(f.language)
 }
 

@@ -133,7 +133,7 @@ func (s *Service) RenderRejectedRows(ctx context.Context, actor model.Actor, id 
 			rows = append(rows, slices.Concat(addedCells, data.Cells))
 		}
 		sheets = append(sheets, outputSheet{
-			name: rejected.SheetName, header: slices.Concat(addedHeaders, rejected.Header), rows: slices.Values(rows), wideColumnNumber: 1,
+			name: rejected.SheetName, header: slices.Concat(addedHeaders, rejected.Header), rows: wrapRows(rows), wideColumnNumber: 1,
 		})
 	}
 	return renderWorkbook(sheets)

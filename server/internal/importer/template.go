@@ -2,7 +2,6 @@ package importer
 
 import (
 	"context"
-	"iter"
 	"slices"
 
 	"zeemplan/server/internal/contract"
@@ -25,11 +24,8 @@ var (
 	}
 )
 
-// cell is the text of one column in a row.
-type cell struct {
-	column column
-	text   string
-}
+// templateRow fills one data row of the template.
+type templateRow func(formatter rowFormatter)
 
 // RenderTemplate returns the empty import workbook.
 func (s *Service) RenderTemplate(ctx context.Context, actor model.Actor, requestedLanguage *contract.Language) ([]byte, error) {
@@ -37,11 +33,10 @@ func (s *Service) RenderTemplate(ctx context.Context, actor model.Actor, request
 	if err != nil {
 		return nil, err
 	}
-	noRows := slices.Values([][]cell{})
-	return renderTemplate(noRows, noRows, language)
+	return renderTemplate(nil, nil, language)
 }
 
-func renderTemplate(relationRows, additionRows iter.Seq[[]cell], language contract.Language) ([]byte, error) {
+func renderTemplate(relationRows, additionRows []templateRow, language contract.Language) ([]byte, error) {
 	guideRows := [][]string{
 		{relationSheetName.translate(language), relationExplanation.translate(language)},
 		{additionSheetName.translate(language), additionExplanation.translate(language)},
@@ -64,29 +59,26 @@ func renderTemplate(relationRows, additionRows iter.Seq[[]cell], language contra
 		{
 			name:             guideSheetName.translate(language),
 			header:           []string{guideHeaders[0].translate(language), guideHeaders[1].translate(language)},
-			rows:             slices.Values(guideRows),
+			rows:             wrapRows(guideRows),
 			wideColumnNumber: 2,
 		},
 	})
 }
 
-func buildDataSheet(name translation, columns []column, rows iter.Seq[[]cell], language contract.Language) outputSheet {
+func buildDataSheet(name translation, columns []column, rows []templateRow, language contract.Language) outputSheet {
 	indexByColumn := map[column]int{}
 	for index, source := range columns {
 		indexByColumn[source] = index
 	}
-	return outputSheet{name: name.translate(language), header: listHeaders(columns, language), rows: func(yield func([]string) bool) {
-		texts := make([]string, len(columns))
-		for cells := range rows {
-			clear(texts)
-			for _, value := range cells {
-				texts[indexByColumn[value.column]] = value.text
-			}
-			if !yield(texts) {
-				return
-			}
-		}
-	}}
+	output := outputSheet{name: name.translate(language), header: listHeaders(columns, language)}
+	for _, fillRow := range rows {
+		output.rows = append(output.rows, func() []string {
+			cells := make([]string, len(columns))
+			fillRow(rowFormatter{language: language, indexByColumn: indexByColumn, cells: cells})
+			return cells
+		})
+	}
+	return output
 }
 
 func listHeaders(columns []column, language contract.Language) []string {

@@ -5,7 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"iter"
+	"slices"
 	"strconv"
 
 	"github.com/klauspost/compress/flate"
@@ -25,12 +25,22 @@ const (
 	rowChunkSize = 100
 )
 
+// outputRow returns a row's cells. It runs on another goroutine, while earlier rows are written.
+type outputRow func() []string
+
+func wrapRows(rows [][]string) []outputRow {
+	wrapped := make([]outputRow, len(rows))
+	for index, cells := range rows {
+		wrapped[index] = func() []string { return cells }
+	}
+	return wrapped
+}
+
 type outputSheet struct {
 	// name may be empty in a workbook with one sheet.
 	name   string
 	header []string
-	// rows may reuse one slice for every row.
-	rows iter.Seq[[]string]
+	rows   []outputRow
 	// wideColumnNumber is the 1-based column that holds sentences, or 0.
 	wideColumnNumber int
 }
@@ -98,7 +108,7 @@ func writeSheet(workbook *excelize.File, output outputSheet, headerStyle, textSt
 		return err
 	}
 	rowNumber := 1
-	for chunk := range prefetch.Iterate(convertRows(output.rows), 1) {
+	for chunk := range prefetch.Map(slices.Chunk(output.rows, rowChunkSize), 1, convertRows) {
 		for _, values := range chunk {
 			rowNumber++
 			if err := writer.SetRow("A"+strconv.Itoa(rowNumber), values, excelize.RowOpts{StyleID: textStyle}); err != nil {
@@ -109,30 +119,17 @@ func writeSheet(workbook *excelize.File, output outputSheet, headerStyle, textSt
 	return writer.Flush()
 }
 
-// convertRows yields rows in chunks, because passing each row between goroutines costs more than converting it.
-func convertRows(rows iter.Seq[[]string]) iter.Seq[[][]any] {
-	return func(yield func([][]any) bool) {
-		var chunk [][]any
-		for texts := range rows {
-			if chunk = append(chunk, convertCells(texts)); len(chunk) < rowChunkSize {
-				continue
+// convertRows returns nil for an empty cell, so that the sheet leaves it out.
+func convertRows(rows []outputRow) [][]any {
+	converted := make([][]any, len(rows))
+	for rowIndex, listCells := range rows {
+		cells := listCells()
+		converted[rowIndex] = make([]any, len(cells))
+		for index, text := range cells {
+			if text != "" {
+				converted[rowIndex][index] = text
 			}
-			if !yield(chunk) {
-				return
-			}
-			chunk = nil
-		}
-		yield(chunk)
-	}
-}
-
-// convertCells returns nil for an empty text, so that the sheet leaves out its cell.
-func convertCells(texts []string) []any {
-	values := make([]any, len(texts))
-	for index, text := range texts {
-		if text != "" {
-			values[index] = text
 		}
 	}
-	return values
+	return converted
 }

@@ -1,4 +1,4 @@
-// Package prefetch overlaps the production of a sequence with its consumption.
+// Package prefetch computes the next results of a sequence while the caller uses the current one.
 package prefetch
 
 import (
@@ -6,26 +6,26 @@ import (
 	"sync"
 )
 
-// Iterate yields the items of source, which runs on another goroutine with a buffer of bufferSize
-// items. source must not reuse an item, and has returned when the iteration ends.
-func Iterate[T any](source iter.Seq[T], bufferSize int) iter.Seq[T] {
-	return func(yield func(T) bool) {
-		items, stopped := make(chan T, bufferSize), make(chan struct{})
-		var producer sync.WaitGroup
-		defer producer.Wait()
-		defer close(stopped)
-		producer.Go(func() {
-			defer close(items)
-			for item := range source {
-				select {
-				case items <- item:
-				case <-stopped:
+// Map yields the result of convert for each input, in order. It converts up to lookaheadCount
+// further inputs concurrently, and waits for them when the caller stops early.
+func Map[Input, Result any](inputs iter.Seq[Input], lookaheadCount int, convert func(Input) Result) iter.Seq[Result] {
+	return func(yield func(Result) bool) {
+		var workers sync.WaitGroup
+		defer workers.Wait()
+		var pending []chan Result
+		for input := range inputs {
+			result := make(chan Result, 1)
+			workers.Go(func() { result <- convert(input) })
+			pending = append(pending, result)
+			if len(pending) > lookaheadCount {
+				if !yield(<-pending[0]) {
 					return
 				}
+				pending = pending[1:]
 			}
-		})
-		for item := range items {
-			if !yield(item) {
+		}
+		for _, result := range pending {
+			if !yield(<-result) {
 				return
 			}
 		}
