@@ -14,7 +14,7 @@ import (
 // ListUninvoicedRelations returns the customers that have billable finished work, and the clients
 // that receive one invoice for their customers.
 func (s *Service) ListUninvoicedRelations(ctx context.Context, actor model.Actor) (contract.UninvoicedRelationList, error) {
-	relations, err := database.FindAll[contract.UninvoicedRelation](selectUninvoicedLines(s.db.WithContext(ctx), actor.CompanyID).
+	relations, err := database.ScanAll[contract.UninvoicedRelation](selectUninvoicedLines(s.db.WithContext(ctx), actor.CompanyID).
 		Select(`listed.id AS relation_id, listed.name AS relation_name, listed.kind, clients.name AS parent_client_name,
 			count(DISTINCT relations.id) AS customer_count, count(DISTINCT assignments.id) AS assignment_count,
 			` + billableNetSum + ` AS net_cents`).

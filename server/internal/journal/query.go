@@ -51,7 +51,7 @@ func (p period) selectPayments(tx *gorm.DB) *gorm.DB {
 
 // findEntries returns the entries by date, a day's invoices before its payments.
 func findEntries(tx *gorm.DB, period period, codes contract.LedgerCodes) ([]entry, error) {
-	invoices, err := database.FindAll[invoiceRow](period.selectInvoices(tx).
+	invoices, err := database.ScanAll[invoiceRow](period.selectInvoices(tx).
 		Select(sourceColumns + `, date, vat_mode, total_cents, credited_invoice_id IS NOT NULL AS is_credit,
 			(SELECT json_agg(rates) FROM (
 				SELECT vat_rate AS "VATRate", sum(net_cents) AS "NetCents", sum(vat_cents) AS "VATCents"
@@ -60,7 +60,7 @@ func findEntries(tx *gorm.DB, period period, codes contract.LedgerCodes) ([]entr
 	if err != nil {
 		return nil, err
 	}
-	payments, err := database.FindAll[paymentRow](period.selectPayments(tx).
+	payments, err := database.ScanAll[paymentRow](period.selectPayments(tx).
 		Select(sourceColumns + ", payments.date, method, amount_cents").
 		Joins("JOIN invoices ON invoices.id = payments.invoice_id").Order("payments.date, payments.id"))
 	if err != nil {
