@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pressControl, renderSignedInApp } from '../../../dev/jest/renderApp';
 import { setOnline } from '../../../dev/jest/syncHelpers';
+import { flushTimers } from '../../../dev/jest/timers';
 import { buildUser } from '../../../dev/memoryApi/builders/account';
 import { buildAssignment } from '../../../dev/memoryApi/builders/assignments';
 import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
@@ -59,6 +60,7 @@ test('the overdue e-mail switch returns to its stored value when saving fails', 
   await openMenuRow(server, /My account/);
 
   fireEvent(await screen.findByLabelText('E-mail about overdue work'), 'valueChange', false);
+  await flushTimers();
 
   expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail about overdue work')).toHaveProp('value', true);

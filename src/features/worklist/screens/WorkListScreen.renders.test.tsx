@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressControl, renderSignedInApp } from '../../../../dev/jest/renderApp';
 import { createEmployeeServer } from '../../../../dev/jest/syncHelpers';
+import { flushTimers } from '../../../../dev/jest/timers';
 import type { Runtime } from '../../../app/store';
 import { EMPTY_QUEUE } from '../../../services/sync';
 import * as closedVisitModule from '../components/ClosedVisit';
@@ -20,6 +21,7 @@ function renderRound(): Promise<Runtime> {
 /** Returns the names of the rows that render from a press on Done until the list has reloaded. */
 async function recordRendersOfDone({ store }: Runtime): Promise<Set<string>> {
   await screen.findByRole('button', { name: 'Done' });
+  await flushTimers();
   rowSpies.forEach(spy => spy.mockClear());
   await pressControl('button', 'Done');
   await screen.findByText('Done at 10:00');

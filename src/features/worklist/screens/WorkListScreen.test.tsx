@@ -9,8 +9,10 @@ import {
   renderApp,
   renderSignedInApp,
 } from '../../../../dev/jest/renderApp';
+import { writeStoredFixture } from '../../../../dev/jest/storedFixtures';
 import storedVersion1 from '../../../../dev/jest/storedVersion1.json';
 import { createEmployeeServer, PATCH_ROUTE, setOnline } from '../../../../dev/jest/syncHelpers';
+import { flushTimers } from '../../../../dev/jest/timers';
 import type { MemoryApi } from '../../../../dev/memoryApi/MemoryApi';
 import { profileLoaded, signedOut } from '../../../services/session';
 
@@ -48,6 +50,7 @@ test('Done stays on screen when the reload after sending fails', async () => {
 
 test('Done does not show when the phone cannot store it', async () => {
   await renderOffline(createEmployeeServer('Fam. Mulder'));
+  await flushTimers();
   const setItem = jest.spyOn(AsyncStorage, 'setItem').mockRejectedValue(new Error('disk full'));
 
   await pressControl('button', 'Done');
@@ -193,18 +196,7 @@ test('a second user on the same phone sees nothing of the first', async () => {
 });
 
 test('a stored version-1 cache and queue open offline', async () => {
-  // redux-persist serializes each top-level member separately.
-  const serializeMembers = (members: object) =>
-    JSON.stringify(
-      Object.fromEntries(
-        Object.entries(members).map(([key, value]) => [key, JSON.stringify(value)]),
-      ),
-    );
-  await AsyncStorage.setMany({
-    'persist:session': serializeMembers(storedVersion1['persist:session']),
-    'persist:api': serializeMembers(storedVersion1['persist:api']),
-    'queue:user-1': JSON.stringify(storedVersion1['queue:user-1']),
-  });
+  await writeStoredFixture(storedVersion1);
   const server = createEmployeeServer();
   server.failRequests('*', 'offline');
 
