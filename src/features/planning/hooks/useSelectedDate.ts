@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import type { AdminTabParamList } from '../../../shared/navigation/routes';
 import type { IsoDate } from '../../../shared/utils/dates';
 
@@ -17,14 +17,14 @@ export function useSelectedDate({
 }: PlanningScreenProps): [IsoDate | undefined, (date: IsoDate) => void] {
   const [pendingDate, setPendingDate] = useState<IsoDate>();
 
+  // New params end the pending state, whether the timer below or a navigation set them.
+  useLayoutEffect(() => setPendingDate(undefined), [route.params]);
+
   useEffect(() => {
     if (!pendingDate) {
       return;
     }
-    const timer = setTimeout(() => {
-      navigation.setParams({ date: pendingDate });
-      setPendingDate(current => (current === pendingDate ? undefined : current));
-    }, PARAM_DELAY_MS);
+    const timer = setTimeout(() => navigation.setParams({ date: pendingDate }), PARAM_DELAY_MS);
     return () => clearTimeout(timer);
   }, [navigation, pendingDate]);
 
