@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createTransform, type PersistConfig } from 'redux-persist';
 import { limitQueries, type Queries } from './cacheBound';
 import type { CacheState } from './cacheRetention';
+import { chunkedStorage } from './chunkedStorage';
 
 /** Raise this when a response changes in a way that the screens cannot read from an old cache. */
 const CACHE_VERSION = 1;
@@ -14,7 +14,7 @@ function selectStoredQueries(queries: Queries, _key: unknown, state: CacheState)
 export const cachePersistConfig: PersistConfig<CacheState> = {
   key: 'api',
   version: CACHE_VERSION,
-  storage: AsyncStorage,
+  storage: chunkedStorage,
   throttle: WRITE_THROTTLE_MS,
   whitelist: ['queries'],
   // reduceCache merges the stored state itself.
