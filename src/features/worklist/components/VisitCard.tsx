@@ -29,8 +29,8 @@ function VisitCardContent({ variant, ...props }: Props): ReactElement {
   );
 }
 
-// Applying the queue creates a new object for each visit in it, so the props are compared by value.
-// The callbacks, which JSON leaves out, are state setters and never change.
+// useStableValue matches rows by index, so a row that moves gets a new visit object, and the props
+// are compared by value. The callbacks, which JSON leaves out, are state setters and never change.
 export const VisitCard = memo(
   VisitCardContent,
   (previous, next) => JSON.stringify(previous) === JSON.stringify(next),

@@ -42,3 +42,16 @@ test('Done today renders only its own row and the visit that opens next', async 
 
   expect(await recordRendersOfDone(runtime)).toEqual(new Set(['Fam. Bos', 'Fam. Kok']));
 });
+
+test('a row that only changes its index does not render', async () => {
+  const runtime = await renderSignedInApp(
+    createEmployeeServer('Fam. Bos', 'Fam. Kok', 'Fam. Vos', 'Fam. Smit', 'Fam. Dam'),
+  );
+  for (let doneCount = 0; doneCount < 2; doneCount++) {
+    await pressControl('button', 'Done');
+    await flushTimers();
+  }
+
+  // The third Done folds a second visit away, so the rows below it move up.
+  expect(await recordRendersOfDone(runtime)).not.toContain('Fam. Dam');
+});
