@@ -19,9 +19,8 @@ module.exports = (_environment, { mode = 'production' }) => ({
   },
   stats: 'errors-warnings',
   performance: false,
-  // The minimizer's compression inlines hooks into components and merges their variables, which
-  // breaks closures. Names are still shortened.
-  optimization: { minimizeOptions: { javascript: { compress: false } } },
+  // Inlining a hook into a component merges their variables, which breaks closures.
+  optimization: { minimizeOptions: { javascript: { compress: { inline: false } } } },
   // gesture-handler requires these optional peers inside try/catch.
   ignoreWarnings: [/react-native-(worklets|reanimated)/],
   resolve: {
