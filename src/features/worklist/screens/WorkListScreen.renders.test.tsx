@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pressControl, renderSignedInApp } from '../../../../dev/jest/renderApp';
 import { createEmployeeServer } from '../../../../dev/jest/syncHelpers';
+import { flushTimers } from '../../../../dev/jest/timers';
 import type { Runtime } from '../../../app/store';
 import { EMPTY_QUEUE } from '../../../services/sync';
 import * as closedVisitModule from '../components/ClosedVisit';
@@ -20,6 +21,7 @@ function renderRound(): Promise<Runtime> {
 /** Returns the names of the rows that render from a press on Done until the list has reloaded. */
 async function recordRendersOfDone({ store }: Runtime): Promise<Set<string>> {
   await screen.findByRole('button', { name: 'Done' });
+  await flushTimers();
   rowSpies.forEach(spy => spy.mockClear());
   await pressControl('button', 'Done');
   await screen.findByText('Done at 10:00');
@@ -39,4 +41,17 @@ test('Done today renders only its own row and the visit that opens next', async 
   const runtime = await renderRound();
 
   expect(await recordRendersOfDone(runtime)).toEqual(new Set(['Fam. Bos', 'Fam. Kok']));
+});
+
+test('a row that only changes its index does not render', async () => {
+  const runtime = await renderSignedInApp(
+    createEmployeeServer('Fam. Bos', 'Fam. Kok', 'Fam. Vos', 'Fam. Smit', 'Fam. Dam'),
+  );
+  for (let doneCount = 0; doneCount < 2; doneCount++) {
+    await pressControl('button', 'Done');
+    await flushTimers();
+  }
+
+  // The third Done folds a second visit away, so the rows below it move up.
+  expect(await recordRendersOfDone(runtime)).not.toContain('Fam. Dam');
 });
