@@ -57,6 +57,7 @@ test('assignment editor', async ({ app, company }) => {
 
   await app.chooseOption(t('assignments.recurrence.day'));
   await app.chooseOption(t('assignments.otherInterval'));
+  await app.fillFields({ [t('assignments.intervalCount.day')]: '10' });
   await captureEnd(app, 'assignment-editor-daily', t('assignments.includedWeekdays'));
 
   await app.chooseOption(t('assignments.recurrence.weekNumbers'));

@@ -19,14 +19,17 @@ export function IntervalField({ unit }: { unit: keyof typeof PRESET_INTERVALS })
   const { control, setValue } = useFormContext<RuleValues>();
   const interval = useWatch({ control, name: 'interval' });
   const presets = PRESET_INTERVALS[unit];
-  const [hasChosenCustom, setHasChosenCustom] = useState(!presets.includes(interval));
-  const isCustom = hasChosenCustom || !presets.includes(interval);
+  const isPreset = presets.includes(interval);
+  // Keeps the input mounted while its text equals a preset, such as the "1" of "10".
+  const [isInputOpen, setIsInputOpen] = useState(!isPreset);
   const label = t(`assignments.interval.${unit}`);
 
   function selectOption(value: string): void {
-    setHasChosenCustom(value === CUSTOM);
+    setIsInputOpen(value === CUSTOM);
     if (value !== CUSTOM) {
       setValue('interval', value, USER_CHANGE);
+    } else if (isPreset) {
+      setValue('interval', '', { shouldDirty: true });
     }
   }
 
@@ -40,16 +43,17 @@ export function IntervalField({ unit }: { unit: keyof typeof PRESET_INTERVALS })
             ...presets.map(value => ({ value, label: value })),
             { value: CUSTOM, label: '…', accessibilityLabel: t('assignments.otherInterval') },
           ]}
-          selectedValues={[isCustom ? CUSTOM : interval]}
+          selectedValues={[isPreset ? interval : CUSTOM]}
           onPress={selectOption}
         />
       </Field>
-      {isCustom && (
+      {(isInputOpen || !isPreset) && (
         <FormTextField
           control={control}
           name="interval"
           kind="integer"
           label={t(`assignments.intervalCount.${unit}`)}
+          autoFocus={interval === ''}
           selectTextOnFocus
         />
       )}
