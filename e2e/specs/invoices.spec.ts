@@ -126,7 +126,7 @@ test('a manual line alone is issued and shared without an e-mail address', async
   await app.pressButton('Issue and share');
 
   expect((await download).suggestedFilename()).toBe('F0001.pdf');
-  await expect(app.getControl('button', /F0001.*5\.72/)).toBeVisible();
+  await expect(app.getControl('button', /F0001.*5\.72.*Issued/)).toBeVisible();
 });
 
 test('all finished work is invoiced and sent in four taps', async ({ app, company }) => {

@@ -61,3 +61,12 @@ test('an amount that cannot be read is refused beside its field', async () => {
 
   expect(await screen.findByText(/Enter an amount such as/)).toBeOnTheScreen();
 });
+
+test('an invoice that was not e-mailed reads as issued, not as sent', async () => {
+  await openInvoice({ status: 'sent', deliveryStatus: null });
+
+  await screen.findByText('Not e-mailed');
+
+  expect(screen.getByText('Issued')).toBeOnTheScreen();
+  expect(screen.queryByText('Sent')).not.toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ export const invoices = {
   count_other: '{{count}} invoices',
   draftTitle: 'Draft invoice',
   issuedTitle: 'Invoice {{number}}',
+  issuedBadge: 'Issued',
   creditBadge: 'Credit invoice',
   creditTitle: 'Credit invoice {{number}}',
   statusFilter: 'Status',

@@ -9,6 +9,7 @@ export const invoices: typeof english = {
   count_other: '{{count}} facturen',
   draftTitle: 'Conceptfactuur',
   issuedTitle: 'Factuur {{number}}',
+  issuedBadge: 'Uitgegeven',
   creditBadge: 'Creditfactuur',
   creditTitle: 'Creditfactuur {{number}}',
   statusFilter: 'Status',
@@ -157,7 +158,7 @@ export const invoices: typeof english = {
     label: 'E-mail',
     none: 'Niet gemaild',
     queued: 'Wordt verstuurd',
-    sent: 'Verstuurd',
+    sent: 'Verzonden',
     undelivered: 'Niet bezorgd',
     retryingMessage:
       'De e-mail kon niet worden bezorgd. We proberen het nog ongeveer een half uur.',
