@@ -20,10 +20,12 @@ function formatTileAmount(cents: number): string {
 interface Props {
   view: PlanningView;
   days: DayOccupancy[] | undefined;
+  /** The skipped assignments in the list below, which days does not count. */
+  skippedCount?: number;
 }
 
 /** The totals of the period and, on a phone, the view switch. */
-export function PeriodPanel({ view, days }: Props): ReactElement {
+export function PeriodPanel({ view, days, skippedCount }: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const totals = days && sumOccupancy(days);
@@ -38,6 +40,7 @@ export function PeriodPanel({ view, days }: Props): ReactElement {
           value: totals?.capacityMinutes ? formatOccupancy(totals) : undefined,
         },
       ]}
+      note={skippedCount ? t('common.skippedNotCounted', { count: skippedCount }) : undefined}
     >
       {!isWide && <UnitSegments value={view.unit} onChange={view.selectUnit} />}
     </MetricsPanel>

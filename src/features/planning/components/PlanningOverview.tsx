@@ -14,16 +14,17 @@ import { WeekStrip } from './WeekStrip';
 
 interface Props extends Pick<PlanningData, 'days' | 'status'> {
   view: PlanningView;
+  skippedCount: number | undefined;
   isWide: boolean;
 }
 
 /** Everything above the period's work: totals, calendar, alerts and the employee filter. */
-function PlanningOverviewView({ view, days, status, isWide }: Props): ReactElement {
+function PlanningOverviewView({ view, days, status, skippedCount, isWide }: Props): ReactElement {
   const filter = <EmployeeFilter employeeId={view.employeeId} onChange={view.selectEmployee} />;
   const alerts = status && <PlanningAlerts status={status} />;
   return (
     <>
-      <PeriodPanel view={view} days={days} />
+      <PeriodPanel view={view} days={days} skippedCount={skippedCount} />
       <RefusedWorkBanner />
       {isWide ? (
         <Row gap="xxxl">

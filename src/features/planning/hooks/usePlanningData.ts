@@ -14,6 +14,8 @@ import type { PlanningView } from './usePlanningView';
 export interface PlanningData {
   days: DayOccupancy[] | undefined;
   assignments: Assignment[] | undefined;
+  /** Defined for a day or a week, the only periods whose assignments are all loaded. */
+  skippedCount: number | undefined;
   status: PlanningStatus | undefined;
   /** The state of the view's main request. It fails and reloads together with the other requests. */
   query: QueryResult & { refetch(): PromiseLike<unknown> };
@@ -24,11 +26,12 @@ export function usePlanningData(
   { date, unit, employeeId }: PlanningView,
   hasAssignments: boolean,
 ): PlanningData {
+  const isDayOrWeek = unit === 'day' || unit === 'week';
   const status = useGetPlanningStatusQuery();
   const occupancy = useGetOccupancyQuery({
     ...getPeriodRange(date, unit),
     employeeId,
-    perEmployee: unit === 'day' || unit === 'week',
+    perEmployee: isDayOrWeek,
   });
   const assignments = useListAssignmentsQuery(
     hasAssignments
@@ -40,6 +43,9 @@ export function usePlanningData(
   return {
     days: occupancy.currentData?.days,
     assignments: assignments.currentData?.items,
+    skippedCount: isDayOrWeek
+      ? assignments.currentData?.items.filter(item => item.status === 'skipped').length
+      : undefined,
     status: status.currentData,
     query: {
       ...mainQuery,

@@ -138,3 +138,9 @@ test('saving a route sends the objects in their edited order', async () => {
     objectIds: ['d', 'b', 'a', 'c'],
   });
 });
+
+test('the totals say how many listed visits they leave out as skipped', async () => {
+  await openPlanning();
+
+  expect(screen.getByText('Not counted: 1 skipped visit')).toBeOnTheScreen();
+});

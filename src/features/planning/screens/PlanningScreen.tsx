@@ -44,7 +44,13 @@ export function PlanningScreen(props: PlanningScreenProps): ReactElement {
       );
     }
     const overview = (
-      <PlanningOverview view={view} days={data.days} status={data.status} isWide={isWide} />
+      <PlanningOverview
+        view={view}
+        days={data.days}
+        status={data.status}
+        skippedCount={data.skippedCount}
+        isWide={isWide}
+      />
     );
     if (isAggregateView) {
       const Calendar = view.unit === 'year' ? YearOverview : MonthCalendar;

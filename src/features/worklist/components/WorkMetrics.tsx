@@ -15,6 +15,7 @@ interface Props {
 export function WorkMetrics({ visits, children }: Props): ReactElement {
   const { t } = useTranslation();
   const unfinished = visits?.filter(isUnfinished);
+  const skippedCount = visits?.filter(({ status }) => status === 'skipped').length;
   return (
     <MetricsPanel
       metrics={[
@@ -25,6 +26,7 @@ export function WorkMetrics({ visits, children }: Props): ReactElement {
           value: unfinished && formatMinutes(sumItems(unfinished, visit => visit.minutes)),
         },
       ]}
+      note={skippedCount ? t('common.skippedNotCounted', { count: skippedCount }) : undefined}
     >
       {children}
     </MetricsPanel>

@@ -33,6 +33,8 @@ export const common = {
   insert: 'Insert {{name}}',
   connectToSend: 'Connect to send',
   noAppForLink: 'This device has no app to open this.',
+  skippedNotCounted_one: 'Not counted: {{count}} skipped visit',
+  skippedNotCounted_other: 'Not counted: {{count}} skipped visits',
   skipReasons: {
     nobodyHome: 'Nobody home',
     noAccess: 'No access',

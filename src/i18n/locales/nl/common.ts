@@ -35,6 +35,8 @@ export const common: typeof english = {
   insert: '{{name}} invoegen',
   connectToSend: 'Eerst verbinden',
   noAppForLink: 'Dit apparaat heeft geen app om dit te openen.',
+  skippedNotCounted_one: 'Niet meegeteld: {{count}} overgeslagen bezoek',
+  skippedNotCounted_other: 'Niet meegeteld: {{count}} overgeslagen bezoeken',
   skipReasons: {
     nobodyHome: 'Niemand thuis',
     noAccess: 'Geen toegang',

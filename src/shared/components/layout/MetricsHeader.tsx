@@ -19,9 +19,12 @@ export function MetricsHeader(props: Omit<ScreenHeaderProps, 'onBrand'>): ReactE
 /** The collapsing part of the brand header: the first child of content that has the list padding. */
 export function MetricsPanel({
   metrics,
+  note,
   children,
 }: {
   metrics: Metric[];
+  /** Explains what the metrics include or leave out. */
+  note?: string;
   children?: ReactNode;
 }): ReactElement {
   return (
@@ -40,6 +43,11 @@ export function MetricsPanel({
           </View>
         ))}
       </Row>
+      {note ? (
+        <AppText variant="small" color="onBrandSecondary" align="center">
+          {note}
+        </AppText>
+      ) : null}
     </View>
   );
 }
