@@ -193,3 +193,27 @@ test('a tap on Preview invoice waits for totals that are reloading', async ({ ap
 
   await expect(app.getControl('button', 'Send by e-mail')).toBeVisible();
 });
+
+test('a relation’s balance names the credit that it deducts', async ({ app, company }) => {
+  const customer = await company.createCustomer();
+  const overpaid = await issueInvoice(company, customer, '2027-01-04');
+  await company.sendRequest('POST', '/payments', { invoiceId: overpaid.id, amountCents: 6840 });
+  await issueInvoice(company, customer, '2027-01-05');
+  await app.signIn(company.admin);
+
+  await app.openTab('Relations');
+  await app.pressButton(/Fam. Mulder/);
+
+  await expect(app.getText('Balance of € 48.40 unpaid and € 20.00 in credit')).toBeVisible();
+});
+
+test('an overpaying relation shows a credit balance', async ({ app, company }) => {
+  const overpaid = await issueInvoice(company, await company.createCustomer(), TODAY);
+  await company.sendRequest('POST', '/payments', { invoiceId: overpaid.id, amountCents: 6840 });
+  await app.signIn(company.admin);
+
+  await app.openTab('Relations');
+  await app.pressButton(/Fam. Mulder/);
+
+  await expect(app.getText(/^€\s20Credit balance$/)).toBeVisible();
+});

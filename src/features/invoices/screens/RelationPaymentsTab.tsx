@@ -5,12 +5,12 @@ import {
   useListPaymentPagesInfiniteQuery,
   type Payment,
 } from '../../../services/api';
-import { Banner, EmptyState, SendButton } from '../../../shared/components';
+import { AppText, Banner, EmptyState, SendButton } from '../../../shared/components';
+import { useBalanceNote, useUnpaidInvoicesQuery } from '../../relations';
 import { BalanceTiles } from '../components/list/BalanceTiles';
 import { MonthList } from '../components/list/MonthList';
 import { PaymentRow } from '../components/payments/PaymentRow';
 import { PaymentSheet } from '../components/payments/PaymentSheet';
-import { useUnpaidInvoicesQuery } from '../hooks/useUnpaidInvoicesQuery';
 
 export function RelationPaymentsTab({ relationId }: { relationId: string }): ReactElement {
   const { t } = useTranslation();
@@ -18,6 +18,7 @@ export function RelationPaymentsTab({ relationId }: { relationId: string }): Rea
   const query = useListPaymentPagesInfiniteQuery({ relationId });
   const { currentData: summary } = useGetInvoiceSummaryQuery({ relationId });
   const unpaidInvoices = useUnpaidInvoicesQuery(relationId).currentData?.items;
+  const balanceNote = useBalanceNote(relationId);
   return (
     <>
       <MonthList
@@ -25,6 +26,11 @@ export function RelationPaymentsTab({ relationId }: { relationId: string }): Rea
         header={
           <>
             {summary && <BalanceTiles summary={summary} />}
+            {balanceNote ? (
+              <AppText variant="caption" color="textSecondary">
+                {balanceNote}
+              </AppText>
+            ) : null}
             {unpaidInvoices?.length === 0 ? (
               <Banner
                 tone="neutral"

@@ -5,6 +5,7 @@ import { useIsOnline } from '../../../services/sync';
 import { Banner, MetricsPanel } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks';
 import { formatWholeEuros } from '../../../shared/utils/money';
+import { useBalanceNote } from '../hooks/useBalanceNote';
 import { useRelationActivation } from '../hooks/useRelationActivation';
 import { formatVisitDate } from '../relationText';
 
@@ -16,6 +17,8 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
   const setActive = useRelationActivation(relationId);
   const { currentData: relation } = useGetRelationQuery({ relationId });
   const { currentData: summary } = useGetRelationSummaryQuery({ relationId });
+  const balanceNote = useBalanceNote(relationId);
+  const isInCredit = summary !== undefined && summary.outstandingCents < 0;
   const nextVisitDate = relation?.nextVisitDate;
   const firstMetric =
     relation?.kind === 'client' && !nextVisitDate
@@ -34,10 +37,11 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
             value: summary && formatWholeEuros(summary.toInvoiceCents),
           },
           {
-            label: t('relations.outstanding'),
-            value: summary && formatWholeEuros(summary.outstandingCents),
+            label: t(isInCredit ? 'invoices.creditBalance' : 'relations.outstanding'),
+            value: summary && formatWholeEuros(Math.abs(summary.outstandingCents)),
           },
         ]}
+        note={balanceNote}
       />
       {relation?.active === false && (
         <Banner

@@ -46,6 +46,7 @@ export const relations = {
   nothingPlanned: 'nothing planned',
   toInvoice: 'To invoice',
   outstanding: 'Outstanding',
+  balanceNote: 'Balance of {{unpaid}} unpaid and {{credit}} in credit',
   paysFor_one: 'Pays for {{count}} customer',
   paysFor_other: 'Pays for {{count}} customers',
   noCustomersTitle: 'No customers yet',

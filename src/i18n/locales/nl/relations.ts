@@ -48,6 +48,7 @@ export const relations: typeof english = {
   nothingPlanned: 'niets gepland',
   toInvoice: 'Te factureren',
   outstanding: 'Openstaand',
+  balanceNote: 'Saldo van {{unpaid}} onbetaald en {{credit}} tegoed',
   paysFor_one: 'Betaalt voor {{count}} klant',
   paysFor_other: 'Betaalt voor {{count}} klanten',
   noCustomersTitle: 'Nog geen klanten',
