@@ -217,3 +217,13 @@ test('an overpaying relation shows a credit balance', async ({ app, company }) =
 
   await expect(app.getText(/^€\s20Credit balance$/)).toBeVisible();
 });
+
+test('the recipient step shows the total once', async ({ app, company }) => {
+  await company.createDoneAssignment(await company.createCustomer(), TODAY);
+  await openBuilder(app, company);
+
+  await app.pressButton('Next');
+
+  await expect(app.getControl('button', 'Preview invoice')).toBeEnabled();
+  await expect(app.page.getByText('€ 48.40').filter({ visible: true })).toHaveCount(1);
+});

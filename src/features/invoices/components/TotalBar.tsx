@@ -35,8 +35,14 @@ export function TotalRow({ label, cents }: AmountRowProps): ReactElement {
   );
 }
 
+interface TotalBarProps {
+  totals: InvoiceTotals | Invoice;
+  /** Leaves out the total, for a screen whose footer shows it. */
+  omitsTotal?: boolean;
+}
+
 /** Shows the VAT per rate when totals has rates, and as one sum otherwise. */
-export function TotalBar({ totals }: { totals: InvoiceTotals | Invoice }): ReactElement {
+export function TotalBar({ totals, omitsTotal }: TotalBarProps): ReactElement {
   const { t } = useTranslation();
   const hasRates = 'rates' in totals && totals.vatMode !== 'reverseCharge';
   const vatSumLabel = t(
@@ -56,7 +62,7 @@ export function TotalBar({ totals }: { totals: InvoiceTotals | Invoice }): React
       ) : (
         <AmountRow label={vatSumLabel} cents={totals.vatCents} />
       )}
-      <TotalRow label={t('invoices.total')} cents={totals.totalCents} />
+      {!omitsTotal && <TotalRow label={t('invoices.total')} cents={totals.totalCents} />}
       {totals.gAccountPercent !== null && (
         <AmountRow
           label={t('invoices.toGAccount', { percent: totals.gAccountPercent })}

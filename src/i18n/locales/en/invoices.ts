@@ -37,7 +37,7 @@ export const invoices = {
   vatAtRate: 'VAT {{rate}}%',
   total: 'Total',
   gAccountShare: 'G-account {{percent}}%',
-  toGAccount: 'Of which to the G-account ({{percent}}%)',
+  toGAccount: 'To the G-account ({{percent}}% of the total)',
   date: 'Invoice date',
   dueDate: 'Due date',
   reference: 'Reference',

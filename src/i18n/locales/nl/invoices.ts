@@ -39,7 +39,7 @@ export const invoices: typeof english = {
   vatAtRate: 'Btw {{rate}}%',
   total: 'Totaal',
   gAccountShare: 'G-rekening {{percent}}%',
-  toGAccount: 'Waarvan naar de G-rekening ({{percent}}%)',
+  toGAccount: 'Naar de G-rekening ({{percent}}% van het totaal)',
   date: 'Factuurdatum',
   dueDate: 'Vervaldatum',
   reference: 'Referentie',

@@ -72,7 +72,7 @@ export function RecipientStep({ builder, onBack, onCreated }: Props): ReactEleme
         {totals && (
           <Card>
             <Column padding="md">
-              <TotalBar totals={totals} />
+              <TotalBar totals={totals} omitsTotal={!isBlocked} />
             </Column>
           </Card>
         )}
@@ -82,9 +82,7 @@ export function RecipientStep({ builder, onBack, onCreated }: Props): ReactEleme
           <>
             {totalsFailure && <TotalsFailure builder={builder} />}
             <MissingDetails fields={missingFields} relationId={builder.recipientId} />
-            {totals && missingFields.length === 0 && (
-              <TotalRow label={t('invoices.total')} cents={totals.totalCents} />
-            )}
+            {!isBlocked && <TotalRow label={t('invoices.total')} cents={totals.totalCents} />}
           </>
         }
       >
