@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Touchable } from '../../shared/components';
+import { AppText, Icon, Touchable, useSnackbarClearance } from '../../shared/components';
 import { colors, radius, sizes, spacing } from '../../theme';
 import type { TabAppearance } from './tabs';
 
@@ -13,18 +13,12 @@ interface Props extends BottomTabBarProps {
 
 const MAX_LABEL_SCALE = 1.15;
 
-export function TabBar({
-  state,
-
-  navigation,
-  insets,
-  tabs,
-  raisedAction,
-}: Props): ReactElement {
+export function TabBar({ state, navigation, insets, tabs, raisedAction }: Props): ReactElement {
   const { t } = useTranslation();
+  const handleLayout = useSnackbarClearance();
   const middleIndex = state.routes.length / 2;
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View onLayout={handleLayout} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;

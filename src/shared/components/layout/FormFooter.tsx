@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../../theme';
+import { useSnackbarClearance } from '../ui/Snackbar';
 import { Row } from '../ui/Stack';
 
 interface Props {
@@ -13,8 +14,12 @@ interface Props {
 
 export function FormFooter({ summary, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const handleLayout = useSnackbarClearance();
   return (
-    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+    >
       {summary || null}
       <Row>{children}</Row>
     </View>

@@ -1,12 +1,15 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
+  useReducer,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '../../../theme';
 import { AppText } from './AppText';
@@ -19,18 +22,43 @@ interface SnackbarMessage {
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-// Clears the tab bar with its raised button, and a form's footer.
-const BOTTOM_OFFSET = sizes.listRow + spacing.xl;
+// Also clears the raised button, which protrudes from the tab bar.
+const BOTTOM_GAP = spacing.lg;
 
 const SnackbarContext = createContext<(message: SnackbarMessage) => void>(() => {});
+const BarHeightContext = createContext<(heightChange: number) => void>(() => {});
 
 export function useSnackbar(): (message: SnackbarMessage) => void {
   return useContext(SnackbarContext);
 }
 
+/**
+ * Returns the onLayout handler of a bar at the bottom of a screen. While that screen is focused,
+ * the snackbar stays above the bar.
+ */
+export function useSnackbarClearance(): (event: LayoutChangeEvent) => void {
+  const addBarHeight = useContext(BarHeightContext);
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      if (height > 0) {
+        addBarHeight(height);
+        return () => addBarHeight(-height);
+      }
+    }, [addBarHeight, height]),
+  );
+  return event => setHeight(Math.round(event.nativeEvent.layout.height));
+}
+
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
+  // A sum, because a footer can stand on the tab bar. A bar's height includes the bottom inset.
+  const [totalBarHeight, addBarHeight] = useReducer(
+    (total: number, change: number) => total + change,
+    0,
+  );
+  const bottom = Math.max(totalBarHeight, insets.bottom) + BOTTOM_GAP;
 
   useEffect(() => {
     if (!message) {
@@ -46,9 +74,9 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
 
   return (
     <SnackbarContext value={setMessage}>
-      {children}
+      <BarHeightContext value={addBarHeight}>{children}</BarHeightContext>
       {message && (
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View style={[styles.container, { bottom }]}>
           <View role="status" style={[styles.snackbar, !message.action && styles.passive]}>
             <AppText variant="label" color="onBrand" stretch style={styles.text}>
               {message.text}
