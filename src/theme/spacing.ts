@@ -24,6 +24,7 @@ export const sizes = {
   dialogMaxWidth: 400,
   sheetMaxWidth: 560,
   compactLayoutMaxHeight: 660,
+  narrowLayoutMaxWidth: 340,
   wideLayoutMinWidth: 900,
   listPaneWidth: 380,
   detailMaxWidth: 800,

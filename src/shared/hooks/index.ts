@@ -3,6 +3,7 @@ export * from './useAndroidBack';
 export * from './useDebouncedValue';
 export * from './useFileExport';
 export * from './useIsCompactLayout';
+export * from './useIsNarrowLayout';
 export * from './useIsWideLayout';
 export * from './useOpenLink';
 export * from './usePullToRefresh';

@@ -143,7 +143,7 @@ function SendInvoiceForm({
             {failure?.fields.length === 0 && <FailureBanner error={failure} />}
             {form.hasFieldErrors && <FieldError text={t('errors.codes.validation_failed')} />}
             {invoice.relationEmail && (
-              <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              <AppText variant="caption" color="textSecondary">
                 {t('invoices.send.to', { email: invoice.relationEmail })}
               </AppText>
             )}

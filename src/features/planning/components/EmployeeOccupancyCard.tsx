@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { EmployeeOccupancy } from '../../../services/api';
 import { AppText, Card, Column, Row } from '../../../shared/components';
 import { describeEmployeeOccupancy } from '../occupancy';
@@ -20,8 +21,8 @@ export function EmployeeOccupancyCard({
     <Card>
       {shownEmployees.map(employee => (
         <Column key={employee.employeeId} accessible gap="xs" padding="md">
-          <Row gap="sm">
-            <AppText variant="label" numberOfLines={1} stretch>
+          <Row wrap style={styles.texts}>
+            <AppText variant="label" style={styles.name}>
               {employee.employeeName}
             </AppText>
             <OccupancyText workload={employee}>{describeEmployeeOccupancy(employee)}</OccupancyText>
@@ -32,3 +33,8 @@ export function EmployeeOccupancyCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  texts: { justifyContent: 'space-between', rowGap: 0 },
+  name: { flexShrink: 1 },
+});

@@ -6,7 +6,7 @@ import type { PlanningStatus } from '../../../services/api';
 import { Banner } from '../../../shared/components';
 import { spacing } from '../../../theme';
 
-const MIN_BANNER_WIDTH = 140;
+const MIN_BANNER_WIDTH = 150;
 
 /** The banners for overdue and skipped work. Together they share a row and use short texts. */
 function PlanningAlertsView({ status }: { status: PlanningStatus }): ReactElement | null {

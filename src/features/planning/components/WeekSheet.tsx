@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, BottomSheet, IconButton, Row, Touchable } from '../../../shared/components';
+import { useIsNarrowLayout } from '../../../shared/hooks';
 import { formatDate, getPeriodRange, parseDate, type IsoDate } from '../../../shared/utils/dates';
 import { colors, radius, sizes } from '../../../theme';
 import { listWeekStarts } from '../period';
@@ -16,6 +17,7 @@ export function WeekSheet({ selectedDate, onSelect, onClose }: Props): ReactElem
   const { t } = useTranslation();
   const [year, setYear] = useState(parseDate(selectedDate).isoWeekYear());
   const selectedMonday = getPeriodRange(selectedDate, 'week').from;
+  const isNarrow = useIsNarrowLayout();
   return (
     <BottomSheet isVisible title={t('planning.goToWeek')} onClose={onClose}>
       <Row>
@@ -39,7 +41,11 @@ export function WeekSheet({ selectedDate, onSelect, onClose }: Props): ReactElem
             key={monday}
             aria-label={t('common.weekNumber', { week: index + 1 })}
             onPress={() => onSelect(monday)}
-            style={[styles.week, monday === selectedMonday && styles.selectedWeek]}
+            style={[
+              styles.week,
+              isNarrow && styles.narrowLayoutWeek,
+              monday === selectedMonday && styles.selectedWeek,
+            ]}
           >
             <AppText variant="strong">{index + 1}</AppText>
             <AppText variant="small" color="textOnTrack" numberOfLines={1} adjustsFontSizeToFit>
@@ -64,5 +70,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
+  narrowLayoutWeek: { width: '25%' },
   selectedWeek: { backgroundColor: colors.brandTint },
 });

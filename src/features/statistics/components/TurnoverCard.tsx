@@ -29,13 +29,11 @@ export function TurnoverCard({ statistics, filter, onChangeFilter }: Props): Rea
   return (
     <Card>
       <Column padding="md" gap="sm">
-        <Row align="flex-start">
+        <Row align="flex-start" wrap>
           {SERIES.map(series => (
-            <Column key={series} accessible stretch>
+            <Column key={series} accessible style={styles.total}>
               <Legend series={series} />
-              <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-                {formatWholeEuros(statistics[series])}
-              </AppText>
+              <AppText variant="title">{formatWholeEuros(statistics[series])}</AppText>
             </Column>
           ))}
         </Row>
@@ -84,5 +82,6 @@ export function TurnoverCard({ statistics, filter, onChangeFilter }: Props): Rea
 }
 
 const styles = StyleSheet.create({
+  total: { flexGrow: 1, minWidth: '40%' },
   notes: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Assignment } from '../../../services/api';
 import { Card, Icon, ListItem, Tile } from '../../../shared/components';
+import { useIsNarrowLayout } from '../../../shared/hooks';
 import { formatDate } from '../../../shared/utils/dates';
 import { formatMinutes, joinDetails } from '../../../shared/utils/text';
 import { splitAddress } from '../address';
@@ -13,6 +14,8 @@ interface Props {
 }
 
 export function CollapsedVisit({ visit, routeNumber, isOverdue, onExpand }: Props): ReactElement {
+  // A long street name needs the width of the chevron.
+  const isNarrow = useIsNarrowLayout();
   return (
     <Card>
       <ListItem
@@ -24,7 +27,7 @@ export function CollapsedVisit({ visit, routeNumber, isOverdue, onExpand }: Prop
           visit.objectLabel,
           formatMinutes(visit.minutes),
         )}
-        trailing={<Icon name="chevron-down" />}
+        trailing={isNarrow ? null : <Icon name="chevron-down" />}
         onPress={() => onExpand(visit.id)}
       />
     </Card>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, spacing } from '../../../theme';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Stack';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -10,6 +11,9 @@ export interface Metric {
   /** Undefined while loading. */
   value: string | undefined;
 }
+
+/** The number of tiles that can share a row in the narrow layout. */
+const MAX_NARROW_TILE_COUNT = 3;
 
 /** The pinned part of the brand header. Its MetricsPanel scrolls away with the content. */
 export function MetricsHeader(props: Omit<ScreenHeaderProps, 'onBrand'>): ReactElement {
@@ -27,17 +31,18 @@ export function MetricsPanel({
   note?: string;
   children?: ReactNode;
 }): ReactElement {
+  const hasTwoColumns = useIsNarrowLayout() && metrics.length > MAX_NARROW_TILE_COUNT;
   return (
     <View style={styles.panel}>
       <View style={styles.overscrollFill} />
       {children}
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" wrap>
         {metrics.map(({ label, value }) => (
-          <View key={label} accessible style={styles.tile}>
-            <AppText variant="heading" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
+          <View key={label} accessible style={[styles.tile, hasTwoColumns && styles.halfRowTile]}>
+            <AppText variant="heading" color="onBrand" align="center">
               {value ?? '–'}
             </AppText>
-            <AppText variant="small" color="onBrand" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant="small" color="onBrand" align="center">
               {label}
             </AppText>
           </View>
@@ -81,4 +86,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.onBrandTile,
   },
+  halfRowTile: { flexBasis: '40%' },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../../theme';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { AppText } from '../ui/AppText';
 import { FieldError } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
@@ -27,6 +28,9 @@ export interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
+// The header is pinned, so a very long name must not push the content off the screen.
+const MAX_LINE_COUNT = 3;
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -41,6 +45,8 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactLayout();
+  const isNarrow = useIsNarrowLayout();
+  const hasSmallTitle = leading ? !onBrand || isCompact : isNarrow && actions !== undefined;
   return (
     <View
       style={[
@@ -62,9 +68,9 @@ export function ScreenHeader({
         <Column stretch>
           <AppText
             role="heading"
-            variant={leading && (!onBrand || isCompact) ? 'heading' : 'title'}
+            variant={hasSmallTitle ? 'heading' : 'title'}
             color={onBrand ? 'onBrand' : 'text'}
-            numberOfLines={leading ? 2 : 1}
+            numberOfLines={MAX_LINE_COUNT}
           >
             {title}
           </AppText>
@@ -72,7 +78,7 @@ export function ScreenHeader({
             <AppText
               variant="caption"
               color={onBrand ? 'onBrandSecondary' : 'textSecondary'}
-              numberOfLines={1}
+              numberOfLines={MAX_LINE_COUNT}
             >
               {subtitle}
             </AppText>

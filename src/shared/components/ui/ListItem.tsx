@@ -19,8 +19,6 @@ interface Props {
   onLongPress?(): void;
 }
 
-const MAX_LINE_COUNT = 3;
-
 export function ListItem({
   title,
   subtitle,
@@ -35,11 +33,9 @@ export function ListItem({
     <>
       {leading}
       <RowText trailing={trailing}>
-        <AppText variant="strong" numberOfLines={MAX_LINE_COUNT}>
-          {title}
-        </AppText>
+        <AppText variant="strong">{title}</AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary" numberOfLines={MAX_LINE_COUNT}>
+          <AppText variant="caption" color="textSecondary">
             {subtitle}
           </AppText>
         ) : null}
@@ -87,12 +83,12 @@ export function ActionRow({
   );
 }
 
-/** A label with its value, for detail screens. */
+/** A label with its value, for detail screens. A value that does not fit moves below the label. */
 export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.detailRow]}>
       <AppText color="textSecondary">{label}</AppText>
-      <AppText align="right" stretch selectable>
+      <AppText align="right" selectable style={styles.detailValue}>
         {value}
       </AppText>
     </View>
@@ -101,6 +97,8 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 
 const styles = StyleSheet.create({
   openRow: { backgroundColor: colors.selectedRow },
+  detailRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  detailValue: { flexGrow: 1, flexShrink: 1 },
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -18,8 +18,9 @@ export interface OptionGroupProps<Value> {
   onChange(value: Value): void;
 }
 
-const MAX_LABEL_SCALE = 1.2;
+const MAX_LABEL_SCALE = 1.3;
 
+/** Options that do not fit side by side wrap to a second line. */
 export function Segments<const Value>({
   label,
   options,
@@ -45,8 +46,6 @@ export function Segments<const Value>({
               <AppText
                 variant="label"
                 color={isSelected ? 'brandDark' : unselectedColor}
-                numberOfLines={1}
-                adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {option.label}
@@ -62,14 +61,14 @@ export function Segments<const Value>({
 const TRACK_INSET = (sizes.touchTarget - sizes.tile) / 2;
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', paddingHorizontal: sizes.stripe },
+  group: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: sizes.stripe },
   track: {
     position: 'absolute',
     left: 0,
     right: 0,
     top: TRACK_INSET,
     bottom: TRACK_INSET,
-    borderRadius: radius.pill,
+    borderRadius: sizes.tile / 2,
     backgroundColor: colors.track,
   },
   trackOnBrand: { backgroundColor: colors.brandDark },

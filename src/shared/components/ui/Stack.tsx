@@ -26,8 +26,21 @@ export function Column({ gap, padding, align, stretch, style, ...props }: Props)
   );
 }
 
-export function Row({ gap = 'md', align = 'center', style, ...props }: Props): ReactElement {
-  return <Column {...props} gap={gap} align={align} style={[styles.row, style]} />;
+interface RowProps extends Props {
+  /** Moves the children that do not fit to the next line. */
+  wrap?: boolean;
+}
+
+export function Row({
+  gap = 'md',
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: RowProps): ReactElement {
+  return (
+    <Column {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />
+  );
 }
 
 const gapStyles = createTokenStyles(spacing, gap => ({ gap }));
@@ -43,5 +56,6 @@ const alignStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
   stretch: { flex: 1, minWidth: 0 },
 });

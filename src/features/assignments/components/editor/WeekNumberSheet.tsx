@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { AppText, BottomSheet, Button, FilterPills, Row } from '../../../../shared/components';
+import { useIsNarrowLayout } from '../../../../shared/hooks';
 import { toggleValue } from '../../../../shared/utils/collections';
 import { formatDate, parseDate, toIsoDate, type IsoDate } from '../../../../shared/utils/dates';
 import { listWeekNumbers } from '../../../../shared/utils/recurrence';
@@ -16,6 +17,7 @@ interface Props {
 }
 
 const COLUMN_COUNT = 6;
+const NARROW_COLUMN_COUNT = 4;
 const SHORTCUT_STEPS = [3, 4, 5, 6, 8, 12, 13];
 // An ISO week belongs to the month and the year of its Thursday.
 const THURSDAY = 4;
@@ -23,6 +25,7 @@ const THURSDAY = 4;
 /** A grid of the year's weeks. Every tap is passed on at once, so closing loses nothing. */
 export function WeekNumberSheet({ startDate, weeks, onChange, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const [anchorWeek, setAnchorWeek] = useState(weeks[0] ?? parseDate(startDate).isoWeek());
   const shortcuts = [
     { label: t('assignments.evenWeeks'), weeks: listWeekNumbers(2, 2) },
@@ -59,7 +62,7 @@ export function WeekNumberSheet({ startDate, weeks, onChange, onClose }: Props):
         <Chips
           role="checkbox"
           label={t('assignments.weekNumbers')}
-          columnCount={COLUMN_COUNT}
+          columnCount={isNarrow ? NARROW_COLUMN_COUNT : COLUMN_COUNT}
           options={listWeekNumbers(1, 1).map(week => ({
             value: week,
             label: t('assignments.weekShort', { week }),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { InvoiceSummary } from '../../../../services/api';
 import { AppText, Card, Column, Row } from '../../../../shared/components';
+import { useIsNarrowLayout } from '../../../../shared/hooks';
 import { formatCents, formatWholeEuros } from '../../../../shared/utils/money';
 import type { ColorName } from '../../../../theme';
 
@@ -37,13 +38,14 @@ function BalanceTile({
   cents: number;
   color: ColorName;
 }): ReactElement {
+  const variant = useIsNarrowLayout() ? 'heading' : 'title';
   return (
     <Card style={styles.tile}>
       <Column accessible padding="md">
         <AppText variant="caption" color="textSecondary">
           {label}
         </AppText>
-        <AppText variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
           {cents < WHOLE_EUROS_FROM_CENTS ? formatCents(cents) : formatWholeEuros(cents)}
         </AppText>
       </Column>
