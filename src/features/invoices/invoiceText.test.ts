@@ -10,7 +10,7 @@ test.each<[Partial<Invoice>, string]>([
   [{ status: 'sent' }, 'due 22 Jan'],
   [
     { status: 'overdue', paidCents: 840, outstandingCents: 4000 },
-    '10 days late · €\u00a040.00 open',
+    '10 days late · €\u00a040.00 unpaid',
   ],
   [{ status: 'paid', outstandingCents: 0, lastPaymentDate: '2027-01-09' }, 'paid 9 Jan'],
   [{ status: 'paid', outstandingCents: -160 }, '€\u00a01.60 to refund'],

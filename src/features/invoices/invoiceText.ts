@@ -77,7 +77,7 @@ export function formatQuantity(quantity: number): string {
   return quantity.toLocaleString(i18n.language, { useGrouping: false, maximumFractionDigits: 3 });
 }
 
-/** Returns a text such as "F0012 · € 48.40 open". */
+/** Returns a text such as "F0012 · € 48.40 unpaid". */
 export function describeOpenInvoice(invoice: Invoice): string {
   return joinDetails(
     invoice.number,

@@ -66,7 +66,7 @@ export function InvoiceBatchResultScreen({
       <FormFooter>
         <Button
           variant={isFinished && !canPrint ? 'primary' : 'secondary'}
-          label={t('invoices.done')}
+          label={t(isFinished ? 'invoices.done' : 'common.close')}
           onPress={navigation.goBack}
           stretch={!canPrint}
         />

@@ -132,7 +132,7 @@ test('saving a route sends the objects in their edited order', async () => {
   await pressControl('button', 'Fam. Smit');
   await pressControl('radio', 'First');
 
-  await pressControl('button', 'Save order');
+  await pressControl('button', 'Save route');
 
   expect(await waitForBody(server, 'POST /route-order')).toEqual({
     objectIds: ['d', 'b', 'a', 'c'],

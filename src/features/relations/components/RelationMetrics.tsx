@@ -37,7 +37,7 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
             value: summary && formatWholeEuros(summary.toInvoiceCents),
           },
           {
-            label: t(isInCredit ? 'invoices.creditBalance' : 'relations.outstanding'),
+            label: t(isInCredit ? 'invoices.creditBalance' : 'invoices.outstanding'),
             value: summary && formatWholeEuros(Math.abs(summary.outstandingCents)),
           },
         ]}

@@ -25,7 +25,7 @@ test('a row shows that nothing is planned and what is overdue', async () => {
   await openRelations(buildRelation({ nothingPlanned: true, overdueCents: 60500 }));
 
   expect(await screen.findByText('Kerkstraat 5 · nothing planned')).toBeOnTheScreen();
-  expect(screen.getByText('€ 605 due')).toBeOnTheScreen();
+  expect(screen.getByText('€ 605 overdue')).toBeOnTheScreen();
 });
 
 test.each(['cafe', '06-1234', '8011lw', 'markt 1'])(

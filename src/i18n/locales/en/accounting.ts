@@ -8,7 +8,7 @@ export const accounting = {
     custom: 'Custom',
     quarterOfYear: 'Quarter {{quarter}}, {{year}}',
     from: 'From',
-    to: 'Through',
+    to: 'Up to and including',
     previous: 'Previous period',
     next: 'Next period',
   },

@@ -28,7 +28,7 @@ export const imports = {
   },
   help: {
     title: 'Need help?',
-    message: 'Send us your list as it is, and we help you import it.',
+    message: 'Send us your list as it is, and we will help you import it.',
     send: 'Send file to support',
     confirmTitle: 'Send {{name}}?',
     confirmMessage:
@@ -42,7 +42,7 @@ export const imports = {
   encoding: {
     title: 'One question',
     message:
-      'Was this file saved with Excel on Windows? Then letters such as é and ë are read that way. You can check the names in the next step.',
+      'Was this file saved with Excel on Windows? That decides how letters such as é and ë are read. You can check the names in the next step.',
     confirm: 'Yes, continue',
   },
   columns: {

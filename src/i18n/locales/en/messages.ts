@@ -32,7 +32,7 @@ export const messages = {
     length_other: '{{count}} characters',
     parts_one: '{{count}} SMS',
     parts_other: '{{count}} SMS parts',
-    unicode: 'Because of {{characters}} an SMS holds 70 characters instead of 160.',
+    unicode: 'Because of {{characters}}, an SMS holds 70 characters instead of 160.',
     unknown: '{{names}} cannot be filled in. Use the buttons under the text.',
   },
   test: {
@@ -69,7 +69,7 @@ export const messages = {
     showAll: 'Show all messages',
     emptyTitle: 'No messages yet',
     emptyMessage:
-      'Announcements go out by themselves shortly before a visit, and then appear here.',
+      'Announcements go out automatically shortly before a visit, and then appear here.',
     openSettings: 'Message settings',
   },
 };

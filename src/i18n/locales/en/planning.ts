@@ -107,7 +107,7 @@ export const planning = {
     choosePosition: 'Where in the route?',
     first: 'First',
     after: 'After {{name}}',
-    save: 'Save order',
+    save: 'Save route',
     saved: 'Route order saved',
   },
   absence: {
@@ -143,6 +143,6 @@ export const planning = {
     customersHint: 'A name and an address are enough',
     import: 'Or import your customer list',
     visit: 'Plan the first visit',
-    visitHint: 'Once, or on a fixed rhythm',
+    visitHint: 'Once, or on a fixed schedule',
   },
 };

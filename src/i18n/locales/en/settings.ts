@@ -67,7 +67,7 @@ export const settings = {
     new: 'New password',
     save: 'Save password',
     consequence: 'You stay signed in here. Your other devices are signed out.',
-    changed: 'Your password has changed',
+    changed: 'Your password has been changed',
   },
   company: {
     save: 'Save company',
@@ -131,7 +131,7 @@ export const settings = {
     edit: 'Edit category',
     save: 'Save category',
     name: 'Name',
-    namePlaceholder: 'Such as Solar panels',
+    namePlaceholder: 'For example, solar panels',
     orderCount_zero: 'No orders',
     orderCount_one: '{{count}} order',
     orderCount_other: '{{count}} orders',

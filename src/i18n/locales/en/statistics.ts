@@ -18,7 +18,10 @@ export const statistics = {
   chart: 'Turnover over time, in euros',
   turnoverLabel: '{{name}}: realized {{realized}}, expected {{expected}}',
   byWorkDate: 'Count by work date',
-  basisHints: { invoiceDate: 'Now by invoice date', workDate: 'Now by the day of the work' },
+  basisHints: {
+    invoiceDate: 'Currently by invoice date',
+    workDate: 'Currently by the day of the work',
+  },
   breakdown: 'Breakdown',
   breakdowns: { relations: 'Relations', categories: 'Categories', hours: 'Hours' },
   perCategory: 'Per category',
@@ -34,5 +37,5 @@ export const statistics = {
     noCapacity: '· no capacity',
   },
   emptyTitle: 'No turnover in this period',
-  emptyMessage: 'Planned work and sent invoices appear here. Choose another period or plan work.',
+  emptyMessage: 'Planned work and issued invoices appear here. Choose another period or plan work.',
 };

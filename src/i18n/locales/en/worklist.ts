@@ -7,7 +7,7 @@ export const worklist = {
   doneAt: 'Done at {{time}}',
   plannedFor: 'Planned for {{date}}',
   emptyTitle: 'No work planned',
-  emptyMessage: 'New assignments appear here by themselves.',
+  emptyMessage: 'New assignments appear here automatically.',
   allClosed: 'Nothing left to do here. Nice work.',
   showEarlier_one: 'Show 1 earlier visit',
   showEarlier_other: 'Show {{count}} earlier visits',

@@ -47,7 +47,6 @@ export const relations: typeof english = {
   nextVisitToday: 'vandaag',
   nothingPlanned: 'niets gepland',
   toInvoice: 'Te factureren',
-  outstanding: 'Openstaand',
   balanceNote: 'Saldo van {{unpaid}} onbetaald en {{credit}} tegoed',
   paysFor_one: 'Betaalt voor {{count}} klant',
   paysFor_other: 'Betaalt voor {{count}} klanten',
