@@ -144,6 +144,8 @@ test('skipped assignment', async ({ app, company }) => {
   await app.signIn(company.admin);
   await app.pressButton(RELATION_NAME);
   await captureScreen(app, 'assignment-detail-skipped');
+  await app.pressButton(app.t('common.back'));
+  await captureScreen(app, 'planning-skipped');
 });
 
 test('invoiced assignment', async ({ app, company }) => {

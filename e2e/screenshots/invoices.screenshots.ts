@@ -195,6 +195,7 @@ test.describe('with its own company', () => {
     await captureScreen(app, 'invoice-pdf');
     await app.pressButton(t('common.back'));
     await chooseMenuAction(app, t('invoices.openRelation'));
+    await captureScreen(app, 'relation-balance');
     await app.openTab(t('invoices.title'));
     await captureScreen(app, 'relation-invoices');
     await app.openTab(t('invoices.payments'));

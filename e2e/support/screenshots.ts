@@ -4,6 +4,7 @@ import type { Page, Route } from '@playwright/test';
 import type { AppPage } from './AppPage';
 import { ROOT_DIRECTORY } from './environment';
 import { expect, test as base } from './fixtures';
+import { findTextFitProblems } from './textFit';
 
 export const DEMO_OWNER = { email: 'marit@glashelder.example', password: 'zeemplan-dev' };
 export const DEMO_CLEANER = { email: 'daan@glashelder.example', password: 'zeemplan-dev' };
@@ -48,6 +49,9 @@ async function saveScreenshot({ page }: AppPage, name: string): Promise<void> {
     path: path.join(ROOT_DIRECTORY, 'screenshots', test.info().project.name, `${name}.png`),
   });
   await checkAccessibility(page, name);
+  if (test.info().project.name.endsWith('large-text')) {
+    expect.soft(await findTextFitProblems(page), `text fit of ${name}`).toEqual([]);
+  }
 }
 
 /** Waits for the data, saves screenshots/<project>/<name>.png and checks its accessibility. */
