@@ -10,7 +10,7 @@ export function findTextFitProblems(page: Page): Promise<string[]> {
     function isTruncated(element: HTMLElement): boolean {
       // A screen's pinned title has a line limit on purpose.
       return (
-        element.role !== 'heading' &&
+        element.tagName !== 'H1' &&
         getComputedStyle(element).overflowX !== 'visible' &&
         (element.scrollWidth > element.clientWidth ||
           element.scrollHeight > element.clientHeight + ROUNDING_TOLERANCE)

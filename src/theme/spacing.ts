@@ -9,6 +9,7 @@ export const sizes = {
   pill: 36,
   listRow: 64,
   listTextMinWidth: 112,
+  narrowListTextMinWidth: 144,
   stripe: 3,
   dot: 6,
   bar: 6,

@@ -13,7 +13,7 @@ test.each([
 });
 
 test('a month names the ISO weeks that it touches', () => {
-  expect(describePeriod('2027-01-12', 'month').subtitle).toBe('2027 · weeks\u00a053\u00a0–\u00a04');
+  expect(describePeriod('2027-01-12', 'month').subtitle).toBe('2027 · weeks 53 – 4');
 });
 
 test.each([

@@ -27,6 +27,7 @@ export * from './ui/ListHeading';
 export * from './ui/ListItem';
 export * from './ui/Logo';
 export * from './ui/PlaceholderChips';
+export * from './ui/RowText';
 export * from './ui/Segments';
 export * from './ui/SelectField';
 export * from './ui/Skeleton';

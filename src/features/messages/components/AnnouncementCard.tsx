@@ -44,9 +44,7 @@ export function AnnouncementCard({ announcement, onPress }: Props): ReactElement
         <Row padding="md" align="flex-start">
           <Tile tone={STATUS_TONES[status]} icon={CHANNEL_ICONS[channel]} />
           <Column gap="xs" stretch>
-            <AppText variant="strong" numberOfLines={2}>
-              {announcement.relationName}
-            </AppText>
+            <AppText variant="strong">{announcement.relationName}</AppText>
             <AppText variant="caption" color="textSecondary">
               {joinDetails(
                 t(`messages.log.kinds.${kind}`, { date: formatDate(date, 'weekdayDayMonthShort') }),

@@ -31,9 +31,7 @@ export function RouteStopRow({
             {index + 1}
           </AppText>
           <Column stretch>
-            <AppText variant="strong" numberOfLines={2}>
-              {stop.relationName}
-            </AppText>
+            <AppText variant="strong">{stop.relationName}</AppText>
             <AppText variant="caption" color="textSecondary">
               {stop.address}
             </AppText>

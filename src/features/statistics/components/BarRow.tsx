@@ -23,9 +23,7 @@ export function BarRow({ name, value, secondaryValue, segments }: Props): ReactE
   return (
     <Column padding="md" gap="sm">
       <Row gap="xs" style={styles.labels}>
-        <AppText variant="strong" numberOfLines={2}>
-          {name}
-        </AppText>
+        <AppText variant="strong">{name}</AppText>
         <AppText variant="label" tabular>
           {value}
           {secondaryValue ? (

@@ -48,9 +48,7 @@ export function ClosedVisit({ visit, isPending, onOpenSheet }: Props): ReactElem
         >
           {doneAt ? <Tile tone="success" icon="check" /> : <Tile tone="warning" icon="close" />}
           <Column stretch>
-            <AppText variant="strong" numberOfLines={2}>
-              {name}
-            </AppText>
+            <AppText variant="strong">{name}</AppText>
             <AppText variant="caption" color="textSecondary">
               {summary}
             </AppText>

@@ -16,7 +16,7 @@ export const planning = {
   goTo: 'Go to',
   goToDate: 'Choose a date',
   goToWeek: 'Choose a week',
-  weekRange: 'weeks\u00a0{{first}}\u00a0–\u00a0{{last}}',
+  weekRange: 'weeks {{first}} – {{last}}',
   weekCount: '{{count}} weeks',
   weekAbbreviation: 'Wk',
   planned: 'Planned',

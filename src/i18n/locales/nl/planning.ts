@@ -18,7 +18,7 @@ export const planning: typeof english = {
   goTo: 'Ga naar',
   goToDate: 'Kies een datum',
   goToWeek: 'Kies een week',
-  weekRange: 'week\u00a0{{first}}\u00a0–\u00a0{{last}}',
+  weekRange: 'week {{first}} – {{last}}',
   weekCount: '{{count}} weken',
   weekAbbreviation: 'Wk',
   planned: 'Gepland',

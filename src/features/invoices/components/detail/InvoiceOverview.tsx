@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '../../../../i18n';
 import type { Invoice } from '../../../../services/api';
-import { ActionRow, AppText, Card, Column, DetailRow, Row } from '../../../../shared/components';
+import {
+  ActionRow,
+  AppText,
+  Card,
+  Column,
+  DetailRow,
+  Row,
+  RowText,
+} from '../../../../shared/components';
 import { useToday } from '../../../../shared/hooks';
 import { formatDate, type IsoDate } from '../../../../shared/utils/dates';
 import { formatCents } from '../../../../shared/utils/money';
@@ -47,13 +55,16 @@ export function InvoiceOverview({ invoice }: { invoice: Invoice }): ReactElement
     <>
       <Card>
         <Column padding="lg" gap="xs">
-          <Row align="flex-start">
-            <AppText variant="strong" stretch>
-              {invoice.relationName}
-            </AppText>
-            <Column align="flex-end" gap="xs">
-              <InvoiceBadges invoice={invoice} />
-            </Column>
+          <Row>
+            <RowText
+              trailing={
+                <Column align="flex-end" gap="xs">
+                  <InvoiceBadges invoice={invoice} />
+                </Column>
+              }
+            >
+              <AppText variant="strong">{invoice.relationName}</AppText>
+            </RowText>
           </Row>
           <AppText variant="display" tabular>
             {formatCents(invoice.totalCents)}
