@@ -227,3 +227,22 @@ test('the recipient step shows the total once', async ({ app, company }) => {
   await expect(app.getControl('button', 'Preview invoice')).toBeEnabled();
   await expect(app.page.getByText('€ 48.40').filter({ visible: true })).toHaveCount(1);
 });
+
+test('an unpaid invoice of the paying client is not its customer’s credit', async ({
+  app,
+  company,
+}) => {
+  const client = await company.createCustomer({ kind: 'client', name: 'Beheer Oost' });
+  const customer = await company.createCustomer({ parentClientId: client.relation.id });
+  await issueInvoice(company, customer, TODAY);
+  await app.signIn(company.admin);
+  await app.openTab('Relations');
+
+  await app.pressButton(/Fam. Mulder/);
+  await app.openTab('Payments');
+
+  // The button is enabled once the unpaid invoices have loaded.
+  await expect(app.getControl('button', 'Record a payment')).toBeEnabled();
+  await expect(app.getText(/^Balance due€\s48\.40$/)).toBeVisible();
+  await expect(app.page.getByText(/in credit/)).toHaveCount(0);
+});

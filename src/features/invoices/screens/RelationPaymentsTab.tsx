@@ -16,9 +16,14 @@ export function RelationPaymentsTab({ relationId }: { relationId: string }): Rea
   const { t } = useTranslation();
   const [isRecording, setIsRecording] = useState(false);
   const query = useListPaymentPagesInfiniteQuery({ relationId });
-  const { currentData: summary } = useGetInvoiceSummaryQuery({ relationId });
+  const summaryQuery = useGetInvoiceSummaryQuery({ relationId });
+  const summary = summaryQuery.currentData;
   const unpaidInvoices = useUnpaidInvoicesQuery(relationId).currentData?.items;
-  const balanceNote = useBalanceNote(relationId);
+  const balanceNote = useBalanceNote({
+    relationId,
+    balanceQuery: summaryQuery,
+    includesOtherRecipients: true,
+  });
   return (
     <>
       <MonthList

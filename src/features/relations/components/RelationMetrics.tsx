@@ -16,8 +16,13 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
   const today = useToday();
   const setActive = useRelationActivation(relationId);
   const { currentData: relation } = useGetRelationQuery({ relationId });
-  const { currentData: summary } = useGetRelationSummaryQuery({ relationId });
-  const balanceNote = useBalanceNote(relationId);
+  const summaryQuery = useGetRelationSummaryQuery({ relationId });
+  const summary = summaryQuery.currentData;
+  const balanceNote = useBalanceNote({
+    relationId,
+    balanceQuery: summaryQuery,
+    includesOtherRecipients: false,
+  });
   const isInCredit = summary !== undefined && summary.outstandingCents < 0;
   const nextVisitDate = relation?.nextVisitDate;
   const firstMetric =

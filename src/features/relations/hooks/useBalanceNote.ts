@@ -1,25 +1,38 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetRelationSummaryQuery } from '../../../services/api';
+import type { QueryResult } from '../../../shared/components';
 import { sumItems } from '../../../shared/utils/collections';
 import { formatCents } from '../../../shared/utils/money';
 import { useUnpaidInvoicesQuery } from './useUnpaidInvoicesQuery';
 
+interface Options {
+  relationId: string;
+  balanceQuery: QueryResult<{ outstandingCents: number }>;
+  /** Whether the balance also covers invoices that bill this relation's work to another. */
+  includesOtherRecipients: boolean;
+}
+
 /** Names the two parts of a relation's balance when it nets credit against unpaid invoices. */
-export function useBalanceNote(relationId: string): string | undefined {
+export function useBalanceNote({
+  relationId,
+  balanceQuery,
+  includesOtherRecipients,
+}: Options): string | undefined {
   const { t } = useTranslation();
-  const summaryQuery = useGetRelationSummaryQuery({ relationId });
   const unpaidQuery = useUnpaidInvoicesQuery(relationId);
   const [note, setNote] = useState<string>();
 
   function buildNote(): string | undefined {
-    const summary = summaryQuery.currentData;
+    const balance = balanceQuery.currentData;
     const unpaid = unpaidQuery.currentData;
-    if (!summary || !unpaid || unpaid.nextCursor !== null) {
+    if (!balance || !unpaid || unpaid.nextCursor !== null) {
       return undefined;
     }
-    const unpaidCents = sumItems(unpaid.items, invoice => invoice.outstandingCents);
-    const creditCents = unpaidCents - summary.outstandingCents;
+    const invoices = unpaid.items.filter(
+      invoice => includesOtherRecipients || invoice.relationId === relationId,
+    );
+    const unpaidCents = sumItems(invoices, invoice => invoice.outstandingCents);
+    const creditCents = unpaidCents - balance.outstandingCents;
     return unpaidCents > 0 && creditCents > 0
       ? t('relations.balanceNote', {
           unpaid: formatCents(unpaidCents),
@@ -29,7 +42,7 @@ export function useBalanceNote(relationId: string): string | undefined {
   }
 
   // The credit is the difference of two responses, so the note changes only when both are current.
-  const isCurrent = [summaryQuery, unpaidQuery].every(query => !query.isFetching && !query.error);
+  const isCurrent = [balanceQuery, unpaidQuery].every(query => !query.isFetching && !query.error);
   const latestNote = isCurrent ? buildNote() : note;
   if (latestNote !== note) {
     setNote(latestNote);
