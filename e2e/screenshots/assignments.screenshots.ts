@@ -57,6 +57,7 @@ test('assignment editor', async ({ app, company }) => {
 
   await app.chooseOption(t('assignments.recurrence.day'));
   await app.chooseOption(t('assignments.otherInterval'));
+  await app.fillFields({ [t('assignments.intervalCount.day')]: '10' });
   await captureEnd(app, 'assignment-editor-daily', t('assignments.includedWeekdays'));
 
   await app.chooseOption(t('assignments.recurrence.weekNumbers'));
@@ -143,6 +144,8 @@ test('skipped assignment', async ({ app, company }) => {
   await app.signIn(company.admin);
   await app.pressButton(RELATION_NAME);
   await captureScreen(app, 'assignment-detail-skipped');
+  await app.pressButton(app.t('common.back'));
+  await captureScreen(app, 'planning-skipped');
 });
 
 test('invoiced assignment', async ({ app, company }) => {

@@ -126,7 +126,7 @@ test('a manual line alone is issued and shared without an e-mail address', async
   await app.pressButton('Issue and share');
 
   expect((await download).suggestedFilename()).toBe('F0001.pdf');
-  await expect(app.getControl('button', /F0001.*5\.72/)).toBeVisible();
+  await expect(app.getControl('button', /F0001.*5\.72.*Issued/)).toBeVisible();
 });
 
 test('all finished work is invoiced and sent in four taps', async ({ app, company }) => {
@@ -192,4 +192,57 @@ test('a tap on Preview invoice waits for totals that are reloading', async ({ ap
   await route.continue();
 
   await expect(app.getControl('button', 'Send by e-mail')).toBeVisible();
+});
+
+test('a relation’s balance names the credit that it deducts', async ({ app, company }) => {
+  const customer = await company.createCustomer();
+  const overpaid = await issueInvoice(company, customer, '2027-01-04');
+  await company.sendRequest('POST', '/payments', { invoiceId: overpaid.id, amountCents: 6840 });
+  await issueInvoice(company, customer, '2027-01-05');
+  await app.signIn(company.admin);
+
+  await app.openTab('Relations');
+  await app.pressButton(/Fam. Mulder/);
+
+  await expect(app.getText('Balance of € 48.40 unpaid and € 20.00 in credit')).toBeVisible();
+});
+
+test('an overpaying relation shows a credit balance', async ({ app, company }) => {
+  const overpaid = await issueInvoice(company, await company.createCustomer(), TODAY);
+  await company.sendRequest('POST', '/payments', { invoiceId: overpaid.id, amountCents: 6840 });
+  await app.signIn(company.admin);
+
+  await app.openTab('Relations');
+  await app.pressButton(/Fam. Mulder/);
+
+  await expect(app.getText(/^€\s20Credit balance$/)).toBeVisible();
+});
+
+test('the recipient step shows the total once', async ({ app, company }) => {
+  await company.createDoneAssignment(await company.createCustomer(), TODAY);
+  await openBuilder(app, company);
+
+  await app.pressButton('Next');
+
+  await expect(app.getControl('button', 'Preview invoice')).toBeEnabled();
+  await expect(app.page.getByText('€ 48.40').filter({ visible: true })).toHaveCount(1);
+});
+
+test('an unpaid invoice of the paying client is not its customer’s credit', async ({
+  app,
+  company,
+}) => {
+  const client = await company.createCustomer({ kind: 'client', name: 'Beheer Oost' });
+  const customer = await company.createCustomer({ parentClientId: client.relation.id });
+  await issueInvoice(company, customer, TODAY);
+  await app.signIn(company.admin);
+  await app.openTab('Relations');
+
+  await app.pressButton(/Fam. Mulder/);
+  await app.openTab('Payments');
+
+  // The button is enabled once the unpaid invoices have loaded.
+  await expect(app.getControl('button', 'Record a payment')).toBeEnabled();
+  await expect(app.getText(/^Balance due€\s48\.40$/)).toBeVisible();
+  await expect(app.page.getByText(/in credit/)).toHaveCount(0);
 });

@@ -132,9 +132,15 @@ test('saving a route sends the objects in their edited order', async () => {
   await pressControl('button', 'Fam. Smit');
   await pressControl('radio', 'First');
 
-  await pressControl('button', 'Save order');
+  await pressControl('button', 'Save route');
 
   expect(await waitForBody(server, 'POST /route-order')).toEqual({
     objectIds: ['d', 'b', 'a', 'c'],
   });
+});
+
+test('the totals say how many listed visits they leave out as skipped', async () => {
+  await openPlanning();
+
+  expect(screen.getByText('Not counted: 1 skipped visit')).toBeOnTheScreen();
 });

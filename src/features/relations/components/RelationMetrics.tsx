@@ -5,6 +5,7 @@ import { useIsOnline } from '../../../services/sync';
 import { Banner, MetricsPanel } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks';
 import { formatWholeEuros } from '../../../shared/utils/money';
+import { useBalanceNote } from '../hooks/useBalanceNote';
 import { useRelationActivation } from '../hooks/useRelationActivation';
 import { formatVisitDate } from '../relationText';
 
@@ -15,7 +16,14 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
   const today = useToday();
   const setActive = useRelationActivation(relationId);
   const { currentData: relation } = useGetRelationQuery({ relationId });
-  const { currentData: summary } = useGetRelationSummaryQuery({ relationId });
+  const summaryQuery = useGetRelationSummaryQuery({ relationId });
+  const summary = summaryQuery.currentData;
+  const balanceNote = useBalanceNote({
+    relationId,
+    balanceQuery: summaryQuery,
+    includesOtherRecipients: false,
+  });
+  const isInCredit = summary !== undefined && summary.outstandingCents < 0;
   const nextVisitDate = relation?.nextVisitDate;
   const firstMetric =
     relation?.kind === 'client' && !nextVisitDate
@@ -34,10 +42,11 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
             value: summary && formatWholeEuros(summary.toInvoiceCents),
           },
           {
-            label: t('relations.outstanding'),
-            value: summary && formatWholeEuros(summary.outstandingCents),
+            label: t(isInCredit ? 'invoices.creditBalance' : 'invoices.outstanding'),
+            value: summary && formatWholeEuros(Math.abs(summary.outstandingCents)),
           },
         ]}
+        note={balanceNote}
       />
       {relation?.active === false && (
         <Banner
