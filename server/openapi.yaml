@@ -1558,10 +1558,11 @@ components:
         paymentOverdueCount: {type: integer}
     RelationSummary:
       type: object
-      required: [toInvoiceCents, outstandingCents, hasInvoices, objectCount, unfinishedCount, uninvoicedCount]
+      required: [toInvoiceCents, outstandingCents, creditCents, hasInvoices, objectCount, unfinishedCount, uninvoicedCount]
       properties:
         toInvoiceCents: {type: integer, format: int64, description: Net amount of finished work; a client's includes that of its customers.}
         outstandingCents: {type: integer, format: int64}
+        creditCents: {type: integer, format: int64, description: The credit balances that outstandingCents deducts.}
         hasInvoices: {type: boolean}
         objectCount: {type: integer}
         unfinishedCount: {type: integer}
@@ -2363,9 +2364,10 @@ components:
     InvoiceSummary:
       type: object
       description: outstandingCents is signed. uninvoicedMonths starts with the oldest.
-      required: [outstandingCents, overdueCents, overdueCount, uninvoicedMonths, latestBatchId]
+      required: [outstandingCents, creditCents, overdueCents, overdueCount, uninvoicedMonths, latestBatchId]
       properties:
         outstandingCents: {type: integer, format: int64}
+        creditCents: {type: integer, format: int64, description: The credit balances that outstandingCents deducts.}
         overdueCents: {type: integer, format: int64}
         overdueCount: {type: integer}
         uninvoicedMonths: {type: array, items: {$ref: '#/components/schemas/UninvoicedMonth'}}

@@ -26,6 +26,7 @@ export const invoiceRoutes: Routes = {
     const overdueInvoices = invoices.filter(({ status }) => status === 'overdue');
     return {
       outstandingCents: sumItems(invoices, invoice => invoice.outstandingCents),
+      creditCents: sumItems(invoices, invoice => Math.max(-invoice.outstandingCents, 0)),
       overdueCents: sumItems(overdueInvoices, invoice => invoice.outstandingCents),
       overdueCount: overdueInvoices.length,
       uninvoicedMonths: [],

@@ -31,6 +31,7 @@ export const relationRoutes: Routes = {
     return {
       toInvoiceCents: 0,
       outstandingCents: 0,
+      creditCents: 0,
       hasInvoices: invoices.some(({ relationId }) => relationId === id),
       objectCount: objects.filter(({ relationId }) => relationId === id).length,
       unfinishedCount: countAssignments('planned'),

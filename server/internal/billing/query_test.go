@@ -41,6 +41,18 @@ func TestGetInvoiceSummary_SumsBalancesAndUninvoicedWork(t *testing.T) {
 	}, getSummary(company))
 }
 
+func TestGetInvoiceSummary_NamesTheCreditThatItDeducts(t *testing.T) {
+	company := testserver.Start(t).CreateCompany()
+	customer := company.CreateCustomer(nil, nil)
+	createCreditBalance(company, customer)
+	company.CreateIssuedInvoice(customer, 2)
+
+	summary := getSummary(company)
+
+	assert.EqualValues(t, 4840, summary.CreditCents)
+	assert.EqualValues(t, 9680-4840, summary.OutstandingCents)
+}
+
 func TestListUninvoicedRelations_ListsAClientWithTheWorkOfItsCustomers(t *testing.T) {
 	company := testserver.Start(t).CreateCompany()
 	client := company.CreateRelation(testserver.JSON{"kind": "client", "name": "Beheer"})

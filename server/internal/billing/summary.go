@@ -18,6 +18,7 @@ func (s *Service) GetInvoiceSummary(ctx context.Context, actor model.Actor, rela
 	today := calendar.GetToday(s.clock)
 	balances := tx.Table("invoices").
 		Select(`coalesce(sum(outstanding_cents), 0) AS outstanding_cents,
+			coalesce(-sum(outstanding_cents) FILTER (WHERE outstanding_cents < 0), 0) AS credit_cents,
 			coalesce(sum(outstanding_cents) FILTER (WHERE `+statusExpression+` = 'overdue'), 0) AS overdue_cents,
 			count(*) FILTER (WHERE `+statusExpression+` = 'overdue') AS overdue_count,
 			(SELECT id FROM invoice_batches WHERE company_id = ? ORDER BY id DESC LIMIT 1) AS latest_batch_id`,

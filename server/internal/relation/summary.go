@@ -18,6 +18,7 @@ func (s *Service) GetRelationSummary(ctx context.Context, actor model.Actor, id 
 			JOIN assignment_lines ON assignment_lines.assignment_id = assignments.id AND assignment_lines.billable
 			WHERE customers.id = relations.id OR customers.parent_client_id = relations.id) AS to_invoice_cents,
 		(SELECT coalesce(sum(outstanding_cents), 0) FROM invoices WHERE relation_id = relations.id) AS outstanding_cents,
+		(SELECT coalesce(-sum(outstanding_cents), 0) FROM invoices WHERE relation_id = relations.id AND outstanding_cents < 0) AS credit_cents,
 		EXISTS (SELECT FROM invoices WHERE relation_id = relations.id)
 			OR EXISTS (SELECT FROM invoice_lines WHERE customer_relation_id = relations.id) AS has_invoices,
 		(SELECT count(*) FROM objects WHERE relation_id = relations.id AND NOT archived) AS object_count,

@@ -1,7 +1,6 @@
 export { RelationHeader } from './components/RelationHeader';
 export { RelationPickerSheet } from './components/RelationPickerSheet';
-export { useBalanceNote } from './hooks/useBalanceNote';
-export { useUnpaidInvoicesQuery } from './hooks/useUnpaidInvoicesQuery';
+export { describeBalance } from './relationText';
 export { ClientCustomersScreen } from './screens/ClientCustomersScreen';
 export { ObjectEditorScreen } from './screens/ObjectEditorScreen';
 export { ObjectHistoryScreen } from './screens/ObjectHistoryScreen';

@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n';
 import type { Relation, RelationSummary } from '../../services/api';
 import { formatDate, type IsoDate } from '../../shared/utils/dates';
+import { formatCents } from '../../shared/utils/money';
 import { joinDetails } from '../../shared/utils/text';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -66,4 +67,18 @@ export function describeDeletion(relation: Relation, summary: RelationSummary): 
   ]
     .filter(Boolean)
     .join('\n\n');
+}
+
+/** Names the two parts of a balance that nets credit against unpaid invoices. */
+export function describeBalance({
+  outstandingCents,
+  creditCents,
+}: Pick<RelationSummary, 'outstandingCents' | 'creditCents'>): string | undefined {
+  const unpaidCents = outstandingCents + creditCents;
+  return unpaidCents > 0 && creditCents > 0
+    ? i18n.t('relations.balanceNote', {
+        unpaid: formatCents(unpaidCents),
+        credit: formatCents(creditCents),
+      })
+    : undefined;
 }

@@ -1916,6 +1916,8 @@ export type RelationSummary = {
   /** Net amount of finished work; a client's includes that of its customers. */
   toInvoiceCents: number;
   outstandingCents: number;
+  /** The credit balances that outstandingCents deducts. */
+  creditCents: number;
   hasInvoices: boolean;
   objectCount: number;
   unfinishedCount: number;
@@ -2539,6 +2541,8 @@ export type UninvoicedMonth = {
 };
 export type InvoiceSummary = {
   outstandingCents: number;
+  /** The credit balances that outstandingCents deducts. */
+  creditCents: number;
   overdueCents: number;
   overdueCount: number;
   uninvoicedMonths: UninvoicedMonth[];

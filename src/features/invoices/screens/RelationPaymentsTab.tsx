@@ -5,25 +5,19 @@ import {
   useListPaymentPagesInfiniteQuery,
   type Payment,
 } from '../../../services/api';
-import { AppText, Banner, EmptyState, SendButton } from '../../../shared/components';
-import { useBalanceNote, useUnpaidInvoicesQuery } from '../../relations';
+import { Banner, EmptyState, SendButton } from '../../../shared/components';
 import { BalanceTiles } from '../components/list/BalanceTiles';
 import { MonthList } from '../components/list/MonthList';
 import { PaymentRow } from '../components/payments/PaymentRow';
 import { PaymentSheet } from '../components/payments/PaymentSheet';
+import { useUnpaidInvoicesQuery } from '../hooks/useUnpaidInvoicesQuery';
 
 export function RelationPaymentsTab({ relationId }: { relationId: string }): ReactElement {
   const { t } = useTranslation();
   const [isRecording, setIsRecording] = useState(false);
   const query = useListPaymentPagesInfiniteQuery({ relationId });
-  const summaryQuery = useGetInvoiceSummaryQuery({ relationId });
-  const summary = summaryQuery.currentData;
+  const { currentData: summary } = useGetInvoiceSummaryQuery({ relationId });
   const unpaidInvoices = useUnpaidInvoicesQuery(relationId).currentData?.items;
-  const balanceNote = useBalanceNote({
-    relationId,
-    balanceQuery: summaryQuery,
-    includesOtherRecipients: true,
-  });
   return (
     <>
       <MonthList
@@ -31,11 +25,6 @@ export function RelationPaymentsTab({ relationId }: { relationId: string }): Rea
         header={
           <>
             {summary && <BalanceTiles summary={summary} />}
-            {balanceNote ? (
-              <AppText variant="caption" color="textSecondary">
-                {balanceNote}
-              </AppText>
-            ) : null}
             {unpaidInvoices?.length === 0 ? (
               <Banner
                 tone="neutral"

@@ -5,9 +5,8 @@ import { useIsOnline } from '../../../services/sync';
 import { Banner, MetricsPanel } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks';
 import { formatWholeEuros } from '../../../shared/utils/money';
-import { useBalanceNote } from '../hooks/useBalanceNote';
 import { useRelationActivation } from '../hooks/useRelationActivation';
-import { formatVisitDate } from '../relationText';
+import { describeBalance, formatVisitDate } from '../relationText';
 
 /** The collapsing part of RelationHeader: the first child of a tab's content. */
 export function RelationMetrics({ relationId }: { relationId: string }): ReactElement {
@@ -16,13 +15,7 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
   const today = useToday();
   const setActive = useRelationActivation(relationId);
   const { currentData: relation } = useGetRelationQuery({ relationId });
-  const summaryQuery = useGetRelationSummaryQuery({ relationId });
-  const summary = summaryQuery.currentData;
-  const balanceNote = useBalanceNote({
-    relationId,
-    balanceQuery: summaryQuery,
-    includesOtherRecipients: false,
-  });
+  const { currentData: summary } = useGetRelationSummaryQuery({ relationId });
   const isInCredit = summary !== undefined && summary.outstandingCents < 0;
   const nextVisitDate = relation?.nextVisitDate;
   const firstMetric =
@@ -46,7 +39,7 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
             value: summary && formatWholeEuros(Math.abs(summary.outstandingCents)),
           },
         ]}
-        note={balanceNote}
+        note={summary && describeBalance(summary)}
       />
       {relation?.active === false && (
         <Banner

@@ -6,23 +6,33 @@ import { AppText, Card, Column, Row } from '../../../../shared/components';
 import { useIsNarrowLayout } from '../../../../shared/hooks';
 import { formatCents, formatWholeEuros } from '../../../../shared/utils/money';
 import type { ColorName } from '../../../../theme';
+import { describeBalance } from '../../../relations';
 
 export function BalanceTiles({ summary }: { summary: InvoiceSummary }): ReactElement {
   const { t } = useTranslation();
   const { outstandingCents, overdueCents } = summary;
+  const note = describeBalance(summary);
   return (
-    <Row align="stretch">
-      <BalanceTile
-        label={t(outstandingCents < 0 ? 'invoices.creditBalance' : 'invoices.outstanding')}
-        cents={Math.abs(outstandingCents)}
-        color="text"
-      />
-      <BalanceTile
-        label={t('common.status.overdue')}
-        cents={overdueCents}
-        color={overdueCents > 0 ? 'danger' : 'text'}
-      />
-    </Row>
+    <Column gap="sm">
+      {' '}
+      <Row align="stretch">
+        <BalanceTile
+          label={t(outstandingCents < 0 ? 'invoices.creditBalance' : 'invoices.outstanding')}
+          cents={Math.abs(outstandingCents)}
+          color="text"
+        />
+        <BalanceTile
+          label={t('common.status.overdue')}
+          cents={overdueCents}
+          color={overdueCents > 0 ? 'danger' : 'text'}
+        />
+      </Row>
+      {note !== undefined && (
+        <AppText variant="caption" color="textSecondary">
+          {note}
+        </AppText>
+      )}
+    </Column>
   );
 }
 

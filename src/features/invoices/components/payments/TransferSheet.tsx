@@ -14,7 +14,7 @@ import { FailureBanner } from '../../../../shared/forms';
 import { formatDate } from '../../../../shared/utils/dates';
 import { formatCents } from '../../../../shared/utils/money';
 import { joinDetails } from '../../../../shared/utils/text';
-import { useUnpaidInvoicesQuery } from '../../../relations';
+import { useUnpaidInvoicesQuery } from '../../hooks/useUnpaidInvoicesQuery';
 import { describeOpenInvoice } from '../../invoiceText';
 
 /** Moves an invoice's credit balance to an unpaid invoice of the same recipient. */
