@@ -20,17 +20,20 @@ import {
   type SyncDispatch,
 } from '../services/sync';
 
-const rootReducer = combineReducers({
-  // A timeout of 0 waits for slow storage; the default gives up and overwrites what was stored.
-  session: persistReducer(
-    { key: 'session', version: 1, storage: AsyncStorage, timeout: 0 },
-    sessionSlice.reducer,
-  ),
-  api: persistReducer({ ...cachePersistConfig, timeout: 0 }, reduceCache),
-  queue: queueSlice.reducer,
-});
+/** persistReducer holds the state of its last write, so each store needs its own reducer. */
+function createRootReducer() {
+  return combineReducers({
+    // A timeout of 0 waits for slow storage; the default gives up and overwrites what was stored.
+    session: persistReducer(
+      { key: 'session', version: 1, storage: AsyncStorage, timeout: 0 },
+      sessionSlice.reducer,
+    ),
+    api: persistReducer({ ...cachePersistConfig, timeout: 0 }, reduceCache),
+    queue: queueSlice.reducer,
+  });
+}
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 
 export interface Runtime {
   store: EnhancedStore<RootState> & {
@@ -69,7 +72,7 @@ export function createStore({ device, apiUrl }: Environment): Runtime {
   });
 
   const store = configureStore({
-    reducer: rootReducer,
+    reducer: createRootReducer(),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: new ApiClient(environment) },

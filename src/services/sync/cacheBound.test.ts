@@ -3,6 +3,7 @@ import { createRuntime, createSignedInRuntime } from '../../../dev/jest/renderAp
 import { buildAssignment } from '../../../dev/memoryApi/builders/assignments';
 import { MemoryApi } from '../../../dev/memoryApi/MemoryApi';
 import { api, type Assignment, type ListAssignmentsApiArg } from '../api';
+import { limitQueries, MAX_CACHE_QUERY_COUNT, type Queries } from './cacheBound';
 
 const { listAssignments } = api.endpoints;
 const CURRENT_WEEK = { from: '2027-01-04', to: '2027-01-10' };
@@ -67,4 +68,16 @@ test('no stored value of a large week exceeds Android’s 2 MB', async () => {
   await storeLargeLists(CURRENT_WEEK);
 
   expect(Math.max(...(await listStoredByteCounts()))).toBeLessThan(2_000_000);
+});
+
+test('past the query count bound the least recently used query is evicted', () => {
+  const entries = Array.from({ length: MAX_CACHE_QUERY_COUNT + 1 }, (_, index) => [
+    `query-${index}`,
+    { endpointName: 'getRelation', data: {}, fulfilledTimeStamp: index },
+  ]);
+
+  const keptKeys = Object.keys(limitQueries(Object.fromEntries(entries) as Queries));
+
+  expect(keptKeys).toHaveLength(MAX_CACHE_QUERY_COUNT);
+  expect(keptKeys).not.toContain('query-0');
 });

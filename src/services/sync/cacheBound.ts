@@ -1,28 +1,39 @@
 import { getPeriodRange, getToday, type DateRange } from '../../shared/utils/dates';
 import type { api, ListAssignmentsApiArg } from '../api';
+import { serializeResponse } from './responseChunks';
 
 export type Queries = ReturnType<typeof api.reducer>['queries'];
 type Query = NonNullable<Queries[string]>;
+export type LoadedQuery = Query & { data: object };
+export type LoadedQueries = Record<string, LoadedQuery>;
 
-// Storing escapes every quote once more, and the stored cache must stay under 4 MB.
+// The stored cache must stay under 4 MB, with its keys and multi-byte characters.
 export const MAX_CACHE_CHARACTER_COUNT = 3_000_000;
+// Keeps the index small, and one read or removal within the 999 parameters of Android's SQLite.
+export const MAX_CACHE_QUERY_COUNT = 900;
 
 const WORK_LIST_RANK = Number.MAX_SAFE_INTEGER;
 const CURRENT_WEEK_RANK = WORK_LIST_RANK - 1;
 
 const characterCounts = new WeakMap<Query, number>();
 
-function countCharacters(query: Query): number {
-  const characterCount = characterCounts.get(query) ?? JSON.stringify(query).length;
+function countJsonCharacters({ data, ...metadata }: LoadedQuery): number {
+  const parts = [JSON.stringify(metadata), ...Object.values(serializeResponse(data))];
+  return parts.reduce((sum, part) => sum + part.length, 0);
+}
+
+function countCharacters(query: LoadedQuery): number {
+  const characterCount = characterCounts.get(query) ?? countJsonCharacters(query);
   characterCounts.set(query, characterCount);
   return characterCount;
 }
 
-function isStorable(entry: [string, Query | undefined]): entry is [string, Query] {
-  return entry[1]?.data !== undefined && !/^(preview|download)/.test(entry[1].endpointName);
+function isStorable(entry: [string, Query | undefined]): entry is [string, LoadedQuery] {
+  const { data, endpointName = '' } = entry[1] ?? {};
+  return typeof data === 'object' && data !== null && !/^(preview|download)/.test(endpointName);
 }
 
-function isWorkList(query: Query): boolean {
+export function isWorkList(query: Pick<Query, 'endpointName'>): boolean {
   return query.endpointName === 'listOwnWork';
 }
 
@@ -49,7 +60,8 @@ export function limitQueries(queries: Queries): Queries {
   const currentWeek = getPeriodRange(getToday(), 'week');
   const entries = Object.entries(queries)
     .filter(isStorable)
-    .sort(([, a], [, b]) => getRank(b, currentWeek) - getRank(a, currentWeek));
+    .sort(([, a], [, b]) => getRank(b, currentWeek) - getRank(a, currentWeek))
+    .slice(0, MAX_CACHE_QUERY_COUNT);
   for (const [key, query] of entries) {
     if (isWorkList(query) || countCharacters(query) <= freeCharacterCount) {
       keptQueries[key] = query;

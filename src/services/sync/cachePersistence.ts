@@ -1,7 +1,7 @@
-import { createTransform, type PersistConfig } from 'redux-persist';
+import { createTransform, KEY_PREFIX, type PersistConfig } from 'redux-persist';
 import { limitQueries, type Queries } from './cacheBound';
 import type { CacheState } from './cacheRetention';
-import { chunkedStorage } from './chunkedStorage';
+import { cacheStorage } from './cacheStorage';
 
 /** Raise this when a response changes in a way that the screens cannot read from an old cache. */
 const CACHE_VERSION = 1;
@@ -14,7 +14,10 @@ function selectStoredQueries(queries: Queries, _key: unknown, state: CacheState)
 export const cachePersistConfig: PersistConfig<CacheState> = {
   key: 'api',
   version: CACHE_VERSION,
-  storage: chunkedStorage,
+  storage: cacheStorage,
+  serialize: false,
+  // The default reader parses the storage's result as JSON, even with serialize set to false.
+  getStoredState: ({ key }) => cacheStorage.getItem(KEY_PREFIX + key),
   throttle: WRITE_THROTTLE_MS,
   whitelist: ['queries'],
   // reduceCache merges the stored state itself.

@@ -65,7 +65,8 @@ test('signing out removes retained data from storage', async () => {
   store.dispatch(signedOut());
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(await AsyncStorage.getItem('persist:api')).not.toContain('Fam. Mulder');
+  const storedValues = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
+  expect(Object.values(storedValues).join()).not.toContain('Fam. Mulder');
 });
 
 test('past the size bound the least recently used data goes, but never the work list', async () => {

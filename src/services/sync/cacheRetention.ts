@@ -1,4 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { REHYDRATE } from 'redux-persist';
 import { api, toApiFailure } from '../api';
 import { limitQueries, type Queries } from './cacheBound';
@@ -31,8 +32,16 @@ function restoreRetained(state: CacheState, key: string): CacheState {
   if (!query || !retained) {
     return state;
   }
-  const isRefused = query.status === 'rejected' && toApiFailure(query.error).kind === 'refused';
-  if (query.data !== undefined || isRefused) {
+  if (query.data !== undefined) {
+    // An equal response keeps its identity, so it is not stored again.
+    const reloadedQuery = { ...query, data: copyWithStructuralSharing(retained.data, query.data) };
+    return {
+      ...state,
+      queries: { ...state.queries, [key]: reloadedQuery as Query },
+      retainedQueries,
+    };
+  }
+  if (query.status === 'rejected' && toApiFailure(query.error).kind === 'refused') {
     return { ...state, retainedQueries };
   }
   if (!canShowRetained(query, state.config.online !== false)) {
