@@ -11,7 +11,10 @@ export async function blockApi(page: Page): Promise<() => Promise<void>> {
 /** Waits until the throttled write of the cache holds text. */
 export async function waitForStoredCache(page: Page, text: string): Promise<void> {
   await page.waitForFunction(
-    expected => localStorage.getItem('persist:api')?.includes(expected),
+    expected =>
+      Object.entries(localStorage).some(
+        ([key, value]) => key.startsWith('persist:api:') && value.includes(expected),
+      ),
     text,
   );
 }
