@@ -12,7 +12,10 @@ module.exports = {
   cache: {
     type: 'filesystem',
     cacheDirectory: path.join(desktopConfig.context, '.cache/webpack'),
-    buildDependencies: { config: [__filename] },
+    buildDependencies: {
+      config: [__filename],
+      patches: [path.join(desktopConfig.context, 'patches/')],
+    },
   },
   infrastructureLogging: { level: 'warn' },
   devServer: {
