@@ -5,13 +5,13 @@ import (
 	"runtime"
 	"slices"
 	"strings"
-	"sync"
 	"unicode"
 
 	"zeemplan/server/internal/calendar"
 	"zeemplan/server/internal/contract"
 	"zeemplan/server/internal/model"
 	"zeemplan/server/internal/optional"
+	"zeemplan/server/internal/prefetch"
 	"zeemplan/server/internal/relation"
 	"zeemplan/server/internal/textnorm"
 )
@@ -50,15 +50,14 @@ func (p rowParser) parseTables(tables []*table) []*parsedRow {
 			rows = append(rows, &parsedRow{rowReader: rowReader{table: source, row: data}})
 		}
 	}
-	var group sync.WaitGroup
-	for chunk := range slices.Chunk(rows, len(rows)/runtime.GOMAXPROCS(0)+1) {
-		group.Go(func() {
-			for _, parsed := range chunk {
-				p.parseRow(parsed)
-			}
-		})
+	coreCount := runtime.GOMAXPROCS(0)
+	return slices.Concat(slices.Collect(prefetch.Map(slices.Chunk(rows, len(rows)/coreCount+1), coreCount, p.parseChunk))...)
+}
+
+func (p rowParser) parseChunk(rows []*parsedRow) []*parsedRow {
+	for _, parsed := range rows {
+		p.parseRow(parsed)
 	}
-	group.Wait()
 	return rows
 }
 

@@ -37,3 +37,9 @@ func TestMap_ConvertsOnlyTheLookaheadWhenTheCallerStops(t *testing.T) {
 
 	assert.EqualValues(t, 3, convertedCount.Load())
 }
+
+func TestMap_RaisesAPanicOnTheCallersGoroutine(t *testing.T) {
+	results := prefetch.Map(inputs, 2, func(int) int { panic("convert failed") })
+
+	assert.PanicsWithValue(t, "convert failed", func() { _ = slices.Collect(results) })
+}
