@@ -148,3 +148,14 @@ func TestIssueInvoice_MovesAPaymentOnSiteWhoseMethodWasCorrected(t *testing.T) {
 
 	assert.EqualValues(t, 2250, issueNewInvoice(company, body).PaidCents)
 }
+
+func TestListUninvoicedWork_MarksReopenedWorkAsPaidAfterItsMethodWasCorrected(t *testing.T) {
+	company, body := createWorkPaidOnSite(t)
+	original := issueNewInvoice(company, body)
+	company.Admin.Patch("/payments/"+listPayments(company)[0].ID.String(), testserver.JSON{"method": "bank"}).RequireSuccess()
+	creditInvoice(company, original, true)
+
+	work := testserver.Decode[contract.UninvoicedWorkList](company.Admin.Get("/uninvoiced-work?relationId=" + original.RelationID.String())).Items
+
+	assert.True(t, work[0].IsPaidOnSite)
+}

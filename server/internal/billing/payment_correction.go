@@ -23,14 +23,17 @@ func (s *Service) UpdatePayment(ctx context.Context, actor model.Actor, id uuid.
 		if payment.AmountCents < 0 || payment.TransferID != nil {
 			return apperror.Conflict("not_payable", "payment %s is a refund or a balance transfer; delete it instead", id)
 		}
+		previousMethod := payment.Method
 		payment.Date = optional.GetOr(patch.Date, payment.Date)
 		payment.Method = optional.GetOr(patch.Method, payment.Method)
 		payment.AmountCents = optional.GetOr(patch.AmountCents, payment.AmountCents)
 		if err := database.UpdateAll(tx, &payment); err != nil {
 			return err
 		}
-		if err := updateOnSiteMethod(tx, payment); err != nil {
-			return err
+		if payment.Method != previousMethod {
+			if err := updateOnSiteMethod(tx, payment); err != nil {
+				return err
+			}
 		}
 		return updateBalancesWithoutOverdraft(tx, []uuid.UUID{payment.InvoiceID})
 	})

@@ -29,7 +29,7 @@ func (s *Service) ListUninvoicedRelations(ctx context.Context, actor model.Actor
 // ListUninvoicedWork returns the billable finished work of a relation and of the customers it pays for.
 func (s *Service) ListUninvoicedWork(ctx context.Context, actor model.Actor, relationID uuid.UUID) (contract.UninvoicedWorkList, error) {
 	work, err := database.FindAll[contract.UninvoicedWork](selectUninvoicedLines(s.db.WithContext(ctx), actor.CompanyID).
-		Select(`assignments.id AS assignment_id, assignments.date, completion_note, on_site_payment_method IS NOT NULL AS is_paid_on_site,
+		Select(`assignments.id AS assignment_id, assignments.date, completion_note, on_site_payment_cents IS NOT NULL AS is_paid_on_site,
 			relations.id AS relation_id, relations.name AS relation_name,
 			objects.id AS object_id, objects.label AS object_label, users.name AS employee_name,
 			string_agg(description, ', ' ORDER BY position) FILTER (WHERE `+invoiceableCondition+`) AS description,
