@@ -204,7 +204,7 @@ test('a relation’s balance names the credit that it deducts', async ({ app, co
   await app.openTab('Relations');
   await app.pressButton(/Fam. Mulder/);
 
-  await expect(app.getText('Balance of € 48.40 unpaid and € 20.00 in credit')).toBeVisible();
+  await expect(app.getText('€ 48.40 unpaid less € 20.00 in credit')).toBeVisible();
 });
 
 test('an overpaying relation shows a credit balance', async ({ app, company }) => {

@@ -69,7 +69,7 @@ export function DayCell({ date, occupancy, view, variant, onPress }: Props): Rea
           <OccupancyText workload={occupancy}>{formatOccupancy(occupancy)}</OccupancyText>
           {occupancy.assignmentCount > 0 && (
             <AppText variant="small" color="textOnTrack">
-              {joinDetails(visitCount, formatWholeEuros(occupancy.netCents))}
+              {`${visitCount}\n${formatWholeEuros(occupancy.netCents)}`}
             </AppText>
           )}
         </>

@@ -33,7 +33,7 @@ export function ObjectSection({ object, series, canPlan }: Props): ReactElement 
     <TitledSection icon="map-marker-outline" title={object.label}>
       <Column>
         <Row style={styles.address}>
-          <AppText variant="caption" color="textSecondary" stretch>
+          <AppText variant="caption" color="textSecondary" stretch style={styles.addressText}>
             {object.address}
           </AppText>
           <Button
@@ -92,5 +92,6 @@ function SeriesRow({ series }: { series: Series }): ReactElement {
 
 const styles = StyleSheet.create({
   address: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  addressText: { paddingVertical: spacing.sm },
   notes: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

@@ -26,7 +26,7 @@ export function WorkMetrics({ visits, children }: Props): ReactElement {
           value: unfinished && formatMinutes(sumItems(unfinished, visit => visit.minutes)),
         },
       ]}
-      note={skippedCount ? t('common.skippedNotCounted', { count: skippedCount }) : undefined}
+      note={skippedCount ? t('worklist.notPossibleNotCounted', { count: skippedCount }) : undefined}
     >
       {children}
     </MetricsPanel>

@@ -45,7 +45,7 @@ export const relations = {
   nextVisitToday: 'today',
   nothingPlanned: 'nothing planned',
   toInvoice: 'To invoice',
-  balanceNote: 'Balance of {{unpaid}} unpaid and {{credit}} in credit',
+  balanceNote: '{{unpaid}} unpaid less {{credit}} in credit',
   paysFor_one: 'Pays for {{count}} customer',
   paysFor_other: 'Pays for {{count}} customers',
   noCustomersTitle: 'No customers yet',

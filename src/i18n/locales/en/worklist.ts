@@ -22,6 +22,8 @@ export const worklist = {
   noteLabel: 'What should the office know?',
   unperformed_one: '1 line not done',
   unperformed_other: '{{count}} lines not done',
+  notPossibleNotCounted_one: 'Not counted: {{count}} visit that was not possible',
+  notPossibleNotCounted_other: 'Not counted: {{count}} visits that were not possible',
   notPossible: 'Not possible',
   whyNotPossible: 'Why was it not possible?',
   otherReason: 'Another reason',

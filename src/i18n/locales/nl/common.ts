@@ -45,11 +45,11 @@ export const common: typeof english = {
     noTime: 'Geen tijd meer',
   },
   loadFailed: 'Laden is niet gelukt',
-  reloadFailed: 'Vernieuwen is niet gelukt. Laatst bijgewerkt {{age}}.',
+  reloadFailed: 'Vernieuwen is niet gelukt. Laatst bijgewerkt: {{age}}.',
   offlineTitle: 'Geen verbinding',
   offlineMessage:
     'Dit staat nog niet op dit apparaat. Het verschijnt zodra je weer verbinding hebt.',
-  offlineSince: 'Offline · bijgewerkt {{age}}',
+  offlineSince: 'Offline · {{age}} bijgewerkt',
   noResults: 'Niets gevonden',
   noResultsMessage: 'Controleer de spelling of kies een ander filter.',
   discardTitle: 'Wijzigingen weggooien?',

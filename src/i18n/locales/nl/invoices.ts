@@ -87,7 +87,7 @@ export const invoices: typeof english = {
     otherWork_other: '{{count}} afgeronde beurten vallen buiten deze periode.',
     includeAll: 'Al het afgeronde werk tonen',
     spansMonths:
-      'Deze selectie beslaat meerdere maanden. Een verzamelfactuur mag één kalendermaand beslaan.',
+      'Deze selectie beslaat meerdere maanden. Een verzamelfactuur mag maar één kalendermaand beslaan.',
     notBilled: 'Niet gefactureerd: {{description}}',
     paidOnSite: 'ter plaatse betaald',
     recipient: 'Factuur aan',

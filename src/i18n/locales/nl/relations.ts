@@ -47,7 +47,7 @@ export const relations: typeof english = {
   nextVisitToday: 'vandaag',
   nothingPlanned: 'niets gepland',
   toInvoice: 'Te factureren',
-  balanceNote: 'Saldo van {{unpaid}} onbetaald en {{credit}} tegoed',
+  balanceNote: '{{unpaid}} onbetaald min {{credit}} tegoed',
   paysFor_one: 'Betaalt voor {{count}} klant',
   paysFor_other: 'Betaalt voor {{count}} klanten',
   noCustomersTitle: 'Nog geen klanten',

@@ -24,6 +24,8 @@ export const worklist: typeof english = {
   noteLabel: 'Wat moet het kantoor weten?',
   unperformed_one: '1 regel niet gedaan',
   unperformed_other: '{{count}} regels niet gedaan',
+  notPossibleNotCounted_one: 'Niet meegeteld: {{count}} bezoek dat niet lukte',
+  notPossibleNotCounted_other: 'Niet meegeteld: {{count}} bezoeken die niet lukten',
   notPossible: 'Niet gelukt',
   whyNotPossible: 'Waarom is het niet gelukt?',
   otherReason: 'Andere reden',

@@ -14,7 +14,6 @@ export function BalanceTiles({ summary }: { summary: InvoiceSummary }): ReactEle
   const note = describeBalance(summary);
   return (
     <Column gap="sm">
-      {' '}
       <Row align="stretch">
         <BalanceTile
           label={t(outstandingCents < 0 ? 'invoices.creditBalance' : 'invoices.outstanding')}
