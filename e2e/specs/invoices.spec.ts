@@ -243,6 +243,6 @@ test('an unpaid invoice of the paying client is not its customer’s credit', as
 
   // The button is enabled once the unpaid invoices have loaded.
   await expect(app.getControl('button', 'Record a payment')).toBeEnabled();
-  await expect(app.getText(/^Balance due€\s48\.40$/)).toBeVisible();
+  await expect(app.getText(/^Outstanding€\s48\.40$/)).toBeVisible();
   await expect(app.page.getByText(/in credit/)).toHaveCount(0);
 });

@@ -18,7 +18,7 @@ export const invoices = {
   emptyMessage: 'Finished work becomes an invoice without typing anything.',
   nothingTitle: 'Nothing to invoice',
   nothingUnpaid: 'No unpaid invoices here',
-  outstanding: 'Balance due',
+  outstanding: 'Outstanding',
   creditBalance: 'Credit balance',
   readyToInvoice: '{{amount}} of finished work is ready to invoice',
   period: 'Period',

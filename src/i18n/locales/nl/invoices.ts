@@ -20,7 +20,7 @@ export const invoices: typeof english = {
   emptyMessage: 'Afgerond werk wordt een factuur zonder iets over te typen.',
   nothingTitle: 'Niets te factureren',
   nothingUnpaid: 'Hier staan geen onbetaalde facturen',
-  outstanding: 'Open saldo',
+  outstanding: 'Openstaand',
   creditBalance: 'Tegoed',
   readyToInvoice: '{{amount}} aan afgerond werk staat klaar om te factureren',
   period: 'Periode',
