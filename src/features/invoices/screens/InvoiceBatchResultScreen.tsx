@@ -30,10 +30,12 @@ export function InvoiceBatchResultScreen({
   const { batchId } = route.params;
   const { currentData: batch } = api.endpoints.getInvoiceBatch.useQueryState({ batchId });
   const isFinished = batch !== undefined && countItems(batch, 'pending') === 0;
+  const pollingInterval = isFinished ? FINISHED_POLL_INTERVAL_MS : RUNNING_POLL_INTERVAL_MS;
   const query = useGetInvoiceBatchQuery(
     { batchId },
     {
-      pollingInterval: isFinished ? FINISHED_POLL_INTERVAL_MS : RUNNING_POLL_INTERVAL_MS,
+      // Polling a failed first load would keep replacing its error and the retry button.
+      pollingInterval: batch ? pollingInterval : 0,
       skipPollingIfUnfocused: true,
     },
   );
