@@ -1,3 +1,4 @@
+import { sumItems } from '../../shared/utils/collections';
 import { getPeriodRange, getToday, type DateRange } from '../../shared/utils/dates';
 import type { api, ListAssignmentsApiArg } from '../api';
 import { serializeResponse } from './responseChunks';
@@ -19,7 +20,7 @@ const characterCounts = new WeakMap<Query, number>();
 
 function countJsonCharacters({ data, ...metadata }: LoadedQuery): number {
   const parts = [JSON.stringify(metadata), ...Object.values(serializeResponse(data))];
-  return parts.reduce((sum, part) => sum + part.length, 0);
+  return sumItems(parts, part => part.length);
 }
 
 function countCharacters(query: LoadedQuery): number {

@@ -94,12 +94,20 @@ test('a write does not overtake a slower, earlier one', async () => {
 
 describe.each(['setMany', 'setItem'] as const)('when %s fails', method => {
   test('the previous work list and the unchanged responses stay readable', async () => {
-    const getInvoice = ['unchanged'];
-    await writeResponses({ listOwnWork: ['old'], getRelation: ['old'], getInvoice });
+    const unchangedResponse = ['unchanged'];
+    await writeResponses({
+      listOwnWork: ['old'],
+      getRelation: ['old'],
+      getInvoice: unchangedResponse,
+    });
 
-    await failWrite(method, { listOwnWork: ['new'], getRelation: ['new'], getInvoice });
+    await failWrite(method, {
+      listOwnWork: ['new'],
+      getRelation: ['new'],
+      getInvoice: unchangedResponse,
+    });
 
-    expect(await readResponses()).toEqual({ listOwnWork: ['old'], getInvoice });
+    expect(await readResponses()).toEqual({ listOwnWork: ['old'], getInvoice: unchangedResponse });
   });
 
   test('the next write stores what is missing', async () => {

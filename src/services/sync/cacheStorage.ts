@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PersistState } from 'redux-persist';
+import { createTaskQueue } from '../../shared/utils/taskQueue';
 import { isWorkList, type LoadedQueries, type LoadedQuery } from './cacheBound';
 import { CHUNK_KEY_PREFIX, parseResponse, serializeResponse, type Chunks } from './responseChunks';
 
@@ -17,7 +18,7 @@ interface CacheIndex {
 /** The first released format: redux-persist's default, in which each member is a JSON string. */
 type SingleValueCache = Record<keyof StoredCache, string>;
 
-let lastWrite: Promise<unknown> = Promise.resolve();
+const enqueueWrite = createTaskQueue();
 
 async function readIndex(key: string): Promise<CacheIndex | SingleValueCache | null> {
   return JSON.parse((await AsyncStorage.getItem(key)) ?? 'null');
@@ -83,7 +84,8 @@ async function writeCache(key: string, cache: StoredCache): Promise<void> {
   const obsoleteKeys = [...storedKeys].filter(chunkKey => !(chunkKey in chunks));
   const newChunks = Object.entries(chunks).filter(([chunkKey]) => !storedKeys.has(chunkKey));
   const hasWorkList = Object.values(cache.queries).some(isWorkList);
-  const workListKeys = hasWorkList ? await listStoredWorkListKeys(key) : [];
+  const workListKeys =
+    hasWorkList && obsoleteKeys.length > 0 ? await listStoredWorkListKeys(key) : [];
 
   await removeChunks(obsoleteKeys.filter(chunkKey => !workListKeys.includes(chunkKey)));
   if (newChunks.length > 0) {
@@ -95,13 +97,6 @@ async function writeCache(key: string, cache: StoredCache): Promise<void> {
 
 async function removeCache(key: string): Promise<void> {
   await AsyncStorage.removeMany([key, ...(await listStoredChunkKeys())]);
-}
-
-function enqueueWrite(write: () => Promise<void>): Promise<void> {
-  const result = lastWrite.then(write);
-  // The caller gets the rejection, and the next write still runs.
-  lastWrite = result.catch(() => undefined);
-  return result;
 }
 
 /** A redux-persist storage for unserialized state, which keeps each response under its own keys. */

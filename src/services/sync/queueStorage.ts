@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createTaskQueue } from '../../shared/utils/taskQueue';
 import type { CrashReporter } from '../device';
 import { selectProfile } from '../session';
 import { EMPTY_QUEUE, queueStored, type Queue } from './queueSlice';
@@ -7,7 +8,7 @@ import type { SyncThunk } from './types';
 /** A new version needs a migration in parseQueue: a queue holds work that exists nowhere else. */
 const QUEUE_VERSION = 1;
 
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const enqueueUpdate = createTaskQueue();
 
 function parseQueue(json: string): Queue | null {
   try {
@@ -41,7 +42,7 @@ export function updateQueue(
 ): SyncThunk<Promise<Queue>> {
   return (dispatch, getState, { environment }) => {
     const key = `queue:${userId}`;
-    const result = lastUpdate.then(async () => {
+    const result = enqueueUpdate(async () => {
       const storedQueue = await readQueue(key, environment.device.crashReporter);
       const queue = update(storedQueue);
       if (queue !== storedQueue) {
@@ -54,7 +55,7 @@ export function updateQueue(
       }
       return queue;
     });
-    lastUpdate = result.catch(error => environment.device.crashReporter.recordError(error));
+    result.catch(error => environment.device.crashReporter.recordError(error));
     return result;
   };
 }

@@ -6,6 +6,7 @@ import notifee, {
   type Event,
 } from '@notifee/react-native';
 import { Linking } from 'react-native';
+import { createTaskQueue } from '../../../shared/utils/taskQueue';
 import type { Notifications, Reminder } from '../types';
 
 const CHANNEL_ID = 'overdue';
@@ -38,7 +39,7 @@ export function createNotifeeNotifications(): Notifications {
   let pressListener: (() => void) | null = null;
   let hasUnhandledPress = false;
   let permissionRequest: Promise<unknown> | undefined;
-  let lastReplacement: Promise<unknown> = Promise.resolve();
+  const enqueueReplacement = createTaskQueue();
 
   async function handleEvent({ type }: Event): Promise<void> {
     if (type === EventType.PRESS) {
@@ -76,9 +77,7 @@ export function createNotifeeNotifications(): Notifications {
 
     replaceReminders(reminders, channelName) {
       // Overlapping replacements would leave triggers of the earlier one behind.
-      const replacement = lastReplacement.then(() => replaceTriggers(reminders, channelName));
-      lastReplacement = Promise.allSettled([replacement]);
-      return replacement;
+      return enqueueReplacement(() => replaceTriggers(reminders, channelName));
     },
 
     subscribeToPresses(listener) {
