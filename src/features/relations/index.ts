@@ -1,6 +1,6 @@
 export { RelationHeader } from './components/RelationHeader';
 export { RelationPickerSheet } from './components/RelationPickerSheet';
-export { describeBalance } from './relationText';
+export { describeBalance, getBalanceLabel } from './relationText';
 export { ClientCustomersScreen } from './screens/ClientCustomersScreen';
 export { ObjectEditorScreen } from './screens/ObjectEditorScreen';
 export { ObjectHistoryScreen } from './screens/ObjectHistoryScreen';

@@ -69,6 +69,10 @@ export function describeDeletion(relation: Relation, summary: RelationSummary): 
     .join('\n\n');
 }
 
+export function getBalanceLabel(outstandingCents: number): string {
+  return i18n.t(outstandingCents < 0 ? 'invoices.creditBalance' : 'invoices.outstanding');
+}
+
 /** Names the two parts of a balance that nets credit against unpaid invoices. */
 export function describeBalance({
   outstandingCents,

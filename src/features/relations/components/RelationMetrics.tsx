@@ -6,7 +6,7 @@ import { Banner, MetricsPanel } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks';
 import { formatWholeEuros } from '../../../shared/utils/money';
 import { useRelationActivation } from '../hooks/useRelationActivation';
-import { describeBalance, formatVisitDate } from '../relationText';
+import { describeBalance, formatVisitDate, getBalanceLabel } from '../relationText';
 
 /** The collapsing part of RelationHeader: the first child of a tab's content. */
 export function RelationMetrics({ relationId }: { relationId: string }): ReactElement {
@@ -16,7 +16,6 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
   const setActive = useRelationActivation(relationId);
   const { currentData: relation } = useGetRelationQuery({ relationId });
   const { currentData: summary } = useGetRelationSummaryQuery({ relationId });
-  const isInCredit = summary !== undefined && summary.outstandingCents < 0;
   const nextVisitDate = relation?.nextVisitDate;
   const firstMetric =
     relation?.kind === 'client' && !nextVisitDate
@@ -35,7 +34,7 @@ export function RelationMetrics({ relationId }: { relationId: string }): ReactEl
             value: summary && formatWholeEuros(summary.toInvoiceCents),
           },
           {
-            label: t(isInCredit ? 'invoices.creditBalance' : 'invoices.outstanding'),
+            label: getBalanceLabel(summary?.outstandingCents ?? 0),
             value: summary && formatWholeEuros(Math.abs(summary.outstandingCents)),
           },
         ]}

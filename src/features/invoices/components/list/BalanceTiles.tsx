@@ -6,7 +6,7 @@ import { AppText, Card, Column, Row } from '../../../../shared/components';
 import { useIsNarrowLayout } from '../../../../shared/hooks';
 import { formatCents, formatWholeEuros } from '../../../../shared/utils/money';
 import type { ColorName } from '../../../../theme';
-import { describeBalance } from '../../../relations';
+import { describeBalance, getBalanceLabel } from '../../../relations';
 
 export function BalanceTiles({ summary }: { summary: InvoiceSummary }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function BalanceTiles({ summary }: { summary: InvoiceSummary }): ReactEle
     <Column gap="sm">
       <Row align="stretch">
         <BalanceTile
-          label={t(outstandingCents < 0 ? 'invoices.creditBalance' : 'invoices.outstanding')}
+          label={getBalanceLabel(outstandingCents)}
           cents={Math.abs(outstandingCents)}
           color="text"
         />
