@@ -17,7 +17,7 @@ export function FailedMessageLine({ assignment }: { assignment: Assignment }): R
       style={styles.line}
     >
       <Icon name="message-alert-outline" size="iconSmall" color={tones.danger.text} />
-      <Row gap="xs" style={styles.texts}>
+      <Row gap="xs" wrap style={styles.texts}>
         <Column>
           <FailedChannelsText assignment={assignment} />
         </Column>
@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
   },
   texts: {
     flex: 1,
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     paddingVertical: spacing.xs,
   },

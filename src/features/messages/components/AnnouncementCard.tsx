@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useRetryAnnouncementMutation, type Announcement } from '../../../services/api';
 import {
   AppText,
@@ -51,7 +50,7 @@ export function AnnouncementCard({ announcement, onPress }: Props): ReactElement
                 announcement.objectLabel,
               )}
             </AppText>
-            <Row gap="xs" style={styles.status}>
+            <Row gap="xs" wrap>
               <AnnouncementBadge status={status} />
               <AppText variant="small" color="textSecondary">
                 {joinDetails(
@@ -80,7 +79,3 @@ export function AnnouncementCard({ announcement, onPress }: Props): ReactElement
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flexWrap: 'wrap' },
-});

@@ -33,7 +33,7 @@ export function MonthTile({ days, isCurrent, isDetailed, onPress }: Props): Reac
       onPress={onPress}
       style={[styles.tile, isDetailed && styles.detailedTile, isCurrent && styles.currentTile]}
     >
-      <Row gap="xs" style={styles.titleRow}>
+      <Row gap="xs" wrap style={styles.titleRow}>
         <AppText variant="strong">
           {isDetailed ? name : capitalizeText(formatDate(days[0].date, 'monthShort'))}
         </AppText>
@@ -54,7 +54,7 @@ export function MonthTile({ days, isCurrent, isDetailed, onPress }: Props): Reac
           ))}
         </Row>
       )}
-      <Row gap="xxs" style={styles.titleRow}>
+      <Row gap="xxs" wrap style={styles.titleRow}>
         <AppText variant="small" color="textSecondary" style={!isDetailed && styles.fullLine}>
           {visitCount}
         </AppText>
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   },
   detailedTile: { flexBasis: '23%', padding: spacing.md },
   currentTile: { borderColor: colors.brand },
-  titleRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  titleRow: { justifyContent: 'space-between' },
   fullLine: { width: '100%' },
   dayColumns: { height: sizes.tile },
   dayColumn: { flex: 1, minHeight: 1, backgroundColor: colors.brandLight },

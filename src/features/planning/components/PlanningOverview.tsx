@@ -12,9 +12,8 @@ import { PlanningAlerts } from './PlanningAlerts';
 import { RefusedWorkBanner } from './RefusedWorkBanner';
 import { WeekStrip } from './WeekStrip';
 
-interface Props extends Pick<PlanningData, 'days' | 'status'> {
+interface Props extends Pick<PlanningData, 'days' | 'status' | 'skippedCount'> {
   view: PlanningView;
-  skippedCount: number | undefined;
   isWide: boolean;
 }
 

@@ -22,7 +22,7 @@ interface Props {
 export function BarRow({ name, value, secondaryValue, segments }: Props): ReactElement {
   return (
     <Column padding="md" gap="sm">
-      <Row gap="xs" style={styles.labels}>
+      <Row gap="xs" wrap style={styles.labels}>
         <AppText variant="strong">{name}</AppText>
         <AppText variant="label" tabular>
           {value}
@@ -49,7 +49,7 @@ export function BarRow({ name, value, secondaryValue, segments }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  labels: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  labels: { justifyContent: 'space-between' },
   track: { height: spacing.sm },
   hidden: { display: 'none' },
   segment: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.bar / 2 },

@@ -37,7 +37,7 @@ export function TurnoverCard({ statistics, filter, onChangeFilter }: Props): Rea
             </Column>
           ))}
         </Row>
-        <Row gap="xs" style={styles.notes}>
+        <Row gap="xs" wrap style={styles.notes}>
           <AppText variant="caption" color="textSecondary">
             {t('statistics.excludingVat')}
           </AppText>
@@ -83,5 +83,5 @@ export function TurnoverCard({ statistics, filter, onChangeFilter }: Props): Rea
 
 const styles = StyleSheet.create({
   total: { flexGrow: 1, minWidth: '40%' },
-  notes: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  notes: { justifyContent: 'space-between' },
 });

@@ -53,7 +53,7 @@ export function useSnackbarClearance(): (event: LayoutChangeEvent) => void {
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
-  // A sum, because a footer can stand on the tab bar. A bar's height includes the bottom inset.
+  // A sum, because a screen can have both a footer and a tab bar. A bar's height includes the bottom inset.
   const [totalBarHeight, addBarHeight] = useReducer(
     (total: number, change: number) => total + change,
     0,

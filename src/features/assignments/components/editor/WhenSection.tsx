@@ -64,7 +64,7 @@ export function WhenSection({ preview, mustRepeat }: Props): ReactElement {
           <IntervalField key={recurrence} unit={recurrence} />
         )}
         {recurrence === 'day' && <IncludedWeekdaysField />}
-        <Row gap="sm" align="flex-start" style={styles.dates}>
+        <Row gap="sm" align="flex-start" wrap>
           <Row style={styles.date}>
             <DateField
               label={t(isRepeating ? 'assignments.startDate' : 'assignments.date')}
@@ -97,6 +97,5 @@ export function WhenSection({ preview, mustRepeat }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // The two dates stack when the screen is too narrow to show them in full.
-  dates: { flexWrap: 'wrap' },
   date: { flexGrow: 1, flexBasis: sizes.touchTarget * 3 },
 });
