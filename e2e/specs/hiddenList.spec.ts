@@ -39,6 +39,7 @@ test('a list on a hidden tab does not mount its other rows', async ({ app, compa
   const customer = await openLongPlanning(app, company);
   await openRelations(app);
 
+  // Pushing and popping a screen makes the hidden list measure its rows again.
   await app.pressButton(/Fam\. Mulder.*today/);
   await app.pressButton('Back');
   await renameCustomer(app, company, customer);

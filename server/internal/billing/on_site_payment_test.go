@@ -133,7 +133,7 @@ func TestUpdatePayment_CorrectsTheMethodOnItsAssignment(t *testing.T) {
 			company, body := createWorkPaidOnSite(t)
 			issueNewInvoice(company, body)
 
-			company.Admin.Patch("/payments/"+listPayments(company)[0].ID.String(), testserver.JSON{"method": method}).RequireSuccess()
+			updatePayment(company, listPayments(company)[0], testserver.JSON{"method": method}).RequireSuccess()
 
 			assert.Equal(t, expectedMethod, company.Admin.ListAssignments(testserver.DefaultToday, testserver.DefaultToday)[0].OnSitePaymentMethod)
 		})
@@ -143,7 +143,7 @@ func TestUpdatePayment_CorrectsTheMethodOnItsAssignment(t *testing.T) {
 func TestIssueInvoice_MovesAPaymentOnSiteWhoseMethodWasCorrected(t *testing.T) {
 	company, body := createWorkPaidOnSite(t)
 	original := issueNewInvoice(company, body)
-	company.Admin.Patch("/payments/"+listPayments(company)[0].ID.String(), testserver.JSON{"method": "bank"}).RequireSuccess()
+	updatePayment(company, listPayments(company)[0], testserver.JSON{"method": "bank"}).RequireSuccess()
 	creditInvoice(company, original, true)
 
 	assert.EqualValues(t, 2250, issueNewInvoice(company, body).PaidCents)
@@ -152,7 +152,7 @@ func TestIssueInvoice_MovesAPaymentOnSiteWhoseMethodWasCorrected(t *testing.T) {
 func TestListUninvoicedWork_MarksReopenedWorkAsPaidAfterItsMethodWasCorrected(t *testing.T) {
 	company, body := createWorkPaidOnSite(t)
 	original := issueNewInvoice(company, body)
-	company.Admin.Patch("/payments/"+listPayments(company)[0].ID.String(), testserver.JSON{"method": "bank"}).RequireSuccess()
+	updatePayment(company, listPayments(company)[0], testserver.JSON{"method": "bank"}).RequireSuccess()
 	creditInvoice(company, original, true)
 
 	work := testserver.Decode[contract.UninvoicedWorkList](company.Admin.Get("/uninvoiced-work?relationId=" + original.RelationID.String())).Items

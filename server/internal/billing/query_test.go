@@ -41,7 +41,7 @@ func TestGetInvoiceSummary_SumsBalancesAndUninvoicedWork(t *testing.T) {
 	}, getSummary(company))
 }
 
-func TestGetInvoiceSummary_NamesTheCreditThatItDeducts(t *testing.T) {
+func TestGetInvoiceSummary_ReturnsTheDeductedCredit(t *testing.T) {
 	company := testserver.Start(t).CreateCompany()
 	customer := company.CreateCustomer(nil, nil)
 	createCreditBalance(company, customer)

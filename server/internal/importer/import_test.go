@@ -223,6 +223,7 @@ func TestImport_LinksACustomerToAClientThousandsOfRowsLater(t *testing.T) {
 	job := importFile(company, "", buildCSV(append(lines, "Beheer;Dijk 2;8321AA;Urk;opdrachtgever;")...))
 
 	assert.Equal(t, 2001, job.Created)
+	assert.Equal(t, new("Beheer"), listRelations(company)[1].ParentClientName)
 }
 
 func TestImport_JoinsOrdersWithTheSameScheduleInOneVisit(t *testing.T) {
