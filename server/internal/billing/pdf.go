@@ -16,9 +16,6 @@ import (
 	"zeemplan/server/internal/model"
 )
 
-// documentChunkSize is the number of invoices whose files are in memory at once.
-const documentChunkSize = 100
-
 // GetInvoicePDF returns the PDF stored at issue, or renders a draft from the current details.
 func (s *Service) GetInvoicePDF(ctx context.Context, actor model.Actor, id uuid.UUID) ([]byte, error) {
 	tx := s.db.WithContext(ctx)

@@ -14,6 +14,9 @@ import (
 	"zeemplan/server/internal/outbox"
 )
 
+// reminderChunkSize is the number of reminders whose PDFs are in memory at once.
+const reminderChunkSize = 100
+
 // SendPaymentReminders queues a reminder for each overdue invoice, and names the ones it passed over.
 func (s *Service) SendPaymentReminders(ctx context.Context, actor model.Actor, invoiceIDs []uuid.UUID) (contract.PaymentReminderResult, error) {
 	result := contract.PaymentReminderResult{Skipped: []contract.SkippedReminder{}}
@@ -32,7 +35,7 @@ func (s *Service) SendPaymentReminders(ctx context.Context, actor model.Actor, i
 			}
 		}
 		result.QueuedCount = len(dueReminders)
-		for chunk := range slices.Chunk(dueReminders, documentChunkSize) {
+		for chunk := range slices.Chunk(dueReminders, reminderChunkSize) {
 			if err := queueReminders(tx, chunk); err != nil {
 				return err
 			}

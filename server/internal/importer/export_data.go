@@ -24,7 +24,7 @@ type exportedSeries struct {
 	VisitDate *calendar.Date
 }
 
-// exportedWork is what one row says besides its relation. order and series may be nil.
+// exportedWork is the object, order and series of one row. order and series may be nil.
 type exportedWork struct {
 	object *model.Object
 	order  *exportedOrder
@@ -81,7 +81,7 @@ func findExportedOrders(db *gorm.DB, companyID uuid.UUID) ([]exportedOrder, erro
 		Where("orders.company_id = ? AND NOT orders.archived", companyID).Order("orders.id"))
 }
 
-// findExportedSeries returns the series that still have a visit ahead.
+// findExportedSeries returns the series that have a future visit.
 func findExportedSeries(db *gorm.DB, companyID uuid.UUID, today calendar.Date) ([]exportedSeries, error) {
 	return database.ScanAll[exportedSeries](db.Table("series").
 		Select(`series_orders.order_id, recurrence, "interval", weekday, week_numbers, excluded_weekdays, start_date, end_date,
